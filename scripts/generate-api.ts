@@ -25,7 +25,12 @@ for (const output of CLIENT_DIRECTORIES) {
     input: `./${OPENAPI_PATH}`,
     output,
     logs: { file: false, level: 'silent' },
-    plugins: ['@hey-api/client-axios', '@hey-api/typescript', '@hey-api/sdk', '@tanstack/react-query'],
+    plugins: [
+      { name: '@hey-api/client-axios', throwOnError: true },
+      '@hey-api/typescript',
+      '@hey-api/sdk',
+      '@tanstack/react-query',
+    ],
   });
 }
 
