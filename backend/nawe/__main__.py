@@ -1,0 +1,5 @@
+"""Runs the `nawe` command as `python -m nawe`."""
+
+from nawe.cli import main
+
+main()

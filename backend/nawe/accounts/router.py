@@ -1,0 +1,5 @@
+"""The accounts routes."""
+
+from fastapi import APIRouter
+
+router = APIRouter(tags=["accounts"])

@@ -1,0 +1,5 @@
+"""The accounts Celery tasks."""
+
+from nawe.tasks import TaskDefinition
+
+TASKS: list[TaskDefinition] = []

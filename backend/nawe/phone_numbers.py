@@ -1,0 +1,50 @@
+"""Phone numbers as people type them, normalised to E.164."""
+
+from typing import Annotated
+
+import phonenumbers
+from phonenumbers import PhoneNumberFormat, PhoneNumberType
+from pydantic import AfterValidator, StringConstraints
+from pydantic_core import PydanticCustomError
+
+MAX_TYPED_PHONE_LENGTH = 40
+
+_DEFAULT_REGION = "ZA"
+_SOUTH_AFRICA_PREFIX = "+27"
+_SMS_NUMBER_TYPES = {PhoneNumberType.MOBILE, PhoneNumberType.FIXED_LINE_OR_MOBILE}
+
+
+def _parse_valid_number(text: str) -> phonenumbers.PhoneNumber:
+    invalid_number_error = PydanticCustomError("phone_invalid", "not a valid phone number")
+    try:
+        number = phonenumbers.parse(text, _DEFAULT_REGION)
+    except phonenumbers.NumberParseException:
+        raise invalid_number_error from None
+    if not phonenumbers.is_valid_number(number):
+        raise invalid_number_error
+    return number
+
+
+def parse_phone_number(text: str) -> str:
+    """Return any valid number in E.164, or raise ValueError. The default region is South Africa."""
+    return phonenumbers.format_number(_parse_valid_number(text), PhoneNumberFormat.E164)
+
+
+def parse_mobile_number(text: str) -> str:
+    """Return a number that can receive SMS in E.164, or raise ValueError."""
+    number = _parse_valid_number(text)
+    if phonenumbers.number_type(number) not in _SMS_NUMBER_TYPES:
+        raise PydanticCustomError("phone_not_mobile", "not a mobile number, so it cannot receive SMS")
+    return phonenumbers.format_number(number, PhoneNumberFormat.E164)
+
+
+def parse_south_african_mobile_number(text: str) -> str:
+    phone = parse_mobile_number(text)
+    if not phone.startswith(_SOUTH_AFRICA_PREFIX):
+        raise PydanticCustomError("phone_not_south_african", "not a South African number")
+    return phone
+
+
+_TypedPhone = Annotated[str, StringConstraints(max_length=MAX_TYPED_PHONE_LENGTH)]
+MobileNumber = Annotated[_TypedPhone, AfterValidator(parse_mobile_number)]
+SouthAfricanMobileNumber = Annotated[_TypedPhone, AfterValidator(parse_south_african_mobile_number)]

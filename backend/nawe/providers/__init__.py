@@ -1,0 +1,1 @@
+"""Interfaces to external services, and their production implementations."""

@@ -1,0 +1,7 @@
+"""The reports settings."""
+
+from pydantic_settings import BaseSettings
+
+
+class ReportsSettings(BaseSettings):
+    pass

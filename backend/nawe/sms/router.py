@@ -1,0 +1,5 @@
+"""The sms routes."""
+
+from fastapi import APIRouter
+
+router = APIRouter(tags=["sms"])

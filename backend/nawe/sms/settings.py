@@ -1,0 +1,15 @@
+"""Settings of the SMS provider and the outbox."""
+
+from pydantic import Field
+from pydantic_settings import BaseSettings
+
+from nawe.secret_values import Credential, SecretKey
+
+
+class SmsSettings(BaseSettings):
+    bulksms_url: str = "https://api.bulksms.com/v1"
+    bulksms_token_id: Credential
+    bulksms_token_secret: Credential
+    sms_webhook_secret: SecretKey
+    sms_deduplication_offset: int = Field(default=0, ge=0)
+    sms_overdue_after_seconds: float = Field(default=2, ge=0)

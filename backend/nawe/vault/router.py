@@ -1,0 +1,5 @@
+"""The vault routes."""
+
+from fastapi import APIRouter
+
+router = APIRouter(tags=["vault"])

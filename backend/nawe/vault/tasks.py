@@ -1,0 +1,5 @@
+"""The vault Celery tasks."""
+
+from nawe.tasks import TaskDefinition
+
+TASKS: list[TaskDefinition] = []
