@@ -1,0 +1,5 @@
+import type { EvidenceAdapters } from '../../../frontend/src/adapters/evidence';
+
+export function createPreviewEvidenceAdapters(): EvidenceAdapters {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { FindHelpAdapters } from '../../../frontend/src/adapters/find-help';
+
+export function createPreviewFindHelpAdapters(): FindHelpAdapters {
+  return {};
+}

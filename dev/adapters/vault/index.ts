@@ -1,0 +1,5 @@
+import type { VaultAdapters } from '../../../frontend/src/adapters/vault';
+
+export function createPreviewVaultAdapters(): VaultAdapters {
+  return {};
+}

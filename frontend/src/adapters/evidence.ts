@@ -1,0 +1,1 @@
+export type EvidenceAdapters = Record<string, never>;

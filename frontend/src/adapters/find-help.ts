@@ -1,0 +1,1 @@
+export type FindHelpAdapters = Record<string, never>;

@@ -1,0 +1,1 @@
+export type LauncherAdapters = Record<string, never>;

@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const checkInSlice = createSlice({ name: 'checkIn', initialState: {}, reducers: {} });

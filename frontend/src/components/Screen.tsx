@@ -1,0 +1,73 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useContext, type ReactElement, type ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors, spacing } from '../theme';
+import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+import { useScreenSize } from './use-screen-size';
+
+interface ScreenProps extends ScreenHeaderProps {
+  testID: string;
+  children: ReactNode;
+  /** Stays above the keyboard and the home bar. */
+  footer?: ReactNode;
+  /** False for a screen that renders its own virtualised list. */
+  isScrollable?: boolean;
+  isPadded?: boolean;
+}
+
+export function Screen({
+  testID,
+  children,
+  footer,
+  isScrollable = true,
+  isPadded = true,
+  ...headerProps
+}: ScreenProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const { isShort, hasLargeText } = useScreenSize();
+  // A fixed footer with large text would cover most of a short screen.
+  const isFooterScrolled = isScrollable && isShort && hasLargeText;
+  const contentStyle = [styles.content, isPadded && styles.padded];
+
+  return (
+    <View
+      testID={testID}
+      style={[styles.screen, { paddingTop: insets.top, paddingBottom: isAboveTabBar ? 0 : insets.bottom }]}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <ScreenHeader {...headerProps} />
+        {isScrollable ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            style={styles.fill}
+            contentContainerStyle={[contentStyle, styles.scrollContent]}
+          >
+            {children}
+            {isFooterScrolled && footer ? <View style={styles.scrolledFooter}>{footer}</View> : null}
+          </ScrollView>
+        ) : (
+          <View style={[styles.fill, contentStyle]}>{children}</View>
+        )}
+        {!isFooterScrolled && footer ? <View style={styles.footer}>{footer}</View> : null}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.background },
+  fill: { flex: 1 },
+  content: { gap: spacing.lg, paddingTop: spacing.xs },
+  padded: { paddingHorizontal: spacing.xl },
+  scrollContent: { flexGrow: 1, paddingBottom: spacing.xl },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.xl,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.md,
+  },
+  scrolledFooter: { gap: spacing.sm, marginTop: 'auto' },
+});

@@ -1,0 +1,21 @@
+import { parsePhoneNumberFromString } from 'libphonenumber-js/max';
+
+export type PhoneNumberProblem = 'invalid' | 'notMobile' | 'notSouthAfrican';
+
+type ParsedMobileNumber =
+  { phone: string; problem?: undefined } | { phone?: undefined; problem: PhoneNumberProblem };
+
+/** Parses a number as people type it into E.164, or says why it cannot receive our SMS. */
+export function parseMobileNumber(input: string): ParsedMobileNumber {
+  const number = parsePhoneNumberFromString(input, 'ZA');
+  if (!number?.isValid()) return { problem: 'invalid' };
+  if (number.country !== 'ZA') return { problem: 'notSouthAfrican' };
+  if (!number.getType()?.endsWith('MOBILE')) return { problem: 'notMobile' };
+  return { phone: number.number };
+}
+
+export function formatPhoneNumber(phone: string): string {
+  const number = parsePhoneNumberFromString(phone, 'ZA');
+  if (!number) return phone;
+  return number.country === 'ZA' ? number.formatNational() : number.formatInternational();
+}

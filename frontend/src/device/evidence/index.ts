@@ -1,0 +1,5 @@
+import type { EvidenceAdapters } from '../../adapters/evidence';
+
+export function createDeviceEvidenceAdapters(): EvidenceAdapters {
+  return {};
+}

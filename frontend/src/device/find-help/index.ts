@@ -1,0 +1,5 @@
+import type { FindHelpAdapters } from '../../adapters/find-help';
+
+export function createDeviceFindHelpAdapters(): FindHelpAdapters {
+  return {};
+}

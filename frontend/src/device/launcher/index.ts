@@ -1,0 +1,5 @@
+import type { LauncherAdapters } from '../../adapters/launcher';
+
+export function createDeviceLauncherAdapters(): LauncherAdapters {
+  return {};
+}

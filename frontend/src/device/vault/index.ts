@@ -1,0 +1,5 @@
+import type { VaultAdapters } from '../../adapters/vault';
+
+export function createDeviceVaultAdapters(): VaultAdapters {
+  return {};
+}

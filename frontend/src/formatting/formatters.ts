@@ -1,0 +1,80 @@
+import { TZDate } from '@date-fns/tz';
+import { format } from 'date-fns/format';
+import type { i18n as I18n } from 'i18next';
+
+export const SAST_TIME_ZONE = 'Africa/Johannesburg';
+
+const MONTH_KEYS = [
+  'january',
+  'february',
+  'march',
+  'april',
+  'may',
+  'june',
+  'july',
+  'august',
+  'september',
+  'october',
+  'november',
+  'december',
+] as const;
+
+/** A Date, milliseconds since the Unix epoch, or an ISO 8601 string. */
+type DateInput = Date | number | string;
+
+export interface Formatters {
+  formatDate: (date: DateInput) => string;
+  formatTime: (date: DateInput) => string;
+  formatDateTime: (date: DateInput) => string;
+  formatSize: (sizeBytes: number) => string;
+  formatDistance: (distanceKm: number) => string;
+  formatDuration: (durationMs: number) => string;
+}
+
+export function toSastDate(date: DateInput): TZDate {
+  return new TZDate(new Date(date).getTime(), SAST_TIME_ZONE);
+}
+
+function formatTime(date: DateInput): string {
+  return format(toSastDate(date), 'HH:mm');
+}
+
+function formatDuration(durationMs: number): string {
+  const totalSeconds = Math.max(0, Math.floor(durationMs / 1000));
+  const hours = Math.floor(totalSeconds / 3600);
+  const minutes = String(Math.floor(totalSeconds / 60) % 60);
+  const seconds = String(totalSeconds % 60).padStart(2, '0');
+  return hours > 0 ? `${hours}:${minutes.padStart(2, '0')}:${seconds}` : `${minutes}:${seconds}`;
+}
+
+/** Month names come from the locale files, because Hermes may lack isiXhosa and Sesotho. */
+export function createFormatters(i18n: I18n): Formatters {
+  const formatQuantity = (quantity: number): string =>
+    String(quantity < 10 ? Math.round(quantity * 10) / 10 : Math.round(quantity)).replace(
+      '.',
+      i18n.t('decimalSeparator'),
+    );
+
+  const formatDate = (date: DateInput): string => {
+    const sastDate = toSastDate(date);
+    const monthKey = MONTH_KEYS[sastDate.getMonth()];
+    if (!monthKey) throw new RangeError(`date=${String(date)} is not a valid date`);
+    return `${sastDate.getDate()} ${i18n.t(`months.${monthKey}`)} ${sastDate.getFullYear()}`;
+  };
+
+  return {
+    formatDate,
+    formatTime,
+    formatDuration,
+    formatDateTime: (date) => `${formatDate(date)}, ${formatTime(date)}`,
+    formatSize(sizeBytes) {
+      if (sizeBytes < 1024) return `${sizeBytes} B`;
+      const sizeKb = sizeBytes / 1024;
+      return sizeKb < 1000 ? `${formatQuantity(sizeKb)} KB` : `${formatQuantity(sizeKb / 1024)} MB`;
+    },
+    formatDistance(distanceKm) {
+      const distanceM = Math.round(distanceKm * 100) * 10;
+      return distanceM < 1000 ? `${distanceM} m` : `${formatQuantity(distanceKm)} km`;
+    },
+  };
+}

@@ -1,0 +1,48 @@
+import { useEffect, useState } from 'react';
+
+import type { PermissionName, PermissionStatus } from '../adapters/platform';
+import { useAdapters } from '../runtime/hooks';
+import { logError } from '../runtime/log-error';
+
+interface Permission {
+  /** Null until the first check completes. */
+  status: PermissionStatus | null;
+  /** Shows the system prompt, or the system settings if the permission is blocked. */
+  request: () => Promise<PermissionStatus>;
+}
+
+const changeListeners = new Set<() => void>();
+
+/** Checks again on each return to the app, since the system settings can revoke a permission. */
+export function usePermission(name: PermissionName): Permission {
+  const { permissions, appState, linking } = useAdapters().platform;
+  const [status, setStatus] = useState<PermissionStatus | null>(null);
+
+  useEffect(() => {
+    const refreshStatus = (): void => {
+      permissions
+        .getStatus(name)
+        .then(setStatus, (error: unknown) => logError(`Checking permission ${name}`, error));
+    };
+    refreshStatus();
+    changeListeners.add(refreshStatus);
+    const unsubscribe = appState.subscribe((appStatus) => {
+      if (appStatus === 'active') refreshStatus();
+    });
+    return () => {
+      changeListeners.delete(refreshStatus);
+      unsubscribe();
+    };
+  }, [name, permissions, appState]);
+
+  const request = async (): Promise<PermissionStatus> => {
+    if (status === 'blocked') {
+      await linking.openAppSettings();
+      return status;
+    }
+    const nextStatus = await permissions.request(name);
+    changeListeners.forEach((refreshStatus) => refreshStatus());
+    return nextStatus;
+  };
+  return { status, request };
+}

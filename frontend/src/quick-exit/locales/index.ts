@@ -1,0 +1,7 @@
+import af from './af.json';
+import en from './en.json';
+import st from './st.json';
+import xh from './xh.json';
+import zu from './zu.json';
+
+export const quickExitLocales = { en, zu, xh, af, st };

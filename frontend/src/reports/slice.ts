@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const reportsSlice = createSlice({ name: 'reports', initialState: {}, reducers: {} });

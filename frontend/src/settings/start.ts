@@ -1,0 +1,3 @@
+import type { StartFeature } from '../runtime/runtime';
+
+export const startSettings: StartFeature = () => () => undefined;
