@@ -1,0 +1,5 @@
+"""The staff Celery tasks."""
+
+from nawe.tasks import TaskDefinition
+
+TASKS: list[TaskDefinition] = []
