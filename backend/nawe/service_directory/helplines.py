@@ -1,0 +1,63 @@
+"""The national helplines of content/helplines.json, and their rows in the directory."""
+
+from datetime import date
+from functools import cache
+from pathlib import Path
+
+from pydantic import BaseModel, ConfigDict
+from pydantic.alias_generators import to_camel
+
+from nawe.service_directory.enums import (
+    LocationPrecision,
+    ServiceCategory,
+    ServiceKind,
+    Verification,
+)
+from nawe.service_directory.hours import HOURS_ALWAYS_OPEN
+
+HELPLINES_PATH = Path(__file__).parents[3] / "content" / "helplines.json"
+
+
+class Helpline(BaseModel):
+    model_config = ConfigDict(alias_generator=to_camel, frozen=True)
+
+    id: str
+    number: str
+    category: ServiceCategory
+    is_open_24_hours: bool
+    name: dict[str, str]
+
+
+class _HelplineFile(BaseModel):
+    model_config = ConfigDict(alias_generator=to_camel, frozen=True)
+
+    source_date: date
+    helplines: tuple[Helpline, ...]
+
+
+@cache
+def _load_file() -> _HelplineFile:
+    return _HelplineFile.model_validate_json(HELPLINES_PATH.read_bytes())
+
+
+def load_helplines() -> tuple[Helpline, ...]:
+    return _load_file().helplines
+
+
+def build_helpline_rows() -> list[dict[str, object]]:
+    """Return one `service_points` row for each helpline."""
+    return [
+        {
+            "id": helpline.id,
+            "name": helpline.name["en"],
+            "category": helpline.category.value,
+            "kind": ServiceKind.HELPLINE.value,
+            "location_precision": LocationPrecision.NATIONAL.value,
+            "phone": helpline.number,
+            "hours": HOURS_ALWAYS_OPEN if helpline.is_open_24_hours else None,
+            "source": "Published national helplines",
+            "source_date": _load_file().source_date,
+            "verification": Verification.REGISTER.value,
+        }
+        for helpline in load_helplines()
+    ]
