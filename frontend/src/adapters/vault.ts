@@ -1,10 +1,3 @@
-export interface KeyPair {
-  /** Raw 32-byte X25519 public key. */
-  publicKey: Uint8Array;
-  /** Raw 32-byte X25519 private key. */
-  privateKey: Uint8Array;
-}
-
 export interface AesGcmParameters {
   key: Uint8Array;
   nonce: Uint8Array;
@@ -58,7 +51,7 @@ export interface FilesAdapter {
   getAvailableBytes(): Promise<number>;
   /** Returns null if no file exists at `uri`. */
   getSize(uri: string): Promise<number | null>;
-  /** Returns the names of the direct children, or an empty list for a missing directory. */
+  /** Returns the last URI segment of each child, or an empty list for a missing directory. */
   listDirectory(uri: string): Promise<string[]>;
   openReader(uri: string): Promise<FileReader>;
   /** Creates the file and its parent directories. Truncates unless `append` is set. */

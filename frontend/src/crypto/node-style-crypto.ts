@@ -1,7 +1,7 @@
 import { hex } from '@scure/base';
 
 import type { CryptoAdapter } from '../adapters/vault';
-import { KEY_SIZE_BYTES } from './aesGcm';
+import { KEY_SIZE_BYTES } from './aes-gcm';
 import { concatBytes } from './bytes';
 
 // DER prefixes of RFC 8410 that turn a raw X25519 key into PKCS #8 and SPKI.
