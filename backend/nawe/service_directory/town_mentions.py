@@ -16,7 +16,8 @@ MIN_CITY_POPULATION = 300_000
 ORDINARY_WORDS = frozenset(
     {"the", "die", "danger", "hope", "love", "pain", "court", "hospital", "church", "school",
      "town", "city", "village", "home", "huis", "dorp", "kerk", "hof", "nood", "vrede", "khaya",
-     "ekhaya", "mpilo", "thuso", "kapa", "goli", "natal", "springs", "case", "general", "time"}
+     "ekhaya", "mpilo", "thuso", "kapa", "goli", "natal", "springs", "case", "general", "time",
+     "retreat", "nkantolo", "nkundla", "enkantolo", "enkundleni", "endlini", "edolobheni", "ecaweni"}
 )  # fmt: skip
 
 
@@ -41,7 +42,7 @@ def _match_key(index: LocalityIndex, key: str, *, follows_preposition: bool) -> 
         return None
     is_locative = key.startswith(LOCATIVE_PREFIXES)
     keys = [key, *build_stem_keys(key)] if is_locative else [key]
-    candidates = {locality for known in keys for locality in index.find_by_name(known)}
+    candidates = {locality for known in set(keys) - ORDINARY_WORDS for locality in index.find_by_name(known)}
     if not candidates:
         return None
     best = max(candidates, key=lambda locality: locality.population)

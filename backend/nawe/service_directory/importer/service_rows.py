@@ -70,7 +70,7 @@ def parse_service_row(row: TableRow, localities: LocalityIndex, default_category
     if exact_point is not None:
         point, province = exact_point, check_location(exact_point, province)
         location_doubt = _find_location_doubt(point, town, province, localities)
-    elif town is not None:
+    elif town := town or (None if is_confidential else _find_address_town(row, province, localities)):
         locality = localities.resolve_town(town, province)
         point, province, town = locality.point, locality.province, locality.name
     else:
@@ -128,6 +128,13 @@ def _build_display_name(
     if category is ServiceCategory.POLICE and not re.search(r"(?i)\b(police|saps)\b", name):
         return f"{fix_capitals(name)} Police Station"
     return name
+
+
+def _find_address_town(row: TableRow, province: Province | None, localities: LocalityIndex) -> str | None:
+    """Return the last part of the address that is a known place, such as "Mthatha 5100"."""
+    parts = [part.strip(" 0123456789") for part in row.get_value("address").split(",")]
+    towns = (part for part in reversed(parts) if build_name_key(part) not in PROVINCE_BY_KEY)
+    return next((town for town in towns if localities.find_by_name(town, province)), None)
 
 
 def _find_location_doubt(

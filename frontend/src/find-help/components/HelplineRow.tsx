@@ -1,0 +1,49 @@
+import Copy from 'lucide-react-native/icons/copy';
+import Phone from 'lucide-react-native/icons/phone';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '../../components/Banner';
+import { IconBadge } from '../../components/IconBadge';
+import { ListRow } from '../../components/ListRow';
+import { Text } from '../../components/Text';
+import { useAdapters } from '../../runtime/hooks';
+import { logError } from '../../runtime/log-error';
+import { useAppSelector } from '../../store/hooks';
+import type { Helpline } from '../helplines';
+import { useOpenLink } from '../use-open-link';
+
+export function HelplineRow({ helpline }: { helpline: Helpline }): ReactElement {
+  const { t } = useTranslation('findHelp');
+  const language = useAppSelector((state) => state.account.language);
+  const { clipboard } = useAdapters().platform;
+  const { failureMessage, dialNumber } = useOpenLink();
+  const [isCopied, setIsCopied] = useState(false);
+  // Some phones refuse `*` and `#` in a tel: link.
+  const isUssdCode = helpline.number.startsWith('*');
+  const isEmergency = helpline.id === 'emergency';
+  const terms = [helpline.isFree && t('helplines.free'), helpline.isOpen24Hours && t('helplines.alwaysOpen')];
+
+  const copyCode = (): void => {
+    clipboard.setText(helpline.number).then(
+      () => setIsCopied(true),
+      (error: unknown) => logError('Copying a USSD code', error),
+    );
+  };
+
+  return (
+    <ListRow
+      testID={`helpline-${helpline.id}`}
+      title={helpline.name[language]}
+      subtitle={helpline.purpose[language]}
+      trailing={<IconBadge icon={isUssdCode ? Copy : Phone} tone={isEmergency ? 'danger' : 'primary'} />}
+      onPress={isUssdCode ? copyCode : () => dialNumber(helpline.number)}
+    >
+      <Text variant="captionStrong" color={isEmergency ? 'error' : 'primary'}>
+        {[helpline.number, ...terms].filter(Boolean).join(' · ')}
+      </Text>
+      {isCopied && <Banner tone="success" message={t('helplines.copied')} />}
+      {failureMessage && <Banner testID="link-failed" tone="danger" message={failureMessage} />}
+    </ListRow>
+  );
+}

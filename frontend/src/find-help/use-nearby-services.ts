@@ -1,0 +1,82 @@
+import { skipToken, useQuery } from '@tanstack/react-query';
+
+import type { Coordinates } from '../adapters/find-help';
+import { searchServices, type SearchServicesData, type ServiceSearchResponse } from '../api/generated';
+import { useAdapters, useIsOnline } from '../runtime/hooks';
+import { useAppDispatch, useAppSelector } from '../store/hooks';
+import { roundCoordinates } from './geo';
+import { DEFAULT_RADIUS_KM, sortByDistance, type NearbyService, type ServiceFilter } from './services';
+import { findCachedList, listCached } from './slice';
+
+const STALE_TIME_MS = 5 * 60_000;
+
+export type NearbyServices = { services: NearbyService[] } & (
+  | { status: 'idle' | 'loading' }
+  | { status: 'live'; radiusKm: number }
+  | { status: 'cached'; savedAtMs: number; retry: () => void }
+  | { status: 'failed'; error: unknown; retry: () => void }
+);
+
+function buildQuery(origin: Coordinates, filter: ServiceFilter): SearchServicesData['query'] {
+  const area = { ...roundCoordinates(origin), radiusKm: DEFAULT_RADIUS_KM };
+  if (filter === 'all') return area;
+  return filter === 'care_centre' ? { ...area, kind: filter } : { ...area, category: filter };
+}
+
+/** Searches around `origin`. Offline or after a failure, it gives the cached list if there is one. */
+export function useNearbyServices({
+  origin,
+  filter,
+}: {
+  origin: Coordinates | null;
+  filter: ServiceFilter;
+}): NearbyServices {
+  const { clock } = useAdapters().platform;
+  const isOnline = useIsOnline();
+  const dispatch = useAppDispatch();
+  const cachedList = findCachedList(
+    useAppSelector((state) => state.findHelp),
+    filter,
+  );
+  const query = origin && buildQuery(origin, filter);
+
+  const search = useQuery({
+    // `isOnline` in the key repeats the search when the connection returns.
+    queryKey: ['nearby-services', query, isOnline],
+    staleTime: STALE_TIME_MS,
+    queryFn:
+      query === null
+        ? skipToken
+        : async ({ signal }): Promise<ServiceSearchResponse> => {
+            const { data } = await searchServices({ query, signal });
+            if (data.services.length > 0) {
+              dispatch(
+                listCached({ filter, list: { services: data.services, savedAtMs: clock.getWallTimeMs() } }),
+              );
+            }
+            return data;
+          },
+  });
+  const retry = (): void => {
+    if (query) void search.refetch();
+  };
+
+  if (search.data && !search.isError) {
+    return {
+      status: 'live',
+      radiusKm: search.data.radiusKm,
+      services: sortByDistance(search.data.services, origin),
+    };
+  }
+  // A weak signal takes up to 20 s to fail, so the cached list shows from the first moment offline.
+  if (cachedList && (!isOnline || search.isError)) {
+    return {
+      status: 'cached',
+      savedAtMs: cachedList.savedAtMs,
+      retry,
+      services: sortByDistance(cachedList.services, origin),
+    };
+  }
+  if (search.isError) return { status: 'failed', error: search.error, retry, services: [] };
+  return { status: query ? 'loading' : 'idle', services: [] };
+}

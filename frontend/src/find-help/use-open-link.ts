@@ -1,0 +1,30 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAdapters } from '../runtime/hooks';
+
+interface LinkOpener {
+  /** Says what to do instead, after no app could open the last link. */
+  failureMessage: string | null;
+  dialNumber: (number: string) => void;
+  openDirections: (destination: string) => void;
+}
+
+export function useOpenLink(): LinkOpener {
+  const { t } = useTranslation('findHelp');
+  const { t: tCommon } = useTranslation();
+  const { platform, findHelp } = useAdapters();
+  const [failureMessage, setFailureMessage] = useState<string | null>(null);
+
+  const openUrl = (url: string, message: string): void => {
+    setFailureMessage(null);
+    platform.linking.openUrl(url).catch(() => setFailureMessage(message));
+  };
+  return {
+    failureMessage,
+    dialNumber: (number) =>
+      openUrl(`tel:${number.replaceAll(' ', '')}`, tCommon('emergency.failed', { number })),
+    openDirections: (destination) =>
+      openUrl(findHelp.buildDirectionsUrl(destination), t('service.directionsFailed')),
+  };
+}
