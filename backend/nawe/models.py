@@ -2,6 +2,7 @@
 
 import nawe.accounts.models
 import nawe.alerts.models
+import nawe.check_ins.models
 import nawe.reports.models
 import nawe.service_directory.models
 import nawe.sms.models

@@ -1,0 +1,32 @@
+"""The background loops of alerts in an API process."""
+
+import asyncio
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from functools import partial
+
+from fastapi import FastAPI
+
+from nawe.alerts.escalation import escalate_unattended_alerts
+from nawe.alerts.pipeline import AlertPipeline
+from nawe.background import run_periodically
+from nawe.check_ins.service import expire_check_ins
+from nawe.runtime import Runtime
+
+POLL_INTERVAL_SECONDS = 1
+
+
+@asynccontextmanager
+async def lifespan(app: FastAPI, runtime: Runtime) -> AsyncIterator[None]:
+    pipeline = app.state.alert_pipeline = AlertPipeline(runtime)
+    pipeline_task = asyncio.create_task(pipeline.run())
+    try:
+        async with (
+            run_periodically(pipeline.hub.poll, POLL_INTERVAL_SECONDS),
+            run_periodically(partial(escalate_unattended_alerts, runtime), POLL_INTERVAL_SECONDS),
+            run_periodically(partial(expire_check_ins, runtime), POLL_INTERVAL_SECONDS),
+        ):
+            yield
+    finally:
+        pipeline_task.cancel()
+        await asyncio.wait([pipeline_task])

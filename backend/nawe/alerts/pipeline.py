@@ -1,0 +1,62 @@
+"""The write path of one API process: starts, pings and audio are committed in groups."""
+
+import asyncio
+from collections.abc import Sequence
+from typing import Annotated
+
+from fastapi import Depends
+from starlette.requests import HTTPConnection
+
+from nawe.alerts.access import PhoneIdentity
+from nawe.alerts.audio import AudioChunk
+from nawe.alerts.batching import Batcher
+from nawe.alerts.hub import AlertHub
+from nawe.alerts.media import MediaItem, store_media
+from nawe.alerts.schemas.phone import StartAlertRequest
+from nawe.alerts.starting import AlertStart, start_alerts
+from nawe.clock import get_current_time
+from nawe.errors import ApiError
+from nawe.runtime import Runtime
+
+
+class AlertPipeline:
+    """Each method returns only after the commit. Starts have their own queue, so audio never delays one."""
+
+    def __init__(self, runtime: Runtime) -> None:
+        self.runtime = runtime
+        self.hub = AlertHub(runtime)
+        self._starts: Batcher[AlertStart, None] = Batcher(self._commit_starts)
+        self._media: Batcher[MediaItem, None] = Batcher(self.commit_media)
+
+    async def run(self) -> None:
+        async with asyncio.TaskGroup() as tasks:
+            tasks.create_task(self.hub.run())
+            tasks.create_task(self._starts.run())
+            tasks.create_task(self._media.run())
+
+    async def start_alert(self, phone: PhoneIdentity, request: StartAlertRequest) -> None:
+        await self._starts.submit(AlertStart(phone.session_id, request, get_current_time()))
+
+    async def add_media(self, item: MediaItem) -> None:
+        await self._media.submit(item)
+
+    async def commit_media(self, items: Sequence[MediaItem]) -> list[ApiError | None]:
+        async with self.runtime.sessions.begin() as db:
+            results = await store_media(db, items)
+        self.hub.announce_media(
+            ping_alert_ids={item.alert_id for item in items if not isinstance(item.content, AudioChunk)},
+            audio_alert_ids={item.alert_id for item in items if isinstance(item.content, AudioChunk)},
+        )
+        return results
+
+    async def _commit_starts(self, starts: Sequence[AlertStart]) -> list[ApiError | None]:
+        async with self.runtime.sessions.begin() as db:
+            return await start_alerts(self.runtime, db, starts)
+
+
+async def _get_pipeline(connection: HTTPConnection) -> AlertPipeline:
+    pipeline: AlertPipeline = connection.app.state.alert_pipeline
+    return pipeline
+
+
+CurrentPipeline = Annotated[AlertPipeline, Depends(_get_pipeline)]

@@ -1,0 +1,80 @@
+"""The tracking page's socket and its HTTP twin. The token travels in a body, never in an address."""
+
+import asyncio
+
+from fastapi import APIRouter, Response, WebSocket
+
+from nawe.alerts.access import create_not_found_error, find_tracked_alert_id
+from nawe.alerts.media import load_trail
+from nawe.alerts.pipeline import AlertPipeline, CurrentPipeline
+from nawe.alerts.schemas.common import HeartbeatFrame
+from nawe.alerts.schemas.tracking import TrackingRequest, TrackingUpdateFrame
+from nawe.alerts.snapshots import load_snapshot
+from nawe.alerts.sockets import FrameSocket, parse_frame
+from nawe.alerts.views import TRACKING_LIFETIME, TRACKING_TRAIL_LENGTH, build_tracking_update
+from nawe.clock import get_current_time
+from nawe.dependencies import CurrentRuntime, DbSession
+from nawe.errors import ApiError
+
+router = APIRouter(prefix="/tracking", tags=["tracking"])
+
+
+@router.post("/alert")
+async def get_tracked_alert(
+    request: TrackingRequest, response: Response, runtime: CurrentRuntime, db: DbSession
+) -> TrackingUpdateFrame:
+    response.headers["Cache-Control"] = "no-store"
+    alert_id = await find_tracked_alert_id(runtime, db, request.token)
+    trail = await load_trail(db, alert_id, TRACKING_TRAIL_LENGTH)
+    return build_tracking_update(
+        await load_snapshot(db, alert_id), trail, runtime.settings.control_room_phone
+    )
+
+
+@router.websocket("/socket")
+async def serve_tracking_socket(websocket: WebSocket, pipeline: CurrentPipeline) -> None:
+    socket = FrameSocket(websocket)
+    await socket.serve(_serve_tracking_page(socket, pipeline))
+
+
+async def _serve_tracking_page(socket: FrameSocket, pipeline: AlertPipeline) -> None:
+    token = await socket.receive_token()
+    async with asyncio.TaskGroup() as tasks:
+        tasks.create_task(_send_updates(socket, pipeline, token))
+        while True:
+            try:
+                parse_frame(HeartbeatFrame, await socket.receive_message())
+            except ApiError as error:
+                await socket.send_error(error)
+            else:
+                await socket.send_heartbeat()
+
+
+async def _send_updates(socket: FrameSocket, pipeline: AlertPipeline, token: str) -> None:
+    runtime = pipeline.runtime
+    async with runtime.sessions() as db:
+        alert_id = await find_tracked_alert_id(runtime, db, token)
+        unsent_trail = await load_trail(db, alert_id, TRACKING_TRAIL_LENGTH)
+    last_reading = unsent_trail[-1] if unsent_trail else None
+    sent_alert = None
+    with pipeline.hub.open_subscription() as subscription:
+        snapshot = await pipeline.hub.subscribe(subscription, alert_id)
+        while True:
+            if snapshot.reading is not None and snapshot.reading != last_reading:
+                last_reading = snapshot.reading
+                unsent_trail.append(last_reading)
+            seconds_to_expiry = (
+                snapshot.alert.started_at + TRACKING_LIFETIME - get_current_time()
+            ).total_seconds()
+            update = build_tracking_update(snapshot, unsent_trail, runtime.settings.control_room_phone)
+            unsent_trail = []
+            if update.alert != sent_alert:
+                sent_alert = update.alert
+                await socket.send_frame(update)
+            changes = await subscription.wait_for_changes(
+                seconds_to_expiry if seconds_to_expiry > 0 else None
+            )
+            changed_snapshot = changes.get(alert_id, snapshot)
+            if changed_snapshot is None:
+                raise create_not_found_error()
+            snapshot = changed_snapshot
