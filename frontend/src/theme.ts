@@ -30,6 +30,16 @@ export const colors = {
 
 export type ColorName = keyof typeof colors;
 
+/** The calculator shares nothing with the app's look. */
+export const calculatorColors = {
+  background: '#17181C',
+  text: '#FFFFFF',
+  mutedText: '#A9ADB8',
+  digitKey: '#2A2C33',
+  functionKey: '#454853',
+  operatorKey: '#2F5FD0',
+} as const;
+
 export type Tone = 'primary' | 'neutral' | 'success' | 'warning' | 'danger';
 
 export const tones: Record<Tone, { foreground: string; background: string; border: string }> = {

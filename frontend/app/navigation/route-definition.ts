@@ -6,7 +6,7 @@ type RouteAccess = 'public' | 'signed-in' | 'pin';
 export interface RouteDefinition {
   access: RouteAccess;
   /** Requires the screen on first use, which keeps it out of the start-up path. */
-  getComponent(): ComponentType;
+  getComponent: () => ComponentType;
 }
 
 export type RouteDefinitions<ParamList> = Record<keyof ParamList, RouteDefinition>;

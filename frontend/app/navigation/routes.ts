@@ -1,6 +1,7 @@
 import { casesRoutes, type CasesParamList } from '../cases/routes';
 import { chatRoutes, type ChatParamList } from '../chat/routes';
 import { checkInRoutes, type CheckInParamList } from '../check-in/routes';
+import { contactsRoutes, type ContactsParamList } from '../contacts/routes';
 import { findHelpRoutes, type FindHelpParamList } from '../find-help/routes';
 import { guidesRoutes, type GuidesParamList } from '../guides/routes';
 import { lockRoutes, type LockParamList } from '../lock/routes';
@@ -9,11 +10,12 @@ import { reportsRoutes, type ReportsParamList } from '../reports/routes';
 import { safetyPlanRoutes, type SafetyPlanParamList } from '../safety-plan/routes';
 import { settingsRoutes, type SettingsParamList } from '../settings/routes';
 import { vaultRoutes, type VaultParamList } from '../vault/routes';
-import type { RouteDefinitions } from './route-definition';
+import type { RouteDefinition } from './route-definition';
 
 type FeatureParamList = CasesParamList &
   ChatParamList &
   CheckInParamList &
+  ContactsParamList &
   FindHelpParamList &
   GuidesParamList &
   LockParamList &
@@ -26,13 +28,13 @@ type FeatureParamList = CasesParamList &
 export type RootParamList = FeatureParamList & {
   Tabs: undefined;
   Onboarding: undefined;
-  Contacts: undefined;
 };
 
-export const featureRoutes: RouteDefinitions<FeatureParamList> = {
+export const featureRoutes: Record<string, RouteDefinition> = {
   ...casesRoutes,
   ...chatRoutes,
   ...checkInRoutes,
+  ...contactsRoutes,
   ...findHelpRoutes,
   ...guidesRoutes,
   ...lockRoutes,
@@ -42,3 +44,7 @@ export const featureRoutes: RouteDefinitions<FeatureParamList> = {
   ...settingsRoutes,
   ...vaultRoutes,
 };
+
+export function findRoute(name: string): RouteDefinition | undefined {
+  return featureRoutes[name];
+}

@@ -1,7 +1,9 @@
 import { useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
+import { useService } from '../runtime/hooks';
 import { colors, fonts, radii, sizes, spacing } from '../theme';
+import { getVault } from '../vault/get-vault';
 import { FieldFrame } from './FieldFrame';
 
 export interface FieldProps extends TextInputProps {
@@ -20,8 +22,10 @@ export function Field({
   style,
   onFocus,
   onBlur,
+  onChangeText,
   ...inputProps
 }: FieldProps): ReactElement {
+  const vault = useService(getVault);
   const [isFocused, setIsFocused] = useState(false);
   return (
     <FieldFrame testID={testID} label={label} error={error} hint={hint}>
@@ -36,6 +40,11 @@ export function Field({
         selectionColor={colors.accentLight}
         cursorColor={colors.primary}
         {...inputProps}
+        onChangeText={(text) => {
+          // The keyboard's touches do not reach the app, so typing has to postpone the idle lock.
+          vault.autoLock.recordActivity();
+          onChangeText?.(text);
+        }}
         onFocus={(event) => {
           setIsFocused(true);
           onFocus?.(event);

@@ -1,15 +1,14 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js/max';
 
-export type PhoneNumberProblem = 'invalid' | 'notMobile' | 'notSouthAfrican';
+type PhoneNumberProblem = 'invalid' | 'notMobile';
 
 type ParsedMobileNumber =
   { phone: string; problem?: undefined } | { phone?: undefined; problem: PhoneNumberProblem };
 
-/** Parses a number as people type it into E.164, or says why it cannot receive our SMS. */
+/** Parses a number as people type it into E.164, or says why it cannot receive an SMS. */
 export function parseMobileNumber(input: string): ParsedMobileNumber {
   const number = parsePhoneNumberFromString(input, 'ZA');
   if (!number?.isValid()) return { problem: 'invalid' };
-  if (number.country !== 'ZA') return { problem: 'notSouthAfrican' };
   if (!number.getType()?.endsWith('MOBILE')) return { problem: 'notMobile' };
   return { phone: number.number };
 }

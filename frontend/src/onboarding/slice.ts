@@ -4,25 +4,24 @@ export const ONBOARDING_STEPS = [
   'language',
   'notice',
   'phone',
-  'code',
+  'vault',
   'name',
-  'pin',
-  'recovery-code',
   'contacts',
   'location',
   'microphone',
   'quick-exit',
+  'complete',
 ] as const;
 
 export type OnboardingStep = (typeof ONBOARDING_STEPS)[number];
 
-interface CodeRequest {
+export interface CodeRequest {
   phone: string;
   requestedAtMs: number;
 }
 
 interface OnboardingState {
-  step: OnboardingStep | 'complete';
+  step: OnboardingStep;
   codeRequest: CodeRequest | null;
 }
 
@@ -32,14 +31,14 @@ export const onboardingSlice = createSlice({
   name: 'onboarding',
   initialState,
   reducers: {
-    stepChanged(state, action: PayloadAction<OnboardingState['step']>) {
+    stepChanged(state, action: PayloadAction<OnboardingStep>) {
       state.step = action.payload;
+      state.codeRequest = null;
     },
-    codeRequested(state, action: PayloadAction<CodeRequest>) {
+    codeRequestChanged(state, action: PayloadAction<CodeRequest | null>) {
       state.codeRequest = action.payload;
-      state.step = 'code';
     },
   },
 });
 
-export const { stepChanged, codeRequested } = onboardingSlice.actions;
+export const { stepChanged, codeRequestChanged } = onboardingSlice.actions;

@@ -2,6 +2,7 @@ import { QueryClient } from '@tanstack/react-query';
 
 import { loadSession } from '../account/session';
 import type { Adapters } from '../adapters';
+import { client } from '../api/generated/client.gen';
 import { createHttpClient } from '../api/http';
 import { createI18n } from '../i18n/create-i18n';
 import { loadDeviceCipher } from '../store/device-cipher';
@@ -19,6 +20,7 @@ export async function createRuntime(adapters: Adapters): Promise<Runtime> {
     loadDeviceCipher(adapters),
   ]);
   const http = createHttpClient(platform, session);
+  client.setConfig({ axios: http, baseURL: platform.config.apiBaseUrl });
   const { store, flushStore } = await loadStore(await EncryptedStorage.open(platform, cipher));
   const i18n = await createI18n(store.getState().account.language);
   // `http` retries timeouts, and screens show the offline state instead of a paused request.

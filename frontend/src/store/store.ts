@@ -11,7 +11,6 @@ import { onboardingSlice } from '../onboarding/slice';
 import { quickExitSlice } from '../quick-exit/slice';
 import { reportsSlice } from '../reports/slice';
 import { settingsSlice } from '../settings/slice';
-import { vaultSlice } from '../vault/slice';
 import type { EncryptedStorage } from './encrypted-storage';
 import { storageStatusSlice, unreadableDataFound, writeFailed } from './storage-status-slice';
 
@@ -26,7 +25,6 @@ const persistedReducers = {
   quickExit: quickExitSlice.reducer,
   reports: reportsSlice.reducer,
   settings: settingsSlice.reducer,
-  vault: vaultSlice.reducer,
 };
 
 const reducers = { ...persistedReducers, storageStatus: storageStatusSlice.reducer };
@@ -34,7 +32,10 @@ const reducers = { ...persistedReducers, storageStatus: storageStatusSlice.reduc
 export type RootState = { [Name in keyof typeof reducers]: ReturnType<(typeof reducers)[Name]> };
 export type AppStore = Store<RootState>;
 
-/** Returns every persisted slice to its initial state. */
+/** Signing out or deleting the account must not end an open alert or reveal the app. */
+const SLICES_KEPT_ON_RESET = ['alerts', 'checkIn', 'quickExit'];
+
+/** Returns every other persisted slice to its initial state. */
 export const storeReset = createAction('store/reset');
 
 interface LoadedStore {
@@ -55,7 +56,8 @@ export async function loadStore(storage: EncryptedStorage): Promise<LoadedStore>
         timeout: 0,
         writeFailHandler: () => store.dispatch(writeFailed()),
       },
-      (state, action) => reducer(storeReset.match(action) ? undefined : state, action),
+      (state, action) =>
+        reducer(storeReset.match(action) && !SLICES_KEPT_ON_RESET.includes(key) ? undefined : state, action),
     );
   const persistingReducers = Object.fromEntries(
     Object.entries(persistedReducers).map(([key, reducer]) => [key, persistSlice(key, reducer)]),

@@ -1,0 +1,36 @@
+import { useLayoutEffect, type ReactElement } from 'react';
+
+import { usePanicHold } from '../../src/alerts/use-panic-hold';
+import { calculatorDismissed } from '../../src/quick-exit/slice';
+import { useService } from '../../src/runtime/hooks';
+import { logError } from '../../src/runtime/log-error';
+import { useAppDispatch } from '../../src/store/hooks';
+import { getVault } from '../../src/vault/get-vault';
+import { Calculator } from './Calculator';
+
+export function CalculatorScreen(): ReactElement {
+  const dispatch = useAppDispatch();
+  const vault = useService(getVault);
+  const { startHold, cancelHold } = usePanicHold();
+
+  useLayoutEffect(() => vault.lock(), [vault]);
+
+  // A wrong PIN, a lockout and a failure all look like an ordinary calculation.
+  const unlockWithPin = (pin: string): void => {
+    vault.unlock(pin).then(
+      ({ outcome }) => {
+        if (outcome === 'correct' || outcome === 'duress') dispatch(calculatorDismissed());
+      },
+      (error: unknown) => logError('Unlocking from the calculator', error),
+    );
+  };
+
+  return (
+    <Calculator
+      onPinEntered={unlockWithPin}
+      onDisplayHeld={() => dispatch(calculatorDismissed())}
+      onEqualsPressIn={startHold}
+      onEqualsPressOut={cancelHold}
+    />
+  );
+}

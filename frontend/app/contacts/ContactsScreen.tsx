@@ -1,0 +1,29 @@
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '../../src/components/Banner';
+import { EmptyState } from '../../src/components/EmptyState';
+import { Screen } from '../../src/components/Screen';
+import { Text } from '../../src/components/Text';
+import { useAppSelector } from '../../src/store/hooks';
+import { ContactList } from './ContactList';
+
+export function ContactsScreen(): ReactElement {
+  const { t } = useTranslation('contacts');
+  const { items, revision, syncedRevision } = useAppSelector((state) => state.contacts);
+  return (
+    <Screen testID="contacts-screen" title={t('title')}>
+      {items.length === 0 ? (
+        <EmptyState icon={Users} title={t('empty')} message={t('introduction')} />
+      ) : (
+        <Text color="textMuted">{t('introduction')}</Text>
+      )}
+      <ContactList />
+      {revision !== syncedRevision && (
+        <Banner testID="contacts-unsynced" tone="neutral" icon={CloudUpload} message={t('unsynced')} />
+      )}
+    </Screen>
+  );
+}

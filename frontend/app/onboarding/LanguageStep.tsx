@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { BrandMark } from '../../src/components/BrandMark';
+import { Button } from '../../src/components/Button';
+import { EmergencyCall } from '../../src/components/EmergencyCall';
+import { Screen } from '../../src/components/Screen';
+import { SectionLabel } from '../../src/components/SectionLabel';
+import { Text } from '../../src/components/Text';
+import { useScreenSize } from '../../src/components/use-screen-size';
+import { LanguageList } from '../../src/i18n/LanguageList';
+import { spacing } from '../../src/theme';
+import { StorageWarning } from '../tabs/StorageWarning';
+import { PublicLinks } from './PublicLinks';
+import type { StepProps } from './StepScreen';
+
+export function LanguageStep({ onContinue }: StepProps): ReactElement {
+  const { t } = useTranslation('onboarding');
+  const { t: tCommon } = useTranslation();
+  const { isShort } = useScreenSize();
+  return (
+    <Screen
+      testID="onboarding-language"
+      // Without this hint, a first tap on the quick exit would leave her with no way back.
+      headerLeft={
+        <Text
+          variant="caption"
+          color="textMuted"
+          align="right"
+          maxFontSizeMultiplier={1.2}
+          style={styles.hint}
+        >
+          {t('language.quickExitHint')}
+        </Text>
+      }
+      footer={
+        <>
+          <Button testID="onboarding-continue" label={tCommon('actions.continue')} onPress={onContinue} />
+          <EmergencyCall variant="link" />
+        </>
+      }
+    >
+      <View style={styles.brand}>
+        <BrandMark size={isShort ? 56 : 88} />
+        <Text role="heading" variant="display" style={styles.name}>
+          {t('language.appName')}
+        </Text>
+        <Text color="textMuted" align="center">
+          {t('language.tagline')}
+        </Text>
+      </View>
+      <StorageWarning />
+      <View style={styles.languages}>
+        <SectionLabel>{t('language.choose')}</SectionLabel>
+        <LanguageList />
+      </View>
+      <PublicLinks />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  hint: { fontSize: 12, lineHeight: 16 },
+  brand: { alignItems: 'center', gap: 2 },
+  name: { marginTop: spacing.sm },
+  languages: { gap: spacing.sm },
+});

@@ -1,0 +1,78 @@
+import BookOpen from 'lucide-react-native/icons/book-open';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { EmergencyCall } from '../../src/components/EmergencyCall';
+import { ListCard } from '../../src/components/ListCard';
+import { ListRow } from '../../src/components/ListRow';
+import { OfflineBanner } from '../../src/components/OfflineBanner';
+import { Screen } from '../../src/components/Screen';
+import { Text } from '../../src/components/Text';
+import { useAppSelector } from '../../src/store/hooks';
+import { CheckInCard } from '../check-in/CheckInCard';
+import { useOpenRoute } from '../navigation/hooks';
+import { findRoute } from '../navigation/routes';
+import { AlertReadiness } from '../panic/AlertReadiness';
+import { PanicButton } from '../panic/PanicButton';
+import { HomeTiles } from './HomeTiles';
+import { Readiness } from './Readiness';
+import { StorageWarning } from './StorageWarning';
+
+const SUPPORT_LINKS = [
+  { routeName: 'Guides', icon: BookOpen, testID: 'home-guides' },
+  { routeName: 'SafetyPlan', icon: ClipboardList, testID: 'home-safety-plan' },
+] as const;
+
+function Greeting(): ReactElement {
+  const { t } = useTranslation('home');
+  const displayName = useAppSelector((state) => state.account.displayName);
+  if (displayName === '')
+    return (
+      <Text role="heading" variant="title">
+        {t('greeting')}
+      </Text>
+    );
+  return (
+    <View accessible role="heading">
+      <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.25}>
+        {t('greeting')},
+      </Text>
+      <Text testID="home-display-name" variant="title" numberOfLines={1}>
+        {displayName}
+      </Text>
+    </View>
+  );
+}
+
+export function HomeScreen(): ReactElement {
+  const { t } = useTranslation('home');
+  const openRoute = useOpenRoute();
+  return (
+    <Screen testID="home-screen" headerLeft={<Greeting />}>
+      <View>
+        <PanicButton />
+        <Readiness />
+      </View>
+      <OfflineBanner message={t('offline')} />
+      <StorageWarning />
+      <AlertReadiness />
+      <HomeTiles />
+      <CheckInCard />
+      <ListCard>
+        {SUPPORT_LINKS.filter(({ routeName }) => findRoute(routeName)).map(({ routeName, icon, testID }) => (
+          <ListRow
+            key={routeName}
+            testID={testID}
+            icon={icon}
+            title={t(`links.${routeName}.title`)}
+            subtitle={t(`links.${routeName}.subtitle`)}
+            onPress={() => openRoute(routeName)}
+          />
+        ))}
+      </ListCard>
+      <EmergencyCall variant="link" />
+    </Screen>
+  );
+}

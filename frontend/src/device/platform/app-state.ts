@@ -1,0 +1,15 @@
+import { AppState } from 'react-native';
+
+import type { AppStateMonitor, AppStatus } from '../../adapters/platform';
+
+function toAppStatus(nativeStatus: string | null | undefined): AppStatus {
+  return nativeStatus === 'active' || nativeStatus === 'background' ? nativeStatus : 'inactive';
+}
+
+export const appState: AppStateMonitor = {
+  getStatus: () => toAppStatus(AppState.currentState),
+  subscribe(listener) {
+    const subscription = AppState.addEventListener('change', (status) => listener(toAppStatus(status)));
+    return () => subscription.remove();
+  },
+};

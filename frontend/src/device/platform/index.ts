@@ -1,0 +1,52 @@
+import { getAdapter } from 'axios';
+import { setStringAsync } from 'expo-clipboard';
+import Constants from 'expo-constants';
+import { openSettings, openURL } from 'expo-linking';
+
+import type { AppConfig, PlatformAdapters } from '../../adapters/platform';
+import { systemClock } from '../../runtime/system-clock';
+import { appState } from './app-state';
+import { contactPicker } from './contact-picker';
+import { DateTimePicker } from './DateTimePicker';
+import { haptics } from './haptics';
+import { createNetworkMonitor } from './network';
+import { permissions } from './permissions';
+import { screenProtection } from './screen-protection';
+import { keyValueStorage, secureStorage } from './storage';
+
+function readAppConfig(): AppConfig {
+  const apiBaseUrl: unknown = Constants.expoConfig?.extra?.apiBaseUrl;
+  if (typeof apiBaseUrl !== 'string')
+    throw new Error('extra.apiBaseUrl is missing: build with NAWE_API_URL set');
+  return { apiBaseUrl, isReleaseBuild: !__DEV__, appVersion: Constants.expoConfig?.version ?? '' };
+}
+
+export function createDevicePlatformAdapters(): PlatformAdapters {
+  const config = readAppConfig();
+  return {
+    config,
+    // XHR completes in the background on Android, where fetch waits for a suspended timer.
+    httpAdapter: getAdapter('xhr'),
+    secureStorage,
+    keyValueStorage,
+    network: createNetworkMonitor(config.apiBaseUrl),
+    appState,
+    clock: systemClock,
+    permissions,
+    linking: {
+      openUrl: async (url) => {
+        await openURL(url);
+      },
+      openAppSettings: openSettings,
+    },
+    haptics,
+    clipboard: {
+      setText: async (text) => {
+        await setStringAsync(text);
+      },
+    },
+    contactPicker,
+    screenProtection,
+    DateTimePicker,
+  };
+}

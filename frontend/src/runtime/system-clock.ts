@@ -1,0 +1,6 @@
+import type { Clock } from '../adapters/platform';
+
+export const systemClock: Clock = {
+  getWallTimeMs: () => Date.now(),
+  getMonotonicTimeMs: () => performance.now(),
+};

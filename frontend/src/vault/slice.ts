@@ -1,3 +1,0 @@
-import { createSlice } from '@reduxjs/toolkit';
-
-export const vaultSlice = createSlice({ name: 'vault', initialState: {}, reducers: {} });
