@@ -38,7 +38,7 @@ def build_page_headers(nonce: str, public_url: str, *, allow_google_maps: bool) 
         "Content-Security-Policy": _build_content_security_policy(
             nonce, public_url, allow_google_maps=allow_google_maps
         ),
-        # Google checks a restricted key against the origin. Neither policy sends the path, which holds the token.
+        # Google checks a restricted key against the origin. Neither policy sends the tracking token.
         "Referrer-Policy": "origin" if allow_google_maps else "no-referrer",
         "Cache-Control": "no-store",
         "X-Robots-Tag": "noindex, nofollow",

@@ -3,7 +3,6 @@
 import html
 import secrets
 from http import HTTPStatus
-from pathlib import Path
 
 from fastapi import APIRouter, Request, Response
 from fastapi.responses import HTMLResponse
@@ -30,14 +29,14 @@ class _CompressedResponse(Response):
         await self._middleware(scope, receive, send)
 
 
-def _render_page(settings: Settings, page_path: Path) -> Response:
+def _render_page(settings: Settings, file_name: str) -> Response:
     try:
-        template = (settings.web_build_directory / page_path).read_text(encoding="utf-8")
+        template = (settings.web_directory / file_name).read_text(encoding="utf-8")
     except FileNotFoundError as error:
         raise ApiError(
             HTTPStatus.SERVICE_UNAVAILABLE,
             "web_build_missing",
-            f"WEB_BUILD_DIRECTORY has no {page_path}; run `npm run build`",
+            f"WEB_DIRECTORY has no {file_name}; run `npm run build`",
         ) from error
     nonce = secrets.token_urlsafe(16)
     maps_key = settings.google_maps_api_key
@@ -49,12 +48,12 @@ def _render_page(settings: Settings, page_path: Path) -> Response:
 @router.get("/t/{tracking_token}")
 def get_tracking_page(runtime: CurrentRuntime) -> Response:
     """Every token gets the same page, so that a link preview learns nothing about the alert."""
-    return _render_page(runtime.settings, Path("tracking/index.html"))
+    return _render_page(runtime.settings, "tracking.html")
 
 
 @router.get("/console/assets/{file_name}")
 async def get_console_asset(file_name: str, request: Request, runtime: CurrentRuntime) -> Response:
-    files = StaticFiles(directory=runtime.settings.web_build_directory / "console/assets", check_dir=False)
+    files = StaticFiles(directory=runtime.settings.web_directory / "assets", check_dir=False)
     response = await files.get_response(file_name, request.scope)
     # Each file name holds a hash of its content.
     response.headers["Cache-Control"] = "public, max-age=31536000, immutable"
@@ -65,4 +64,4 @@ async def get_console_asset(file_name: str, request: Request, runtime: CurrentRu
 @router.get("/console")
 @router.get("/console/{page_path:path}")
 def get_console_page(runtime: CurrentRuntime) -> Response:
-    return _render_page(runtime.settings, Path("console/index.html"))
+    return _render_page(runtime.settings, "index.html")

@@ -12,12 +12,11 @@ def maps_key():
 
 @pytest.fixture
 def settings_overrides(tmp_path, maps_key):
-    (tmp_path / "console/assets").mkdir(parents=True)
-    (tmp_path / "tracking").mkdir()
-    (tmp_path / "console/index.html").write_text(f"console{TEMPLATE}")
-    (tmp_path / "console/assets/index-1.js").write_text("let a;" * 1000)
-    (tmp_path / "tracking/index.html").write_text(f"tracking{TEMPLATE}")
-    return {"web_build_directory": tmp_path, "google_maps_api_key": maps_key}
+    (tmp_path / "assets").mkdir()
+    (tmp_path / "index.html").write_text(f"console{TEMPLATE}")
+    (tmp_path / "assets/index-1.js").write_text("let a;" * 1000)
+    (tmp_path / "tracking.html").write_text(f"tracking{TEMPLATE}")
+    return {"web_directory": tmp_path, "google_maps_api_key": maps_key}
 
 
 @pytest.mark.parametrize(
@@ -68,6 +67,6 @@ async def test_name_that_is_not_an_asset_is_refused(client, file_name):
 
 
 async def test_missing_build_names_the_setting(client, tmp_path):
-    (tmp_path / "console/index.html").unlink()
+    (tmp_path / "index.html").unlink()
 
-    assert "WEB_BUILD_DIRECTORY" in (await client.get("/console")).json()["message"]
+    assert "WEB_DIRECTORY" in (await client.get("/console")).json()["message"]

@@ -1,0 +1,23 @@
+import { useSyncExternalStore } from 'react';
+
+import { getServerNowMs } from '../shared/server-clock';
+
+const TICK_INTERVAL_MS = 1000;
+
+const listeners = new Set<() => void>();
+let tickTimeMs = Date.now();
+
+setInterval(() => {
+  tickTimeMs = getServerNowMs();
+  listeners.forEach((listener) => listener());
+}, TICK_INTERVAL_MS);
+
+function subscribe(listener: () => void): () => void {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}
+
+/** The server's time, from one timer that every clock on the page shares. */
+export function useServerNowMs(): number {
+  return useSyncExternalStore(subscribe, () => tickTimeMs);
+}
