@@ -1,3 +1,178 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-export const alertsSlice = createSlice({ name: 'alerts', initialState: {}, reducers: {} });
+import type { LocationFix } from '../adapters/alerts';
+import type {
+  AlertConfiguration,
+  ContactStatusFrame,
+  LatestContactStatus,
+  PhoneAlert,
+} from '../api/generated';
+import { CANCEL_WINDOW_MS } from './constants';
+import type { OutboundEvent } from './outbound-events';
+import { isValidFix, recordFix } from './ping-queue';
+import {
+  createLocalAlert,
+  hasServerEnded,
+  isOpen,
+  isVisiblyOpen,
+  needsServer,
+  type AlertOrigin,
+  type AlertsState,
+  type LocalAlert,
+  type RecordingStatus,
+} from './state';
+
+const initialState: AlertsState = {
+  items: [],
+  isLinkDown: false,
+  isLocationAvailable: true,
+  isLocationSecret: false,
+  configuration: null,
+  contactStatuses: [],
+  isBatteryGuidanceDismissed: false,
+};
+
+function removeSettledAlerts(state: AlertsState): void {
+  state.items = state.items.filter((alert) => isOpen(alert) || !alert.isDismissed || needsServer(alert));
+}
+
+function dismissEndings(state: AlertsState): void {
+  for (const alert of state.items) alert.isDismissed = !isVisiblyOpen(alert);
+  removeSettledAlerts(state);
+}
+
+function updateAlert(state: AlertsState, id: string, update: (alert: LocalAlert) => void): void {
+  const alert = state.items.find((item) => item.id === id);
+  if (!alert) return;
+  update(alert);
+  removeSettledAlerts(state);
+}
+
+function dequeueData(alert: LocalAlert, event: OutboundEvent): void {
+  if (event.type === 'ping') {
+    alert.pendingFixes = alert.pendingFixes.filter((fix) => fix.timestampMs !== event.fix.timestampMs);
+  } else if (event.type === 'audio.chunk') {
+    alert.pendingChunkNumbers = alert.pendingChunkNumbers.filter(
+      (sequenceNumber) => sequenceNumber !== event.sequenceNumber,
+    );
+  }
+}
+
+export const alertsSlice = createSlice({
+  name: 'alerts',
+  initialState,
+  reducers: {
+    processStarted(state) {
+      state.isLinkDown = false;
+      for (const alert of state.items) {
+        alert.activatedAtMonotonicMs = null;
+        alert.isRefused = false;
+        alert.pendingChunkNumbers = [];
+        if (alert.recordingStatus === 'recording') {
+          alert.recordingStatus = alert.recordedChunkCount > 0 ? 'saved' : 'none';
+        }
+      }
+      dismissEndings(state);
+    },
+    alertRaised(state, { payload: origin }: PayloadAction<AlertOrigin>) {
+      if (state.items.some(({ id }) => id === origin.id)) return;
+      if (!origin.isDuress) dismissEndings(state);
+      state.items.unshift(createLocalAlert(origin));
+    },
+    alertCancelled(state, action: PayloadAction<{ alertId: string; monotonicTimeMs: number }>) {
+      updateAlert(state, action.payload.alertId, (alert) => {
+        if (!isVisiblyOpen(alert) || alert.activatedAtMonotonicMs === null) return;
+        const elapsedMs = Math.round(action.payload.monotonicTimeMs - alert.activatedAtMonotonicMs);
+        if (elapsedMs <= CANCEL_WINDOW_MS) alert.ending = { state: 'cancelled', elapsedMs };
+      });
+    },
+    /** The real PIN ends every open alert. The duress PIN only hides them. */
+    safetyDeclared(state, { payload }: PayloadAction<{ isDuress: boolean }>) {
+      for (const alert of state.items.filter(isOpen)) {
+        if (payload.isDuress) alert.isDuress = true;
+        else alert.ending = { state: 'resolved' };
+      }
+    },
+    endingsDismissed: dismissEndings,
+    fixReceived(state, { payload }: PayloadAction<{ fix: LocationFix; wallTimeMs: number }>) {
+      if (!isValidFix(payload.fix)) return;
+      for (const alert of state.items.filter(isOpen)) {
+        recordFix(alert, payload.fix, payload.wallTimeMs);
+      }
+    },
+    recordingStatusChanged(state, { payload }: PayloadAction<{ alertId: string; status: RecordingStatus }>) {
+      updateAlert(state, payload.alertId, (alert) => {
+        alert.recordingStatus = payload.status;
+      });
+    },
+    chunkRecorded(state, { payload }: PayloadAction<{ alertId: string; sequenceNumber: number }>) {
+      updateAlert(state, payload.alertId, (alert) => {
+        alert.recordedChunkCount += 1;
+        alert.pendingChunkNumbers.push(payload.sequenceNumber);
+      });
+    },
+    serverAlertReceived(state, { payload: serverAlert }: PayloadAction<PhoneAlert>) {
+      updateAlert(state, serverAlert.id, (alert) => {
+        if (alert.serverAlert && serverAlert.version < alert.serverAlert.version) return;
+        alert.serverAlert = serverAlert;
+        if (serverAlert.isDuress && isVisiblyOpen(alert)) {
+          alert.isDuress = true;
+          alert.isDismissed = true;
+        }
+      });
+    },
+    contactStatusReceived(state, { payload }: PayloadAction<ContactStatusFrame>) {
+      updateAlert(state, payload.alertId, ({ serverAlert }) => {
+        const contact = serverAlert?.contacts.find(({ id }) => id === payload.contactId);
+        if (contact) contact.status = payload.status;
+      });
+    },
+    eventAcknowledged(state, { payload: event }: PayloadAction<OutboundEvent>) {
+      updateAlert(state, event.alertId, (alert) => {
+        dequeueData(alert, event);
+        const sharedAtMs = alert.sharedFix?.timestampMs ?? -Infinity;
+        if (event.type === 'ping' && event.fix.timestampMs > sharedAtMs) {
+          alert.sharedFix = event.fix;
+        }
+      });
+    },
+    eventRefused(state, { payload: event }: PayloadAction<OutboundEvent>) {
+      updateAlert(state, event.alertId, (alert) => {
+        dequeueData(alert, event);
+        if (event.type === 'alert.start' || (event.type === 'alert.resolve' && event.isDuress)) {
+          alert.isRefused = true;
+        } else if (event.type === 'alert.cancel' || event.type === 'alert.resolve') {
+          // The alert is still open in the control room, so the phone shows it again.
+          if (hasServerEnded(alert)) return;
+          alert.ending = null;
+          alert.isDismissed = alert.isDuress;
+        }
+      });
+    },
+    fallbackSmsOpened(state, { payload: alertId }: PayloadAction<string>) {
+      updateAlert(state, alertId, (alert) => {
+        alert.hasOpenedFallbackSms = true;
+      });
+    },
+    linkStatusChanged(state, { payload }: PayloadAction<{ isLinkDown: boolean }>) {
+      state.isLinkDown = payload.isLinkDown;
+    },
+    locationAvailabilityChanged(state, { payload: isAvailable }: PayloadAction<boolean>) {
+      state.isLocationAvailable = isAvailable;
+    },
+    locationSecrecyChanged(state, { payload: isSecret }: PayloadAction<boolean>) {
+      state.isLocationSecret = isSecret;
+    },
+    configurationReceived(state, { payload }: PayloadAction<AlertConfiguration>) {
+      state.configuration = payload;
+    },
+    contactStatusesReceived(state, { payload }: PayloadAction<LatestContactStatus[]>) {
+      state.contactStatuses = payload;
+    },
+    batteryGuidanceDismissed(state) {
+      state.isBatteryGuidanceDismissed = true;
+    },
+  },
+});
+
+export const alertActions = alertsSlice.actions;

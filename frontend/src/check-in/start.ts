@@ -1,3 +1,40 @@
+import { startServerRefresh } from '../alerts/server-refresh';
+import { logError } from '../runtime/log-error';
 import type { StartFeature } from '../runtime/runtime';
+import { watchStore } from '../store/watch-store';
+import { syncCheckInReminders } from './reminders';
+import { getCheckInService } from './service';
 
-export const startCheckIn: StartFeature = () => () => undefined;
+const DEADLINE_CHECK_INTERVAL_MS = 3_000;
+
+export const startCheckIn: StartFeature = (runtime) => {
+  const { store, adapters } = runtime;
+  const service = getCheckInService(runtime);
+  const logFailure = (error: unknown): void => logError('Updating the check-in timer', error);
+  let deadlineTimer: ReturnType<typeof setInterval> | undefined;
+
+  const watchDeadline = (): void => {
+    clearInterval(deadlineTimer);
+    if (!store.getState().checkIn.timer) return;
+    deadlineTimer = setInterval(
+      () => void service.refreshIfOverdue().catch(logFailure),
+      DEADLINE_CHECK_INTERVAL_MS,
+    );
+  };
+  watchDeadline();
+
+  const stopFunctions = [
+    () => clearInterval(deadlineTimer),
+    startServerRefresh(runtime, 'Refreshing the check-in timer', () => service.refreshTimer()),
+    adapters.alerts.location.subscribe((fix) => service.receiveTrackedFix(fix).catch(logFailure)),
+    watchStore(
+      store,
+      (state) => state.checkIn.timer,
+      () => {
+        watchDeadline();
+        syncCheckInReminders(runtime).catch(logFailure);
+      },
+    ),
+  ];
+  return () => stopFunctions.forEach((stop) => stop());
+};

@@ -1,0 +1,82 @@
+import BatteryWarning from 'lucide-react-native/icons/battery-warning';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { shallowEqual } from 'react-redux';
+
+import { selectAlertContacts } from '../../src/alerts/selectors';
+import { getAlertEngine } from '../../src/alerts/service';
+import { isHidden } from '../../src/alerts/state';
+import { useBatteryOptimization } from '../../src/alerts/use-battery-optimization';
+import { Banner } from '../../src/components/Banner';
+import { useService } from '../../src/runtime/hooks';
+import { useAppSelector } from '../../src/store/hooks';
+import { useVault, useVaultState } from '../../src/vault/hooks';
+import { useAppNavigation } from '../navigation/hooks';
+
+/** Only the real PIN reveals a duress alert, so that she can end it once she is safe. */
+function HiddenAlertNotice(): ReactElement | null {
+  const { t } = useTranslation('alerts');
+  const engine = useService(getAlertEngine);
+  const vault = useVault();
+  const isRealVaultOpen = useVaultState().status === 'unlocked' && !vault.isDecoyOpen();
+  const hasHiddenAlert = useAppSelector((state) => state.alerts.items.some(isHidden));
+  if (!isRealVaultOpen || !hasHiddenAlert) return null;
+  return (
+    <Banner
+      testID="hidden-alert-notice"
+      tone="warning"
+      title={t('hidden.title')}
+      message={t('hidden.message')}
+      action={{
+        testID: 'end-hidden-alert',
+        label: t('actions.safe'),
+        onPress: () => engine.declareSafety({ isDuress: false }),
+      }}
+    />
+  );
+}
+
+/** Shows what could stop the next alert. It renders nothing when all is well. */
+export function AlertReadiness(): ReactElement {
+  const { t } = useTranslation('alerts');
+  const navigation = useAppNavigation();
+  const contacts = useAppSelector(selectAlertContacts, shallowEqual);
+  const contactStatuses = useAppSelector((state) => state.alerts.contactStatuses);
+  const isGuidanceDismissed = useAppSelector((state) => state.alerts.isBatteryGuidanceDismissed);
+  const isBatteryOptimized = useBatteryOptimization();
+
+  const contactProblems = contacts.flatMap(({ id, name }) => {
+    const status = contactStatuses.find(({ contactId }) => contactId === id)?.status;
+    return status === 'failed' || status === 'blocked' ? [t(`readiness.${status}`, { name })] : [];
+  });
+
+  return (
+    <>
+      <HiddenAlertNotice />
+      {contactProblems.length > 0 && (
+        <Banner
+          testID="contact-problems"
+          tone="warning"
+          message={contactProblems.join('\n')}
+          action={{
+            testID: 'check-contacts',
+            label: t('readiness.openContacts'),
+            onPress: () => navigation.navigate('Contacts'),
+          }}
+        />
+      )}
+      {isBatteryOptimized && !isGuidanceDismissed && (
+        <Banner
+          testID="battery-prompt"
+          icon={BatteryWarning}
+          message={t('battery.prompt')}
+          action={{
+            testID: 'open-battery-guidance',
+            label: t('battery.promptAction'),
+            onPress: () => navigation.navigate('BatteryGuidance'),
+          }}
+        />
+      )}
+    </>
+  );
+}

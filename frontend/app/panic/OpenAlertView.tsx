@@ -1,0 +1,114 @@
+import GraduationCap from 'lucide-react-native/icons/graduation-cap';
+import Radio from 'lucide-react-native/icons/radio';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getAlertPhase, getCancelWindowRemainingMs, type AlertPhase } from '../../src/alerts/alert-phase';
+import { createFallbackDrafts } from '../../src/alerts/sms-drafts';
+import { getAlertAgeMs, type LocalAlert } from '../../src/alerts/state';
+import type { ClockReading } from '../../src/alerts/use-clock-reading';
+import { Banner } from '../../src/components/Banner';
+import { Button } from '../../src/components/Button';
+import { ButtonRow } from '../../src/components/ButtonRow';
+import { EmergencyCall } from '../../src/components/EmergencyCall';
+import { ListCard } from '../../src/components/ListCard';
+import { Pill } from '../../src/components/Pill';
+import { Screen } from '../../src/components/Screen';
+import { useFormatters } from '../../src/formatting/use-formatters';
+import { useRuntime } from '../../src/runtime/hooks';
+import { ContactsRow, ControlRoomRow, isRecordingFinished, LocationRow, RecordingRow } from './AlertRows';
+import { AlertSummary } from './AlertSummary';
+import { SmsButtons } from './SmsButtons';
+
+/** In these phases nobody is known to be coming, so the emergency call is the main action. */
+const UNATTENDED_PHASES: AlertPhase[] = ['offline', 'unanswered', 'noResponder'];
+const FALLBACK_TEST_IDS = {
+  everyone: 'sms-everyone',
+  controlRoom: 'sms-control-room',
+  contacts: 'sms-contacts',
+};
+
+function FallbackSmsButtons({ alert }: { alert: LocalAlert }): ReactElement {
+  const { t } = useTranslation('alerts');
+  const options = createFallbackDrafts(useRuntime(), alert).map(({ audience, ...draft }) => ({
+    testID: FALLBACK_TEST_IDS[audience],
+    label: t(`fallback.${audience}`),
+    draft,
+  }));
+  return <SmsButtons options={options} />;
+}
+
+interface OpenAlertViewProps {
+  alert: LocalAlert;
+  now: ClockReading;
+  isLinkDown: boolean;
+  /** Marks the screen as practice, and replaces the emergency call. */
+  practiceAction?: ReactNode;
+  onCancel: () => void;
+  onSafe: () => void;
+}
+
+export function OpenAlertView({
+  alert,
+  now,
+  isLinkDown,
+  practiceAction,
+  onCancel,
+  onSafe,
+}: OpenAlertViewProps): ReactElement {
+  const { t } = useTranslation('alerts');
+  const { formatDuration } = useFormatters();
+  const isPractice = practiceAction !== undefined;
+  const phase = getAlertPhase(alert, isLinkDown);
+  const isUnattended = UNATTENDED_PHASES.includes(phase);
+  const cancelSeconds = Math.ceil(getCancelWindowRemainingMs(alert, now.monotonicTimeMs) / 1_000);
+  const realStatusText = t(alert.serverAlert ? 'header.active' : 'header.pending');
+  const statusText = isPractice ? t('practice.label') : realStatusText;
+
+  return (
+    <Screen
+      testID={isPractice ? 'practice-alert-screen' : 'panic-active-screen'}
+      headerLeft={
+        <Pill
+          testID="alert-status"
+          tone={isPractice ? 'warning' : 'danger'}
+          icon={isPractice ? GraduationCap : Radio}
+          label={`${statusText} · ${formatDuration(getAlertAgeMs(alert, now.wallTimeMs))}`}
+        />
+      }
+      footer={
+        <>
+          {practiceAction ?? <EmergencyCall variant={isUnattended ? 'solid' : 'outline'} />}
+          <ButtonRow>
+            {cancelSeconds > 0 && (
+              <Button
+                testID="cancel-alert"
+                variant="secondary"
+                label={t('actions.cancel', { seconds: cancelSeconds })}
+                onPress={onCancel}
+              />
+            )}
+            <Button
+              testID="declare-safe"
+              variant={isUnattended ? 'secondary' : 'primary'}
+              label={t('actions.safe')}
+              onPress={onSafe}
+            />
+          </ButtonRow>
+        </>
+      }
+    >
+      {isPractice && (
+        <Banner testID="practice-banner" tone="warning" icon={GraduationCap} message={t('practice.banner')} />
+      )}
+      <AlertSummary alert={alert} phase={phase} isPractice={isPractice} />
+      {phase === 'offline' && <FallbackSmsButtons alert={alert} />}
+      <ListCard>
+        <ControlRoomRow serverAlert={alert.serverAlert} />
+        <LocationRow alert={alert} wallTimeMs={now.wallTimeMs} />
+        <ContactsRow serverAlert={alert.serverAlert} />
+        {isRecordingFinished(alert.recordingStatus) && <RecordingRow status={alert.recordingStatus} />}
+      </ListCard>
+    </Screen>
+  );
+}

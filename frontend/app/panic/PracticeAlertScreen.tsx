@@ -1,0 +1,69 @@
+import GraduationCap from 'lucide-react-native/icons/graduation-cap';
+import Siren from 'lucide-react-native/icons/siren';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { shallowEqual } from 'react-redux';
+
+import { simulatePracticeAlert } from '../../src/alerts/practice-alert';
+import { selectAlertContacts } from '../../src/alerts/selectors';
+import { useClockReading } from '../../src/alerts/use-clock-reading';
+import { Button } from '../../src/components/Button';
+import { Hero } from '../../src/components/Hero';
+import { Pill } from '../../src/components/Pill';
+import { Screen } from '../../src/components/Screen';
+import { useAppSelector } from '../../src/store/hooks';
+import { useAppNavigation } from '../navigation/hooks';
+import { OpenAlertView } from './OpenAlertView';
+import { PinStep } from './PinStep';
+import { PracticeMessages } from './PracticeMessages';
+
+export function PracticeAlertScreen(): ReactElement {
+  const { t } = useTranslation('alerts');
+  const navigation = useAppNavigation();
+  const contacts = useAppSelector(selectAlertContacts, shallowEqual);
+  const now = useClockReading();
+  const [start] = useState(now);
+  const [step, setStep] = useState<'alert' | 'pin' | 'done'>('alert');
+  const returnHome = (): void => navigation.popTo('Tabs');
+
+  if (step === 'pin') {
+    return (
+      <PinStep
+        headerLeft={<Pill tone="warning" icon={GraduationCap} label={t('practice.label')} />}
+        subtitle={t('practice.banner')}
+        onBack={() => setStep('alert')}
+        onAccepted={() => setStep('done')}
+      />
+    );
+  }
+  if (step === 'done') {
+    return (
+      <Screen
+        testID="practice-done-screen"
+        hasBackButton={false}
+        footer={<Button testID="practice-done" label={t('actions.home')} onPress={returnHome} />}
+      >
+        <Hero icon={GraduationCap} title={t('practice.done.title')} message={t('practice.done.message')} />
+        <PracticeMessages />
+      </Screen>
+    );
+  }
+  return (
+    <OpenAlertView
+      alert={simulatePracticeAlert(start, now, contacts)}
+      now={now}
+      isLinkDown={false}
+      practiceAction={
+        <Button
+          testID="practice-real-help"
+          variant="dangerOutline"
+          icon={Siren}
+          label={t('practice.realAlert')}
+          onPress={returnHome}
+        />
+      }
+      onCancel={() => setStep('done')}
+      onSafe={() => setStep('pin')}
+    />
+  );
+}

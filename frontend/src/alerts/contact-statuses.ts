@@ -1,0 +1,13 @@
+import { listContactStatuses, type ContactStatus } from '../api/generated';
+import type { Runtime } from '../runtime/runtime';
+import { alertActions } from './slice';
+
+/** Only the SMS provider's confirmation counts as a notification. */
+export function isNotified(status: ContactStatus): boolean {
+  return status === 'sent' || status === 'delivered';
+}
+
+export async function refreshContactStatuses({ store }: Runtime): Promise<void> {
+  const { data } = await listContactStatuses();
+  store.dispatch(alertActions.contactStatusesReceived(data));
+}

@@ -1,0 +1,258 @@
+import type { LocationFix } from '../../adapters/alerts';
+import { logError } from '../../runtime/log-error';
+import { FALLBACK_DELAY_MS } from '../constants';
+import { alertActions } from '../slice';
+import { isHidden, isOpen, isVisiblyOpen, needsServer, type AlertOrigin, type AlertsState } from '../state';
+import type { AlertEngineDependencies } from './dependencies';
+import { LocationTracker } from './location-tracker';
+import { Recording } from './recording';
+import { Uplink } from './uplink';
+
+const UPDATE_INTERVAL_MS = 500;
+
+/**
+ * Keeps the socket, location service, microphone and SMS fallback in step with the alerts in the
+ * store. `update` runs on a timer and on every event, because timers stop in the background.
+ */
+export class AlertEngine {
+  private readonly uplink: Uplink;
+  private readonly locationTracker: LocationTracker;
+  private readonly recordings = new Map<string, Recording>();
+  private microphoneStart = Promise.resolve();
+  private updateTimer: ReturnType<typeof setInterval> | null = null;
+  private batteryLevel: number | null = null;
+  private isRunning = false;
+  private isPreparing = false;
+  private isUpdating = false;
+  private hasPendingUpdate = false;
+
+  constructor(private readonly dependencies: AlertEngineDependencies) {
+    this.locationTracker = new LocationTracker(dependencies);
+    this.uplink = new Uplink(dependencies, {
+      getBatteryLevel: () => this.batteryLevel,
+      getChunkSamples: (alertId, sequenceNumber) => this.getChunkSamples(alertId, sequenceNumber),
+      onChange: () => this.update(),
+    });
+  }
+
+  /** Resumes the stored alerts. The returned function stops the engine but ends no alert. */
+  start(): () => void {
+    const { store, network, appState, adapters } = this.dependencies;
+    store.dispatch(alertActions.processStarted());
+    const unsubscribeFunctions = [
+      store.subscribe(() => this.update()),
+      adapters.location.subscribe((fix) => this.receiveTrackedFix(fix)),
+      network.subscribe(() => this.retryNow()),
+      appState.subscribe((status) => {
+        if (status !== 'active') return;
+        this.locationTracker.restartTracking();
+        this.retryNow();
+      }),
+    ];
+    this.isRunning = true;
+    this.update();
+
+    return () => {
+      this.isRunning = false;
+      unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
+      this.setUpdateTimer(false);
+      this.uplink.disconnect();
+      this.recordings.forEach((recording) => recording.stopCapture());
+    };
+  }
+
+  /** Opens the socket and requests a fix while the button is held. No alert exists yet. */
+  beginPreparation(): void {
+    this.isPreparing = true;
+    this.requestDeviceState();
+    this.retryNow();
+  }
+
+  cancelPreparation(): void {
+    this.isPreparing = false;
+    this.update();
+  }
+
+  /** Sends the start synchronously if the socket is open. Nothing is awaited before it. */
+  raiseAlert(): void {
+    const activatedAtMonotonicMs = this.dependencies.clock.getMonotonicTimeMs();
+    this.openAlert({ ...this.createOrigin(), activatedAtMonotonicMs }, { shouldRecord: true });
+  }
+
+  /** Raises a hidden duress alert, unless one is open. `alertId` joins one that the server raised. */
+  raiseSilentAlert(alertId?: string): void {
+    if (!alertId && this.getState().items.some(isHidden)) return;
+    this.openAlert({ ...this.createOrigin(alertId), isDuress: true }, { shouldRecord: true });
+  }
+
+  /** Shows an alert that the server raised, and sends it this phone's location. */
+  joinAlert(alertId: string, startedAtMs: number): void {
+    this.openAlert({ ...this.createOrigin(alertId), startedAtMs }, { shouldRecord: false });
+  }
+
+  /** Does nothing once the cancel window has closed. */
+  cancelAlert(alertId: string): void {
+    const monotonicTimeMs = this.dependencies.clock.getMonotonicTimeMs();
+    this.dependencies.store.dispatch(alertActions.alertCancelled({ alertId, monotonicTimeMs }));
+    this.persistState();
+  }
+
+  /** "I'm safe". The caller has verified the PIN, and passes which PIN it was. */
+  declareSafety({ isDuress }: { isDuress: boolean }): void {
+    this.dependencies.store.dispatch(alertActions.safetyDeclared({ isDuress }));
+    this.persistState();
+  }
+
+  /** Call after the location permission is granted during an alert. */
+  restartTracking(): void {
+    this.locationTracker.restartTracking();
+  }
+
+  private getState(): AlertsState {
+    return this.dependencies.store.getState().alerts;
+  }
+
+  private createOrigin(id = this.dependencies.createAlertId()): AlertOrigin {
+    const startedAtMs = this.dependencies.clock.getWallTimeMs();
+    return { id, startedAtMs, activatedAtMonotonicMs: null, isDuress: false };
+  }
+
+  private openAlert(origin: AlertOrigin, { shouldRecord }: { shouldRecord: boolean }): void {
+    if (this.getState().items.some(({ id }) => id === origin.id)) return;
+    this.runBatch(() => {
+      if (!this.isPreparing) this.requestDeviceState();
+      this.isPreparing = false;
+      this.uplink.retryNow();
+      this.dependencies.store.dispatch(alertActions.alertRaised(origin));
+      this.locationTracker.applyPreparedFix();
+    });
+    if (shouldRecord) this.startRecording(origin);
+    this.persistState();
+  }
+
+  private retryNow(): void {
+    this.uplink.retryNow();
+    this.update();
+  }
+
+  private persistState(): void {
+    this.dependencies.flushStore().catch((error: unknown) => logError('Saving an alert', error));
+  }
+
+  private requestDeviceState(): void {
+    this.locationTracker.requestFixes();
+    this.refreshBatteryLevel();
+  }
+
+  private refreshBatteryLevel(): void {
+    this.dependencies.adapters.battery
+      .getLevel()
+      .then((level) => (this.batteryLevel = level))
+      .catch((error: unknown) => logError('Reading the battery level', error));
+  }
+
+  /** The location task awaits this, which keeps a background process running until it is sent. */
+  private async receiveTrackedFix(fix: LocationFix): Promise<void> {
+    this.locationTracker.receiveFix(fix);
+    this.refreshBatteryLevel();
+    this.update();
+    await Promise.all([this.dependencies.flushStore(), this.uplink.waitForHttpRequests()]);
+  }
+
+  private startRecording(origin: AlertOrigin): void {
+    this.recordings.forEach((recording) => recording.finish());
+    const recording = new Recording(this.dependencies, origin, () => this.update());
+    this.recordings.set(origin.id, recording);
+    this.microphoneStart = recording.start();
+  }
+
+  private getChunkSamples(alertId: string, sequenceNumber: number): Uint8Array {
+    const samples = this.recordings.get(alertId)?.getChunkSamples(sequenceNumber);
+    if (!samples) throw new Error(`alertId=${alertId} has no chunk ${sequenceNumber} in memory`);
+    return samples;
+  }
+
+  private update(): void {
+    this.runBatch(() => undefined);
+  }
+
+  /** Runs `change`, then updates until nothing changes. Nested calls join the outer one. */
+  private runBatch(change: () => void): void {
+    this.hasPendingUpdate = true;
+    if (this.isUpdating) return change();
+    this.isUpdating = true;
+    try {
+      change();
+      while (this.hasPendingUpdate && this.isRunning) {
+        this.hasPendingUpdate = false;
+        this.applyState();
+      }
+    } finally {
+      this.isUpdating = false;
+    }
+  }
+
+  private applyState(): void {
+    this.uplink.update({ isPreparing: this.isPreparing });
+    const { items } = this.getState();
+    const idleTrackingMode = this.dependencies.isCheckInRunning() ? 'low-power' : 'off';
+    this.locationTracker.setMode(items.some(isOpen) ? 'precise' : idleTrackingMode);
+    this.setUpdateTimer(this.isPreparing || items.some(needsServer));
+    this.updateRecordings();
+    this.updateLinkStatus();
+    this.updateFallback();
+  }
+
+  private setUpdateTimer(isEnabled: boolean): void {
+    if (isEnabled) {
+      this.updateTimer ??= setInterval(() => this.update(), UPDATE_INTERVAL_MS);
+    } else if (this.updateTimer !== null) {
+      clearInterval(this.updateTimer);
+      this.updateTimer = null;
+    }
+  }
+
+  private updateRecordings(): void {
+    for (const [alertId, recording] of this.recordings) {
+      const alert = this.getState().items.find(({ id }) => id === alertId);
+      if (!alert || !isOpen(alert) || recording.isStalled()) recording.finish();
+      if (!alert) this.recordings.delete(alertId);
+    }
+  }
+
+  private updateLinkStatus(): void {
+    const { items, isLinkDown: wasLinkDown } = this.getState();
+    const { linkMonitor } = this.uplink;
+    // A confirmed alert gets the full delay, which covers a handover from Wi-Fi to mobile data.
+    const isKnownOffline =
+      !this.dependencies.network.getState().isOnline &&
+      items.some((alert) => needsServer(alert) && alert.serverAlert === null);
+    const isLinkDown =
+      isKnownOffline ||
+      linkMonitor.getUnansweredMs() >= FALLBACK_DELAY_MS ||
+      items.some((alert) => isVisiblyOpen(alert) && alert.isRefused);
+    if (isLinkDown !== wasLinkDown) {
+      this.dependencies.store.dispatch(alertActions.linkStatusChanged({ isLinkDown }));
+    }
+  }
+
+  private updateFallback(): void {
+    const { store, appState } = this.dependencies;
+    const { items, isLinkDown } = this.getState();
+    const alert = items.find(isVisiblyOpen);
+    // Over the calculator the composer would disclose the alert, so it opens on her return.
+    const canOpenComposer = appState.getStatus() === 'active' && !this.dependencies.isDisguised();
+    if (!alert || alert.hasOpenedFallbackSms || !isLinkDown || !canOpenComposer) return;
+
+    store.dispatch(alertActions.fallbackSmsOpened(alert.id));
+    this.openFallbackSms(alert.id).catch((error: unknown) => logError('Opening the SMS composer', error));
+  }
+
+  private async openFallbackSms(alertId: string): Promise<void> {
+    // The composer sends the app to the background, where Android starts no foreground service.
+    await this.locationTracker.waitForTransition();
+    await this.microphoneStart;
+    const alert = this.getState().items.find(({ id }) => id === alertId);
+    if (alert && isVisiblyOpen(alert)) await this.dependencies.openFallbackSms(alert);
+  }
+}

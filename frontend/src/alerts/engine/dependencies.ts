@@ -1,0 +1,42 @@
+import type { UnknownAction } from '@reduxjs/toolkit';
+
+import type { AlertsAdapters, ServiceNotification } from '../../adapters/alerts';
+import type { AppStateMonitor, Clock, NetworkMonitor, Unsubscribe } from '../../adapters/platform';
+import type { AlertRecipient } from '../../api/generated';
+import type { AlertsState, LocalAlert } from '../state';
+
+export interface AlertStore {
+  getState(): { alerts: AlertsState };
+  dispatch(action: UnknownAction): void;
+  subscribe(listener: () => void): Unsubscribe;
+}
+
+/** Encrypted storage for the recording. It accepts chunks while the vault is locked. */
+export interface RecordingSink {
+  appendChunk(chunk: {
+    alertId: string;
+    startedAt: string;
+    sequence: number;
+    muLaw: Uint8Array;
+  }): Promise<void>;
+  finish(alertId: string): Promise<void>;
+}
+
+export interface AlertEngineDependencies {
+  adapters: Pick<AlertsAdapters, 'location' | 'microphone' | 'battery' | 'openSocket'>;
+  appState: AppStateMonitor;
+  clock: Clock;
+  network: NetworkMonitor;
+  store: AlertStore;
+  recordingSink: RecordingSink;
+  apiBaseUrl: string;
+  flushStore(): Promise<void>;
+  createAlertId(): string;
+  getSessionToken(): string | null;
+  getContacts(): AlertRecipient[];
+  getServiceNotification(): ServiceNotification;
+  /** True while the quick-exit calculator shows. */
+  isDisguised(): boolean;
+  isCheckInRunning(): boolean;
+  openFallbackSms(alert: LocalAlert): Promise<void>;
+}

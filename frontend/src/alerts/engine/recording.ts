@@ -1,0 +1,102 @@
+import type { MicrophoneCapture, PcmBuffer } from '../../adapters/alerts';
+import { logError } from '../../runtime/log-error';
+import { ChunkEncoder, type AudioChunk } from '../audio/chunk-encoder';
+import { alertActions } from '../slice';
+import type { LocalAlert, RecordingStatus } from '../state';
+import type { AlertEngineDependencies } from './dependencies';
+
+/** A phone call takes the microphone without an error. The buffers just stop. */
+const STALL_TIMEOUT_MS = 10_000;
+
+/** The recording of one alert. Each chunk is stored encrypted and queued for the socket. */
+export class Recording {
+  private readonly encoder = new ChunkEncoder();
+  private readonly chunkSamples: Uint8Array[] = [];
+  private capture: MicrophoneCapture | null = null;
+  private isFinished = false;
+  private lastBufferAtMs: number;
+  private pendingWrites = Promise.resolve();
+  private hasWriteFailed = false;
+
+  constructor(
+    private readonly dependencies: AlertEngineDependencies,
+    private readonly alert: Pick<LocalAlert, 'id' | 'startedAtMs'>,
+    private readonly onBuffer: () => void,
+  ) {
+    this.lastBufferAtMs = dependencies.clock.getMonotonicTimeMs();
+  }
+
+  async start(): Promise<void> {
+    this.setStatus('recording');
+    try {
+      this.capture = await this.dependencies.adapters.microphone.startCapture(
+        (buffer) => this.receiveBuffer(buffer),
+        this.dependencies.getServiceNotification(),
+      );
+      if (this.isFinished) this.stopCapture();
+    } catch (error) {
+      logError('Starting the microphone', error);
+      this.finish();
+    }
+  }
+
+  getChunkSamples(sequenceNumber: number): Uint8Array | undefined {
+    return this.chunkSamples[sequenceNumber];
+  }
+
+  isStalled(): boolean {
+    return this.dependencies.clock.getMonotonicTimeMs() - this.lastBufferAtMs >= STALL_TIMEOUT_MS;
+  }
+
+  /** Stops the microphone and saves what was recorded. Further calls do nothing. */
+  finish(): void {
+    if (this.isFinished) return;
+    this.stopCapture();
+    this.encoder.flushChunks().forEach((chunk) => this.addChunk(chunk));
+    if (this.chunkSamples.length === 0) return this.setStatus('unavailable');
+
+    this.enqueueWrite(() => this.dependencies.recordingSink.finish(this.alert.id));
+    void this.pendingWrites.then(() => this.setStatus(this.hasWriteFailed ? 'save-failed' : 'saved'));
+  }
+
+  stopCapture(): void {
+    this.isFinished = true;
+    this.capture?.stop();
+    this.capture = null;
+  }
+
+  private receiveBuffer(buffer: PcmBuffer): void {
+    if (this.isFinished) return;
+    this.lastBufferAtMs = this.dependencies.clock.getMonotonicTimeMs();
+    this.encoder.encodeBuffer(buffer).forEach((chunk) => this.addChunk(chunk));
+    if (this.encoder.isComplete) this.finish();
+    this.onBuffer();
+  }
+
+  private addChunk({ sequenceNumber, samples }: AudioChunk): void {
+    const { store, recordingSink } = this.dependencies;
+    const { id: alertId, startedAtMs } = this.alert;
+    this.chunkSamples[sequenceNumber] = samples;
+    this.enqueueWrite(() =>
+      recordingSink.appendChunk({
+        alertId,
+        startedAt: new Date(startedAtMs).toISOString(),
+        sequence: sequenceNumber,
+        muLaw: samples,
+      }),
+    );
+    store.dispatch(alertActions.chunkRecorded({ alertId, sequenceNumber }));
+  }
+
+  /** A failed write, for example on a full disk, stops neither the stream nor later writes. */
+  private enqueueWrite(write: () => Promise<void>): void {
+    this.pendingWrites = this.pendingWrites.then(write).catch((error: unknown) => {
+      this.hasWriteFailed = true;
+      logError('Saving the panic recording', error);
+    });
+  }
+
+  private setStatus(status: RecordingStatus): void {
+    this.dependencies.store.dispatch(alertActions.recordingStatusChanged({ alertId: this.alert.id, status }));
+  }
+}

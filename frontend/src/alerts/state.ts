@@ -1,0 +1,104 @@
+import type { LocationFix } from '../adapters/alerts';
+import type { AlertConfiguration, LatestContactStatus, PhoneAlert } from '../api/generated';
+
+export type AlertEnding = { state: 'cancelled'; elapsedMs: number } | { state: 'resolved' };
+
+export type RecordingStatus = 'recording' | 'saved' | 'save-failed' | 'unavailable' | 'none';
+
+/** An alert as the phone holds it. It is `pending` until `serverAlert` is set. */
+export interface LocalAlert {
+  id: string;
+  startedAtMs: number;
+  /** Added to the wall clock, so that this alert's times increase if the clock is set back. */
+  clockOffsetMs: number;
+  /** Monotonic time of activation. Null after a restart, which closes the cancel window. */
+  activatedAtMonotonicMs: number | null;
+  /** The last state that the server confirmed. */
+  serverAlert: PhoneAlert | null;
+  /** Set on the phone at once, and sent until the server confirms it. */
+  ending: AlertEnding | null;
+  /** The alert stays open, but no screen shows it as open. */
+  isDuress: boolean;
+  /** The user has left the screen that shows the ending. */
+  isDismissed: boolean;
+  /** The server refused the start. It is tried again after a restart. */
+  isRefused: boolean;
+  hasOpenedFallbackSms: boolean;
+  latestFix: LocationFix | null;
+  /** The newest fix that the server acknowledged. */
+  sharedFix: LocationFix | null;
+  /** Unacknowledged pings, oldest first. */
+  pendingFixes: LocationFix[];
+  recordingStatus: RecordingStatus;
+  recordedChunkCount: number;
+  /** Sequence numbers of unacknowledged audio chunks. The samples stay in memory. */
+  pendingChunkNumbers: number[];
+}
+
+export interface AlertsState {
+  /** Newest first. An alert stays until it is dismissed and the server has all of its events. */
+  items: LocalAlert[];
+  isLinkDown: boolean;
+  isLocationAvailable: boolean;
+  /** Contacts are alerted, but only the control room gets coordinates. */
+  isLocationSecret: boolean;
+  /** Cached, because the SMS fallback needs it offline. */
+  configuration: AlertConfiguration | null;
+  contactStatuses: LatestContactStatus[];
+  isBatteryGuidanceDismissed: boolean;
+}
+
+export function hasServerEnded({ serverAlert }: LocalAlert): boolean {
+  return serverAlert?.state === 'resolved' || serverAlert?.state === 'cancelled';
+}
+
+export function isOpen(alert: LocalAlert): boolean {
+  return alert.ending === null && !hasServerEnded(alert);
+}
+
+export function isVisiblyOpen(alert: LocalAlert): boolean {
+  return isOpen(alert) && !alert.isDuress;
+}
+
+export function isHidden(alert: LocalAlert): boolean {
+  return isOpen(alert) && alert.isDuress;
+}
+
+/** True while the phone has to keep a connection for `alert`. */
+export function needsServer(alert: LocalAlert): boolean {
+  const hasPendingData = alert.pendingFixes.length > 0 || alert.pendingChunkNumbers.length > 0;
+  return !alert.isRefused && (!hasServerEnded(alert) || hasPendingData);
+}
+
+export function getAlertTimeMs(alert: LocalAlert, wallTimeMs: number): number {
+  return wallTimeMs + alert.clockOffsetMs;
+}
+
+export function getAlertAgeMs(alert: LocalAlert, wallTimeMs: number): number {
+  return Math.max(0, getAlertTimeMs(alert, wallTimeMs) - alert.startedAtMs);
+}
+
+export interface AlertOrigin {
+  id: string;
+  startedAtMs: number;
+  activatedAtMonotonicMs: number | null;
+  isDuress: boolean;
+}
+
+export function createLocalAlert(origin: AlertOrigin): LocalAlert {
+  return {
+    ...origin,
+    clockOffsetMs: 0,
+    serverAlert: null,
+    ending: null,
+    isDismissed: origin.isDuress,
+    isRefused: false,
+    hasOpenedFallbackSms: false,
+    latestFix: null,
+    sharedFix: null,
+    pendingFixes: [],
+    recordingStatus: 'none',
+    recordedChunkCount: 0,
+    pendingChunkNumbers: [],
+  };
+}
