@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 import { Secret, TOTP } from 'otpauth';
 
-import staffLogins from '../../dev/nawe_dev/seeds/staff_logins.json';
+import staffLogins from '../../dev/nawe_dev/seeds/staff_logins.json' with { type: 'json' };
 
 export type StaffUsername = keyof typeof staffLogins.logins;
 

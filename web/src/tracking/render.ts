@@ -27,7 +27,7 @@ function describeTimes(alert: TrackedAlert, translate: Translate): string {
 function renderStatus(state: PageState, translate: Translate): void {
   const { alert } = state;
   const { tone, title, body } = getStatus(state);
-  const name = alert?.displayName || translate('someone');
+  const name = alert?.displayName ?? '';
   const estimate =
     body === 'responderSent' && alert?.responderEtaAt
       ? ` ${translate('responderEstimate', { time: formatSouthAfricanTime(alert.responderEtaAt) })}`

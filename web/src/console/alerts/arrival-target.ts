@@ -9,9 +9,9 @@ interface TargetProgress {
   text: string;
 }
 
-/** The timer stops when a responder arrives or the alert ends. */
+/** The timer runs from the moment the server received the alert until an arrival or the end. */
 export function getTargetProgress(alert: AlertSummary, nowMs: number): TargetProgress {
-  const startMs = Date.parse(alert.startedAt);
+  const startMs = Date.parse(alert.receivedAt);
   const targetMs = Date.parse(alert.arrivalTargetAt);
   const stoppedAt = alert.arrivedAt ?? alert.resolvedAt;
   const endMs = stoppedAt ? Date.parse(stoppedAt) : Math.max(nowMs, startMs);

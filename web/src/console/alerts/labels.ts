@@ -1,6 +1,6 @@
 import type { AlarmReason, AlertOutcome, AlertSummary, ResponseStage } from '../../api/generated';
 import type { Tone } from '../components/Badge';
-import { formatDuration } from '../formatting';
+import { formatDuration, formatPhone } from '../formatting';
 
 const MIN_REPORTED_DELAY_MS = 30_000;
 
@@ -31,8 +31,9 @@ const RESPONSE_LABELS: Record<ResponseStage, Label> = {
   arrived: { text: 'Responder arrived', tone: 'success' },
 };
 
+/** The server sends the caller's number when she gave no name. */
 export function getCallerName(alert: AlertSummary): string {
-  return alert.displayName || 'Name not given';
+  return formatPhone(alert.displayName);
 }
 
 export function isAlertOpen(alert: AlertSummary): boolean {

@@ -12,8 +12,8 @@ import { Page } from '../components/Page';
 import { EmptyState, ErrorState, LoadingState } from '../components/states';
 import { formatDate, formatDuration, formatTime } from '../formatting';
 
-function formatTimeAfterStart(alert: AlertSummary, at: string | null): string {
-  return at ? formatDuration(Date.parse(at) - Date.parse(alert.startedAt)) : '–';
+function formatResponseTime(alert: AlertSummary, at: string | null): string {
+  return at ? formatDuration(Date.parse(at) - Date.parse(alert.receivedAt)) : '–';
 }
 
 function HistoryRow({ alert }: { alert: AlertSummary }): ReactElement {
@@ -30,9 +30,9 @@ function HistoryRow({ alert }: { alert: AlertSummary }): ReactElement {
         <AlertBadges alert={alert} />
       </td>
       <td>{alert.dispatcher?.name ?? '–'}</td>
-      <td className="numeric">{formatTimeAfterStart(alert, alert.ackAt)}</td>
+      <td className="numeric">{formatResponseTime(alert, alert.ackAt)}</td>
       <td className={isLate ? 'numeric over-target' : 'numeric'}>
-        {formatTimeAfterStart(alert, alert.arrivedAt)}
+        {formatResponseTime(alert, alert.arrivedAt)}
         {isLate && ' (over target)'}
       </td>
     </tr>
