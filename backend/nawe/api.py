@@ -2,6 +2,7 @@
 
 from fastapi import FastAPI
 from fastapi.routing import APIRoute
+from starlette.middleware.gzip import DEFAULT_EXCLUDED_CONTENT_TYPES, GZipMiddleware
 from starlette.types import Lifespan
 
 from nawe.accounts.router import router as accounts_router
@@ -47,6 +48,13 @@ def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
     )
     add_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(
+        GZipMiddleware,
+        minimum_size=1000,
+        compresslevel=5,
+        # Ciphertext does not compress.
+        exclude_content_types=(*DEFAULT_EXCLUDED_CONTENT_TYPES, "application/octet-stream"),
+    )
     for router in ROUTERS:
         app.include_router(router)
     return app

@@ -20,7 +20,7 @@ cli = typer.Typer(
     help="Run and administer the Nawe server.", no_args_is_help=True, pretty_exceptions_enable=False
 )
 cli.add_typer(staff_commands, name="staff")
-cli.add_typer(service_directory_commands, name="services")
+cli.add_typer(service_directory_commands)
 
 
 @cli.command("migrate")

@@ -11,17 +11,21 @@ MAX_TYPED_PHONE_LENGTH = 40
 
 _DEFAULT_REGION = "ZA"
 _SOUTH_AFRICA_PREFIX = "+27"
+_SOUTH_AFRICAN_MOBILE_LENGTH = len("+27825550147")
 _SMS_NUMBER_TYPES = {PhoneNumberType.MOBILE, PhoneNumberType.FIXED_LINE_OR_MOBILE}
 
 
+def _create_invalid_number_error() -> PydanticCustomError:
+    return PydanticCustomError("phone_invalid", "not a valid phone number")
+
+
 def _parse_valid_number(text: str) -> phonenumbers.PhoneNumber:
-    invalid_number_error = PydanticCustomError("phone_invalid", "not a valid phone number")
     try:
         number = phonenumbers.parse(text, _DEFAULT_REGION)
     except phonenumbers.NumberParseException:
-        raise invalid_number_error from None
+        raise _create_invalid_number_error() from None
     if not phonenumbers.is_valid_number(number):
-        raise invalid_number_error
+        raise _create_invalid_number_error()
     return number
 
 
@@ -35,7 +39,11 @@ def parse_mobile_number(text: str) -> str:
     number = _parse_valid_number(text)
     if phonenumbers.number_type(number) not in _SMS_NUMBER_TYPES:
         raise PydanticCustomError("phone_not_mobile", "not a mobile number, so it cannot receive SMS")
-    return phonenumbers.format_number(number, PhoneNumberFormat.E164)
+    phone = phonenumbers.format_number(number, PhoneNumberFormat.E164)
+    # libphonenumber accepts South African mobile numbers of 5 to 8 digits, which are typing errors here.
+    if phone.startswith(_SOUTH_AFRICA_PREFIX) and len(phone) != _SOUTH_AFRICAN_MOBILE_LENGTH:
+        raise _create_invalid_number_error()
+    return phone
 
 
 def parse_south_african_mobile_number(text: str) -> str:

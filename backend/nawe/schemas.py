@@ -1,8 +1,10 @@
 """The base class and shared field types of every request and response schema."""
 
+import base64
 import re
+from typing import Annotated
 
-from pydantic import BaseModel, ConfigDict, field_validator
+from pydantic import AfterValidator, BaseModel, ConfigDict, StringConstraints, field_validator
 from pydantic.alias_generators import to_camel
 
 # PostgreSQL rejects NUL, and UTF-8 cannot encode a lone surrogate.
@@ -43,3 +45,12 @@ class Schema(BaseModel):
     def _reject_unstorable_text(cls, value: object) -> object:
         _require_storable_value(value)
         return value
+
+
+def _require_base64(text: str) -> str:
+    base64.b64decode(text, validate=True)
+    return text
+
+
+Base64Text = Annotated[str, StringConstraints(min_length=4), AfterValidator(_require_base64)]
+Hex32Bytes = Annotated[str, StringConstraints(pattern=r"^[0-9a-f]{64}$")]

@@ -12,9 +12,7 @@ from nawe.alerts.settings import AlertsSettings
 from nawe.chat.settings import ChatSettings
 from nawe.reports.settings import ReportsSettings
 from nawe.secret_values import SecretKey, SecretKeyList
-from nawe.service_directory.settings import ServiceDirectorySettings
 from nawe.sms.settings import SmsSettings
-from nawe.staff.settings import StaffSettings
 from nawe.vault.settings import VaultSettings
 from nawe.web_pages.settings import WebPagesSettings
 
@@ -62,11 +60,9 @@ class Settings(
     DatabaseSettings,
     AccountsSettings,
     SmsSettings,
-    StaffSettings,
     WebPagesSettings,
     AlertsSettings,
     VaultSettings,
-    ServiceDirectorySettings,
     ChatSettings,
     ReportsSettings,
 ):
@@ -76,6 +72,7 @@ class Settings(
     redis_key_prefix: str = "nawe:"
     public_url: Annotated[str, AfterValidator(_normalize_public_url)]
     media_directory: Path
+    media_reserved_bytes: int = Field(default=256 * 1024 * 1024, ge=0)
     log_level: Literal["DEBUG", "INFO", "WARNING", "ERROR"] = "INFO"
     encryption_keys: SecretKeyList
     lookup_hash_key: SecretKey

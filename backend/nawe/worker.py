@@ -9,6 +9,7 @@ from typing import TypeVar
 
 import structlog
 from celery import Celery
+from celery.beat import Scheduler
 from celery.beat import Service as BeatService
 
 from nawe.accounts.tasks import TASKS as ACCOUNTS_TASKS
@@ -18,12 +19,11 @@ from nawe.reports.tasks import TASKS as REPORTS_TASKS
 from nawe.runtime import Runtime, open_runtime
 from nawe.settings import Settings
 from nawe.sms.tasks import TASKS as SMS_TASKS
-from nawe.staff.tasks import TASKS as STAFF_TASKS
 from nawe.task_queue import TaskQueue, create_celery_client
 from nawe.tasks import TaskDefinition
 from nawe.vault.tasks import TASKS as VAULT_TASKS
 
-TASKS = (*ACCOUNTS_TASKS, *SMS_TASKS, *STAFF_TASKS, *ALERTS_TASKS, *VAULT_TASKS, *REPORTS_TASKS)
+TASKS = (*ACCOUNTS_TASKS, *SMS_TASKS, *ALERTS_TASKS, *VAULT_TASKS, *REPORTS_TASKS)
 
 _THREAD_COUNT = 8
 _BROKER_TIMEOUT_SECONDS = 5
@@ -99,7 +99,7 @@ def _register_task(celery: Celery, runner: _TaskRunner, definition: TaskDefiniti
 
 def run_worker(celery: Celery, queues: Sequence[TaskQueue] = tuple(TaskQueue)) -> None:
     """Consume `queues` until SIGTERM. Every worker also schedules, which idempotent tasks allow."""
-    beat = BeatService(celery, scheduler_cls="celery.beat:Scheduler")
+    beat = BeatService(celery, scheduler_cls=Scheduler)
     threading.Thread(target=beat.start, name="beat", daemon=True).start()
     celery.Worker(
         queues=[queue.value for queue in queues],

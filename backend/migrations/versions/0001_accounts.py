@@ -31,19 +31,15 @@ def upgrade() -> None:
     op.create_index(op.f("ix_users_deletion_requested_at"), "users", ["deletion_requested_at"], unique=False)
     op.create_table(
         "verification_codes",
-        sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("phone_hash", sa.LargeBinary(), nullable=False),
         sa.Column("code_hash", sa.LargeBinary(), nullable=False),
         sa.Column("language", sa.String(length=32), nullable=False),
         sa.Column("attempt_count", sa.Integer(), nullable=False),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_verification_codes")),
+        sa.PrimaryKeyConstraint("phone_hash", name=op.f("pk_verification_codes")),
     )
     op.create_index(
         op.f("ix_verification_codes_expires_at"), "verification_codes", ["expires_at"], unique=False
-    )
-    op.create_index(
-        op.f("ix_verification_codes_phone_hash"), "verification_codes", ["phone_hash"], unique=False
     )
     op.create_table(
         "trusted_contacts",

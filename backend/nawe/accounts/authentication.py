@@ -45,13 +45,16 @@ def _load_token_key(runtime: Runtime) -> jwt.Key:
     return jwt.Key.load(runtime.settings.session_secret.get_secret_value(), _ALGORITHM)
 
 
+def create_session_token(runtime: Runtime, session_id: UUID) -> str:
+    """The token has no expiry: a phone unused for a year must still raise an alert."""
+    return jwt.encode({"sub": str(session_id), "aud": _AUDIENCE}, _load_token_key(runtime), _ALGORITHM)
+
+
 async def start_session(runtime: Runtime, db: AsyncSession, user: User) -> str:
-    """Return a token with no expiry: a phone unused for a year must still raise an alert."""
     session = UserSession(user_id=user.id, phone=user.phone)
     db.add(session)
     await db.flush()
-    claims = {"sub": str(session.id), "aud": _AUDIENCE}
-    return jwt.encode(claims, _load_token_key(runtime), _ALGORITHM)
+    return create_session_token(runtime, session.id)
 
 
 async def identify_token(runtime: Runtime, db: AsyncSession, token: str) -> Caller:
@@ -108,8 +111,15 @@ async def _get_alert_caller(runtime: CurrentRuntime, db: DbSession, token: Beare
 AlertCaller = Annotated[Caller, Depends(_get_alert_caller)]
 
 
-async def _get_current_user(caller: AlertCaller) -> User:
+async def _get_current_caller(caller: AlertCaller) -> Caller:
     require_active_session(caller)
+    return caller
+
+
+CurrentCaller = Annotated[Caller, Depends(_get_current_caller)]
+
+
+async def _get_current_user(caller: CurrentCaller) -> User:
     return caller.user
 
 
@@ -123,7 +133,9 @@ async def _get_optional_user(
 ) -> User | None:
     if credentials is None:
         return None
-    return await _get_current_user(await authenticate_token(runtime, db, credentials.credentials))
+    caller = await identify_token(runtime, db, credentials.credentials)
+    require_active_session(caller)
+    return caller.user
 
 
 # None without an Authorization header. An invalid token is still refused.

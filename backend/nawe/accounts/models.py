@@ -80,8 +80,7 @@ class RestoreAttempts(Base):
 class VerificationCode(Base):
     __tablename__ = "verification_codes"
 
-    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
-    phone_hash: Mapped[bytes] = mapped_column(index=True)
+    phone_hash: Mapped[bytes] = mapped_column(primary_key=True)
     code_hash: Mapped[bytes]
     language: Mapped[Language]
     attempt_count: Mapped[int] = mapped_column(default=0)

@@ -9,7 +9,7 @@ from pydantic import TypeAdapter, ValidationError
 from nawe.providers.sms import SmsFailureReason, SmsGatewayError, SmsOutcome, SmsStatus, SmsSubmission
 from nawe.schemas import Schema
 
-CLIENT_COUNT = 50
+CLIENT_COUNT = 100
 REQUEST_TIMEOUT_SECONDS = 10
 
 # The provider's default of 3 parts holds only 201 characters once a name forces Unicode.

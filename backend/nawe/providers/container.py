@@ -3,6 +3,7 @@
 from dataclasses import dataclass
 
 from nawe.providers.bulksms import BulkSmsGateway
+from nawe.providers.media import MediaStore
 from nawe.providers.sms import SmsGateway
 from nawe.settings import Settings
 
@@ -10,6 +11,7 @@ from nawe.settings import Settings
 @dataclass(frozen=True)
 class Providers:
     sms: SmsGateway
+    media: MediaStore
 
     async def aclose(self) -> None:
         await self.sms.aclose()
@@ -18,6 +20,7 @@ class Providers:
 def create_providers(settings: Settings) -> Providers:
     """Create the production providers. None of them connects until it is used."""
     return Providers(
+        media=MediaStore(settings.media_directory, settings.media_reserved_bytes),
         sms=BulkSmsGateway(
             settings.bulksms_url,
             settings.bulksms_token_id.get_secret_value(),

@@ -2,7 +2,7 @@
 
 import asyncio
 from collections import defaultdict
-from collections.abc import Mapping, Sequence
+from collections.abc import Sequence
 from datetime import timedelta
 from uuid import UUID
 
@@ -39,13 +39,14 @@ async def send_due_messages(runtime: Runtime, overdue_by: timedelta = timedelta(
         results = list(zip(messages, outcomes, strict=True))
         await _schedule_retries(runtime, [message for message, outcome in results if outcome is None])
         await record_outcomes(
-            runtime, {message.reference: outcome for message, outcome in results if outcome}
+            runtime, [(message.reference, outcome) for message, outcome in results if outcome]
         )
 
 
-async def record_outcomes(runtime: Runtime, outcome_by_reference: Mapping[str, SmsOutcome]) -> None:
+async def record_outcomes(runtime: Runtime, outcomes: Sequence[tuple[str, SmsOutcome]]) -> None:
+    """`outcomes` pairs a message's reference with what the provider said about it."""
     references_by_outcome: defaultdict[SmsOutcome, list[str]] = defaultdict(list)
-    for reference, outcome in outcome_by_reference.items():
+    for reference, outcome in outcomes:
         references_by_outcome[outcome].append(reference)
     subject_ids: set[UUID] = set()
     for outcome, references in references_by_outcome.items():

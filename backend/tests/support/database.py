@@ -4,9 +4,11 @@ import os
 import secrets
 from collections.abc import Iterator
 from contextlib import contextmanager
+from datetime import timedelta
 
-from sqlalchemy import NullPool, create_engine, make_url, select, text
+from sqlalchemy import NullPool, create_engine, make_url, select, text, update
 from sqlalchemy.ext.asyncio import AsyncEngine
+from sqlalchemy.orm import InstrumentedAttribute
 
 from nawe.models import metadata
 from nawe.settings import DatabaseSettings
@@ -57,3 +59,9 @@ async def dump_database(engine: AsyncEngine) -> dict[str, list[str]]:
             )
             for name in table_names
         }
+
+
+async def move_to_past(engine: AsyncEngine, column: InstrumentedAttribute, duration: timedelta) -> None:
+    """Subtract `duration` from `column` in every row, as if that much time had passed."""
+    async with engine.begin() as connection:
+        await connection.execute(update(column.class_).values({column: column - duration}))

@@ -7,11 +7,13 @@ from collections.abc import Callable
 _POLL_INTERVAL_SECONDS = 0.02
 
 
-async def wait_until(condition: Callable[[], object], timeout_seconds: float = 20) -> None:
-    """Poll `condition`, which may be async, until its result is truthy."""
+async def wait_until(condition: Callable[[], object], timeout_seconds: float = 20) -> object:
+    """Poll `condition`, which may be async, and return its first truthy result."""
     async with asyncio.timeout(timeout_seconds):
         while True:
             result = condition()
-            if await result if inspect.isawaitable(result) else result:
-                return
+            if inspect.isawaitable(result):
+                result = await result
+            if result:
+                return result
             await asyncio.sleep(_POLL_INTERVAL_SECONDS)

@@ -1,7 +1,0 @@
-"""The service directory settings."""
-
-from pydantic_settings import BaseSettings
-
-
-class ServiceDirectorySettings(BaseSettings):
-    pass

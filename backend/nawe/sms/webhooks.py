@@ -1,0 +1,22 @@
+"""Authentication of the SMS provider's webhooks."""
+
+import hmac
+from http import HTTPStatus
+from typing import Annotated
+
+from fastapi import Depends
+from fastapi.security import APIKeyQuery
+
+from nawe.dependencies import CurrentRuntime
+from nawe.errors import ApiError
+
+# BulkSMS does not sign its calls, and advises a secret in the URL.
+_secret_scheme = APIKeyQuery(name="secret", scheme_name="SmsWebhookSecret", auto_error=False)
+
+
+async def require_webhook_secret(
+    runtime: CurrentRuntime, secret: Annotated[str | None, Depends(_secret_scheme)]
+) -> None:
+    expected_secret = runtime.settings.sms_webhook_secret.get_secret_value()
+    if secret is None or not hmac.compare_digest(secret.encode(), expected_secret.encode()):
+        raise ApiError(HTTPStatus.UNAUTHORIZED, "unauthenticated", "secret is missing or does not match")

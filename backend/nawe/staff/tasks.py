@@ -1,5 +1,0 @@
-"""The staff Celery tasks."""
-
-from nawe.tasks import TaskDefinition
-
-TASKS: list[TaskDefinition] = []

@@ -1,0 +1,5 @@
+"""Reads HTTP responses."""
+
+
+def get_error(response):
+    return response.status_code, response.json()["code"]
