@@ -1,6 +1,7 @@
 import { gcm } from '@noble/ciphers/aes.js';
 import { x25519 } from '@noble/curves/ed25519.js';
 import { hkdf } from '@noble/hashes/hkdf.js';
+import { hmac } from '@noble/hashes/hmac.js';
 import { sha256 } from '@noble/hashes/sha2.js';
 
 import type { CryptoAdapter } from '../../../frontend/src/adapters/vault';
@@ -12,6 +13,7 @@ export function createPreviewCrypto(): CryptoAdapter {
   return {
     getRandomBytes: (byteCount) => crypto.getRandomValues(new Uint8Array(byteCount)),
     createSha256: () => sha256.create(),
+    computeHmacSha256: (key, data) => hmac(sha256, key, data),
     deriveHkdfKey: (keyMaterial, info) => hkdf(sha256, keyMaterial, undefined, info, KEY_SIZE_BYTES),
     async derivePbkdf2Key(password, salt, iterations) {
       const key = await crypto.subtle.importKey('raw', password.slice(), 'PBKDF2', false, ['deriveBits']);

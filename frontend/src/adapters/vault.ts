@@ -15,6 +15,7 @@ export type KeyAgreement = (publicKey: Uint8Array) => Uint8Array;
 export interface CryptoAdapter {
   getRandomBytes(byteCount: number): Uint8Array;
   createSha256(): IncrementalHash;
+  computeHmacSha256(key: Uint8Array, data: Uint8Array): Uint8Array;
   /** HKDF-SHA256 with an empty salt and a 32-byte output. */
   deriveHkdfKey(keyMaterial: Uint8Array, info: Uint8Array): Uint8Array;
   /** PBKDF2-HMAC-SHA256 with a 32-byte output, off the JavaScript thread. */

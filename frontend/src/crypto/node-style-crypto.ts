@@ -21,6 +21,7 @@ interface ExportableKey {
 /** The subset of `node:crypto` that react-native-quick-crypto also implements. */
 export interface NodeStyleCryptoModule<Key extends ExportableKey> {
   createHash(algorithm: 'sha256'): { update(data: Uint8Array): unknown; digest(): Uint8Array };
+  createHmac(algorithm: 'sha256', key: Uint8Array): { update(data: Uint8Array): { digest(): Uint8Array } };
   hkdfSync(
     digest: 'sha256',
     keyMaterial: Uint8Array,
@@ -65,6 +66,7 @@ export function createNodeStyleCrypto<Key extends ExportableKey>(
   return {
     getRandomBytes,
     createSha256: () => module.createHash('sha256'),
+    computeHmacSha256: (key, data) => module.createHmac('sha256', key).update(data).digest(),
     deriveHkdfKey(keyMaterial, info) {
       // RFC 5869 defines an absent salt as this one, which both modules accept.
       const salt = new Uint8Array(KEY_SIZE_BYTES);

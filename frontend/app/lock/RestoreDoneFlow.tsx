@@ -1,0 +1,85 @@
+import Check from 'lucide-react-native/icons/check';
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
+import FolderLock from 'lucide-react-native/icons/folder-lock';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '../../src/components/Banner';
+import { Button } from '../../src/components/Button';
+import { Hero } from '../../src/components/Hero';
+import { ListCard } from '../../src/components/ListCard';
+import { ListRow } from '../../src/components/ListRow';
+import { Screen } from '../../src/components/Screen';
+import { EVIDENCE_RECORD } from '../../src/vault/evidence/types';
+import { useVault, useVaultRecords } from '../../src/vault/hooks';
+import { PinPrompt, type AcceptedPin } from './PinPrompt';
+import { RecoveryCodeFlow } from './RecoveryCodeFlow';
+
+interface RestoreDoneFlowProps {
+  unreadableCount: number;
+  onDone: () => void;
+}
+
+/** Sums up a restore and offers a new recovery code. */
+export function RestoreDoneFlow({ unreadableCount, onDone }: RestoreDoneFlowProps): ReactElement {
+  const { t } = useTranslation('vault');
+  const { t: tCommon } = useTranslation();
+  const vault = useVault();
+  const evidenceCount = useVaultRecords(EVIDENCE_RECORD).records.length;
+  const [step, setStep] = useState<'summary' | 'pin' | 'new-code'>('summary');
+
+  const replaceCode = async ({ pin }: AcceptedPin): Promise<void> => {
+    await vault.credentials.replaceRecoveryCode(pin);
+    setStep('new-code');
+  };
+
+  if (step === 'new-code') return <RecoveryCodeFlow onDone={onDone} />;
+  if (step === 'pin') {
+    return (
+      <Screen testID="replace-code-screen" onBack={() => setStep('summary')}>
+        <PinPrompt
+          mode="unlock"
+          title={t('lock.title')}
+          subtitle={t('restored.replaceMessage')}
+          onAccepted={replaceCode}
+        />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      testID="restore-done-screen"
+      footer={
+        <>
+          <Button testID="restore-done" label={tCommon('actions.continue')} onPress={onDone} />
+          <Button
+            testID="restore-replace-code"
+            variant="text"
+            label={t('restored.replaceCode')}
+            onPress={() => setStep('pin')}
+          />
+        </>
+      }
+    >
+      <Hero icon={Check} tone="success" title={t('restored.title')} />
+      <ListCard>
+        <ListRow
+          testID="restored-count"
+          icon={FolderLock}
+          title={t('restored.evidenceCount', { count: evidenceCount })}
+          subtitle={t('restored.records')}
+        />
+        <ListRow
+          icon={CloudDownload}
+          title={t('restored.filesTitle')}
+          subtitle={t('restored.filesMessage')}
+        />
+        <ListRow icon={KeyRound} title={t('restored.codeTitle')} subtitle={t('restored.codeMessage')} />
+      </ListCard>
+      {unreadableCount > 0 && (
+        <Banner tone="warning" message={t('notices.unreadable', { count: unreadableCount })} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,75 @@
+import { resetAccount } from '../../account/reset-account';
+import { displayNameChanged, signedIn } from '../../account/slice';
+import { getAccount, listContacts } from '../../api/generated';
+import { contactsRestored } from '../../contacts/slice';
+import { stepChanged } from '../../onboarding/slice';
+import { logError } from '../../runtime/log-error';
+import type { Runtime } from '../../runtime/runtime';
+import { VaultError } from '../errors';
+import { getVault } from '../get-vault';
+import { selectCanSwitchAccount } from './alert-selectors';
+import type { AccountLink, AccountProfile } from './vault-account';
+
+/** A reopened vault works offline too, with the contacts that the phone already holds. */
+async function fetchProfile({ store, http }: Runtime, token: string): Promise<AccountProfile | null> {
+  const { revision, syncedRevision } = store.getState().contacts;
+  if (revision !== syncedRevision) return null;
+  const options = { axios: http, headers: { Authorization: `Bearer ${token}` } };
+  try {
+    const [account, contacts] = await Promise.all([getAccount(options), listContacts(options)]);
+    return { displayName: account.data.displayName, contacts: contacts.data };
+  } catch (error) {
+    logError('fetchProfile', error);
+    return null;
+  }
+}
+
+async function getProfile(runtime: Runtime, link: AccountLink): Promise<AccountProfile | null> {
+  if (link.result === 'restored') return link.profile;
+  if (link.result === 'reopened') return fetchProfile(runtime, link.sessionToken);
+  const { account, onboarding } = runtime.store.getState();
+  // After a deletion under the duress PIN the real name is still in the store and must not show.
+  return { displayName: onboarding.step === 'complete' ? account.displayName : null, contacts: [] };
+}
+
+/** Runs a step that links a vault, then moves the app to that vault's account. */
+export async function switchAccount(
+  runtime: Runtime,
+  linkVault: () => Promise<AccountLink>,
+  phone?: string,
+): Promise<AccountLink> {
+  const { session, store } = runtime;
+  if (store.getState().onboarding.step === 'complete' && !selectCanSwitchAccount(store.getState())) {
+    throw new VaultError('account_switch_unavailable', 'an alert is open or a check-in timer is running');
+  }
+  const link = await linkVault();
+  const profile = await getProfile(runtime, link);
+  await session.setToken(link.sessionToken);
+  if (phone !== undefined && link.result !== 'reopened') store.dispatch(signedIn({ phone }));
+  if (profile) {
+    store.dispatch(displayNameChanged(profile.displayName ?? ''));
+    store.dispatch(contactsRestored(profile.contacts));
+  }
+  await runtime.flushStore();
+  return link;
+}
+
+/** In the decoy or an earlier vault, the current account and any open alert stay as they are. */
+async function leaveAccount(runtime: Runtime, leaveVault: () => Promise<void>): Promise<void> {
+  const vault = getVault(runtime);
+  const isCurrentAccount = !vault.isDecoyOpen() && !vault.state.getValue().isEarlierVault;
+  await leaveVault();
+  if (isCurrentAccount) return resetAccount(runtime);
+  runtime.store.dispatch(stepChanged('language'));
+  await runtime.flushStore();
+}
+
+/** Needs an open vault, works offline, and returns to onboarding. */
+export function signOut(runtime: Runtime): Promise<void> {
+  return leaveAccount(runtime, () => getVault(runtime).account.signOut());
+}
+
+/** Erases the open vault at once and asks the server to delete its account, later if offline. */
+export function deleteAccount(runtime: Runtime): Promise<void> {
+  return leaveAccount(runtime, () => getVault(runtime).account.deleteAccount());
+}

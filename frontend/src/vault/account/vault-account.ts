@@ -1,0 +1,153 @@
+import type { RestorationResponse } from '../../api/generated';
+import { DecryptionError } from '../../crypto/aes-gcm';
+import { tryCredentials } from '../backup/try-credentials';
+import type { VaultEnvironment } from '../environment';
+import { VaultError } from '../errors';
+import { computePinHash, derivePinSecrets, unwrapPrivateKey } from '../keys/key-derivation';
+import type { Keyring, VaultEntry } from '../keys/keyring';
+import { buildEntry, findEntriesByPin, generateEntry, type UnwrappedEntry } from '../keys/vault-entry';
+import type { VaultLock } from '../lock/vault-lock';
+import type { StorageRegistry } from '../storage/storage-registry';
+import type { PendingRequests } from './pending-requests';
+
+export type AccountProfile = Pick<RestorationResponse, 'displayName' | 'contacts'>;
+
+/** The app uses `sessionToken` from now on. `reopened` is a vault that needed no restore. */
+export type AccountLink =
+  | { result: 'created' | 'reopened'; sessionToken: string }
+  | { result: 'restored'; sessionToken: string; profile: AccountProfile };
+
+/** Links vaults to accounts. Each `sessionToken` parameter is that of a new, empty account. */
+export class VaultAccount {
+  constructor(
+    private readonly environment: VaultEnvironment,
+    private readonly keyring: Keyring,
+    private readonly storages: StorageRegistry,
+    private readonly lock: VaultLock,
+    private readonly pendingRequests: PendingRequests,
+  ) {}
+
+  /**
+   * Creates and opens a vault, keeping any earlier one. If `pin` already opens a vault on this
+   * phone, that vault is linked instead: this undoes a deletion made under the duress PIN.
+   */
+  async createVault({ pin, sessionToken }: { pin: string; sessionToken: string }): Promise<AccountLink> {
+    const { crypto } = this.environment;
+    await this.storages.waitUntilLoaded();
+    const [match] = await findEntriesByPin(crypto, this.keyring.getEntries(), pin);
+    if (match) {
+      this.lock.acceptEntry(match);
+      return this.linkOpenVault(sessionToken);
+    }
+    const created = await generateEntry(crypto, pin);
+    const pendingPinHash = computePinHash(crypto, created.credentials);
+    await this.addVault({ ...created, entry: { ...created.entry, sessionToken, pendingPinHash } });
+    return { sessionToken, result: 'created' };
+  }
+
+  /** Fetches the wrapped key and opens the vault. `VaultRestore` then downloads its records. */
+  async restoreVault({
+    recoveryCode,
+    pin,
+    sessionToken,
+  }: {
+    recoveryCode: string;
+    pin: string;
+    sessionToken: string;
+  }): Promise<AccountLink> {
+    const { crypto, server } = this.environment;
+    await this.storages.waitUntilLoaded();
+    const secrets = await derivePinSecrets(crypto, pin, recoveryCode);
+    const { token, wrappedKey, displayName, contacts } = await server.restoreAccount(
+      sessionToken,
+      secrets.credentials,
+    );
+    const privateKey = unwrapPrivateKey(crypto, secrets, wrappedKey);
+    if (!privateKey) throw new DecryptionError('wrappedKey from the server failed authentication');
+    const restored = buildEntry(crypto, privateKey, recoveryCode, secrets);
+    const entry: VaultEntry = {
+      ...restored.entry,
+      duressSettings: this.keyring.findEntry(restored.entry.id)?.duressSettings ?? null,
+      sessionToken: token,
+      isRecoveryCodeConfirmed: true,
+      isRegistered: true,
+      isRestorePending: true,
+    };
+    this.lock.lock();
+    await this.addVault({ ...restored, entry });
+    return { sessionToken: token, result: 'restored', profile: { displayName, contacts } };
+  }
+
+  /** Makes the open vault the primary one, with the recovery code that this phone holds. */
+  async linkOpenVault(sessionToken: string): Promise<AccountLink> {
+    const { vaultId, credentials } = this.lock.getSession();
+    const openEntry = this.keyring.getEntry(vaultId);
+    const entry = this.keyring.getEntry(openEntry.realVaultId ?? vaultId);
+    if (entry.sessionToken !== null || entry !== openEntry) {
+      // The duress PIN proves nothing to the server, so a signed-out vault stays disconnected.
+      await this.putEntry(entry);
+      return { sessionToken: entry.sessionToken ?? sessionToken, result: 'reopened' };
+    }
+    if (!entry.isRegistered) {
+      await this.putEntry({ ...entry, sessionToken });
+      return { sessionToken, result: 'reopened' };
+    }
+    const { token, displayName, contacts } = await tryCredentials(
+      [credentials, ...entry.previousCredentials],
+      (candidate) => this.environment.server.restoreAccount(sessionToken, candidate),
+    );
+    await this.putEntry({ ...entry, sessionToken: token, isReplaced: false, isRestorePending: true });
+    return { sessionToken: token, result: 'restored', profile: { displayName, contacts } };
+  }
+
+  /** Returns to an earlier vault whose own session is still valid. */
+  async makeOpenVaultPrimary(): Promise<AccountLink> {
+    const { sessionToken } = this.keyring.getEntry(this.lock.getSession().vaultId);
+    if (sessionToken === null) throw new VaultError('backup_disconnected', 'the open vault has no session');
+    return this.linkOpenVault(sessionToken);
+  }
+
+  /** Returns whether `sessionToken` already belongs to a vault, and so cannot start another. */
+  isSessionLinked(sessionToken: string): boolean {
+    return this.keyring.getEntries().some((entry) => entry.sessionToken === sessionToken);
+  }
+
+  /** Keeps the keys and the ciphertext, so that an SMS code and the PIN bring everything back. */
+  async signOut(): Promise<void> {
+    const { vaultId } = this.lock.getSession();
+    const { sessionToken, realVaultId } = this.keyring.getEntry(vaultId);
+    if (realVaultId === null) {
+      await this.keyring.updateEntry(vaultId, () => ({ sessionToken: null }));
+      if (sessionToken !== null)
+        await this.pendingRequests.addRequest({ type: 'sign-out', token: sessionToken });
+    }
+    await this.keyring.setMode('signed-out');
+    this.lock.lock();
+  }
+
+  /** Erases the open vault. Vaults that another PIN opens are concealed and kept. */
+  async deleteAccount(): Promise<void> {
+    const { vaultId, isDecoy, credentials } = this.lock.getSession();
+    const { sessionToken, previousCredentials } = this.keyring.getEntry(vaultId);
+    if (sessionToken !== null) {
+      await this.pendingRequests.addRequest({
+        type: 'delete-account',
+        token: sessionToken,
+        pinProofs: [credentials.pinProof, ...previousCredentials.map(({ pinProof }) => pinProof)],
+      });
+    }
+    await this.keyring.setMode('concealed');
+    this.lock.lock();
+    await (isDecoy ? this.storages.eraseFiles(vaultId) : this.storages.removeVault(vaultId));
+  }
+
+  private async putEntry(entry: VaultEntry): Promise<void> {
+    await this.keyring.putEntry(entry);
+    await this.storages.createDirectory(entry.id);
+  }
+
+  private async addVault(unwrapped: UnwrappedEntry): Promise<void> {
+    await this.putEntry(unwrapped.entry);
+    this.lock.acceptEntry(unwrapped);
+  }
+}

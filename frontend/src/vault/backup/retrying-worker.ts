@@ -1,0 +1,63 @@
+import { logError } from '../../runtime/log-error';
+
+const INITIAL_RETRY_DELAY_MS = 2000;
+const MAX_RETRY_DELAY_MS = 5 * 60 * 1000;
+
+/** Runs `work` once at a time, and again with exponential backoff for as long as it rejects. */
+export class RetryingWorker {
+  private isRunning = false;
+  private isRunRequested = false;
+  private isStopped = false;
+  private retryDelayMs = INITIAL_RETRY_DELAY_MS;
+  private retryTimer: ReturnType<typeof setTimeout> | undefined;
+
+  constructor(
+    private readonly name: string,
+    private readonly work: () => Promise<void>,
+  ) {}
+
+  /** Runs now, or after the current run. A pending retry keeps its delay. */
+  requestRun(): void {
+    if (this.isStopped || this.retryTimer !== undefined) return;
+    this.isRunRequested = true;
+    if (!this.isRunning) void this.run();
+  }
+
+  /** Runs without waiting for a pending retry. */
+  retryNow(): void {
+    clearTimeout(this.retryTimer);
+    this.retryTimer = undefined;
+    this.retryDelayMs = INITIAL_RETRY_DELAY_MS;
+    this.requestRun();
+  }
+
+  stop(): void {
+    this.isStopped = true;
+    clearTimeout(this.retryTimer);
+  }
+
+  private async run(): Promise<void> {
+    this.isRunning = true;
+    try {
+      while (this.isRunRequested && !this.isStopped) {
+        this.isRunRequested = false;
+        await this.work();
+      }
+      this.retryDelayMs = INITIAL_RETRY_DELAY_MS;
+    } catch (error) {
+      logError(this.name, error);
+      this.scheduleRetry();
+    } finally {
+      this.isRunning = false;
+    }
+  }
+
+  private scheduleRetry(): void {
+    if (this.isStopped) return;
+    this.retryTimer = setTimeout(() => {
+      this.retryTimer = undefined;
+      this.requestRun();
+    }, this.retryDelayMs);
+    this.retryDelayMs = Math.min(this.retryDelayMs * 2, MAX_RETRY_DELAY_MS);
+  }
+}

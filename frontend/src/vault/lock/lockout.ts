@@ -1,0 +1,97 @@
+import { logError } from '../../runtime/log-error';
+import type { VaultEnvironment } from '../environment';
+import { Mutex } from '../mutex';
+import { Observable } from '../observable';
+import { readSecureValue, writeSecureValue } from '../storage/versioned-json';
+import {
+  countElapsedTime,
+  countFailure,
+  INITIAL_COUNTER,
+  MAX_PIN_ATTEMPT_COUNT,
+  type AttemptCounter,
+} from './attempt-counter';
+
+const LOCKOUT_KEY = 'vault.lockout';
+const TICK_INTERVAL_MS = 1000;
+const PROMPT_COUNTER_ID = 'prompt';
+
+type Counters = Record<string, AttemptCounter>;
+
+/**
+ * Counts wrong PINs. The prompt's counter is the one that screens show. Each real vault also has a
+ * hidden counter that only its own PIN resets; otherwise the duress PIN, or the PIN of a new vault,
+ * would buy unlimited guesses.
+ *
+ * A lockout runs down on the monotonic clock and therefore only while the process is alive.
+ */
+export class Lockout {
+  readonly remainingMs = new Observable(0);
+  private readonly mutex = new Mutex();
+  private counters: Counters = {};
+  private updatedAtMs = 0;
+  private timer: ReturnType<typeof setTimeout> | undefined;
+
+  constructor(private readonly environment: Pick<VaultEnvironment, 'secureStorage' | 'clock'>) {}
+
+  async load(): Promise<void> {
+    const counters = await readSecureValue<Counters>(this.environment.secureStorage, LOCKOUT_KEY);
+    this.setCounters(counters ?? {});
+  }
+
+  stop(): void {
+    clearTimeout(this.timer);
+  }
+
+  getRemainingMs(counterId = PROMPT_COUNTER_ID): number {
+    return this.getCounters()[counterId]?.remainingLockoutMs ?? 0;
+  }
+
+  getRemainingAttemptCount(): number {
+    return MAX_PIN_ATTEMPT_COUNT - (this.counters[PROMPT_COUNTER_ID]?.failureCount ?? 0);
+  }
+
+  recordFailure(vaultIds: string[]): Promise<void> {
+    const counters = this.getCounters();
+    return this.saveCounters(
+      Object.fromEntries(
+        [PROMPT_COUNTER_ID, ...vaultIds].map((id) => [id, countFailure(counters[id] ?? INITIAL_COUNTER)]),
+      ),
+    );
+  }
+
+  recordSuccess(vaultId: string): Promise<void> {
+    const otherCounters = Object.entries(this.getCounters()).filter(
+      ([id]) => id !== PROMPT_COUNTER_ID && id !== vaultId,
+    );
+    return this.saveCounters(Object.fromEntries(otherCounters));
+  }
+
+  private getCounters(): Counters {
+    const elapsedMs = this.environment.clock.getMonotonicTimeMs() - this.updatedAtMs;
+    return Object.fromEntries(
+      Object.entries(this.counters).map(([id, counter]) => [id, countElapsedTime(counter, elapsedMs)]),
+    );
+  }
+
+  private setCounters(counters: Counters): void {
+    this.counters = counters;
+    this.updatedAtMs = this.environment.clock.getMonotonicTimeMs();
+    this.remainingMs.setValue(counters[PROMPT_COUNTER_ID]?.remainingLockoutMs ?? 0);
+    clearTimeout(this.timer);
+    if (Object.values(counters).some(({ remainingLockoutMs }) => remainingLockoutMs > 0)) {
+      this.timer = setTimeout(() => {
+        this.saveCounters(this.getCounters()).catch((error: unknown) => logError('saveLockout', error));
+      }, TICK_INTERVAL_MS);
+    }
+  }
+
+  private saveCounters(counters: Counters): Promise<void> {
+    const { secureStorage } = this.environment;
+    this.setCounters(counters);
+    return this.mutex.runExclusive(() =>
+      Object.keys(counters).length === 0
+        ? secureStorage.removeItem(LOCKOUT_KEY)
+        : writeSecureValue(secureStorage, LOCKOUT_KEY, counters),
+    );
+  }
+}

@@ -1,0 +1,140 @@
+import type { DecryptionKey } from '../../crypto/envelope';
+import { logError } from '../../runtime/log-error';
+import type { VaultEnvironment } from '../environment';
+import { VaultError } from '../errors';
+import type { ServerCredentials } from '../keys/key-derivation';
+import type { Keyring } from '../keys/keyring';
+import { findEntriesByPin, type UnwrappedEntry } from '../keys/vault-entry';
+import { Mutex } from '../mutex';
+import { Emitter, Observable } from '../observable';
+import type { StorageRegistry } from '../storage/storage-registry';
+import type { VaultStorage } from '../storage/vault-storage';
+import type { Lockout } from './lockout';
+
+export type PinResult =
+  | { outcome: 'correct' | 'duress' }
+  | { outcome: 'wrong'; remainingAttemptCount: number }
+  | { outcome: 'locked-out'; remainingMs: number };
+
+/** The secrets of the open vault. They exist only between unlock and lock. */
+export interface VaultSession {
+  readonly vaultId: string;
+  readonly isDecoy: boolean;
+  readonly storage: VaultStorage;
+  readonly privateKey: Uint8Array;
+  readonly decryptionKey: DecryptionKey;
+  credentials: ServerCredentials;
+}
+
+export class VaultLock {
+  readonly session = new Observable<VaultSession | null>(null);
+  readonly silentAlerts = new Emitter();
+  private readonly mutex = new Mutex();
+  private lockCount = 0;
+
+  constructor(
+    private readonly environment: VaultEnvironment,
+    private readonly keyring: Keyring,
+    private readonly storages: StorageRegistry,
+    private readonly lockout: Lockout,
+  ) {}
+
+  /** Throws unless a vault is open, or, if `vaultId` is given, unless that vault is open. */
+  getSession(vaultId?: string): VaultSession {
+    const session = this.session.getValue();
+    if (!session || (vaultId !== undefined && session.vaultId !== vaultId)) {
+      throw new VaultError('vault_locked', 'the vault is locked');
+    }
+    return session;
+  }
+
+  /** Returns where a new item goes: the open vault, or the primary vault while locked. */
+  async getWritableStorage(): Promise<VaultStorage> {
+    // The session is read before the first await, so that a lock cannot redirect a decoy's item.
+    const storage = this.session.getValue()?.storage ?? (await this.storages.loadPrimaryStorage());
+    await storage.waitUntilLoaded();
+    return storage;
+  }
+
+  async verifyPin(pin: string): Promise<PinResult> {
+    const { result, match } = await this.checkPin(pin);
+    match?.privateKey.fill(0);
+    return result;
+  }
+
+  async unlock(pin: string): Promise<PinResult> {
+    const lockCount = this.lockCount;
+    const { result, match } = await this.checkPin(pin);
+    // A quick exit during key derivation takes precedence over the unlock.
+    if (match) this.acceptEntry(match, { shouldOpen: lockCount === this.lockCount });
+    return result;
+  }
+
+  /** Opens a vault whose PIN the caller has checked, and raises the silent alert of a duress PIN. */
+  acceptEntry(
+    { entry, privateKey, credentials }: UnwrappedEntry,
+    { shouldOpen } = { shouldOpen: true },
+  ): void {
+    if (shouldOpen && this.session.getValue()?.vaultId !== entry.id) {
+      const storage = this.storages.getStorage(entry.id);
+      this.replaceSession({
+        vaultId: entry.id,
+        isDecoy: entry.realVaultId !== null,
+        storage,
+        privateKey,
+        decryptionKey: {
+          publicKey: storage.publicKey,
+          agreeKey: this.environment.crypto.createKeyAgreement(privateKey),
+        },
+        credentials,
+      });
+    } else {
+      privateKey.fill(0);
+    }
+    if (
+      entry.realVaultId !== null &&
+      this.keyring.findEntry(entry.realVaultId)?.duressSettings?.raisesSilentAlert
+    ) {
+      this.silentAlerts.emit();
+    }
+  }
+
+  lock(): void {
+    this.lockCount += 1;
+    this.replaceSession(null);
+  }
+
+  private replaceSession(session: VaultSession | null): void {
+    this.session.getValue()?.privateKey.fill(0);
+    this.session.setValue(session);
+  }
+
+  private checkPin(pin: string): Promise<{ result: PinResult; match?: UnwrappedEntry }> {
+    return this.mutex.runExclusive(async () => {
+      await this.storages.waitUntilLoaded();
+      if (this.lockout.getRemainingMs() > 0) return { result: this.getRefusal() };
+      const entries = this.keyring.getEntries();
+      if (entries.length === 0) throw new VaultError('vault_missing', 'the keyring is empty');
+
+      const matches = await findEntriesByPin(this.environment.crypto, entries, pin);
+      const match = matches.find(({ entry }) => this.lockout.getRemainingMs(entry.id) === 0);
+      if (!match) {
+        const realEntries = entries.filter(({ realVaultId }) => realVaultId === null);
+        await this.lockout.recordFailure(realEntries.map(({ id }) => id));
+        return { result: this.getRefusal() };
+      }
+      // A failed write must not keep the correct PIN from opening the vault.
+      await this.lockout
+        .recordSuccess(match.entry.id)
+        .catch((error: unknown) => logError('resetLockout', error));
+      return { result: { outcome: match.entry.realVaultId === null ? 'correct' : 'duress' }, match };
+    });
+  }
+
+  private getRefusal(): PinResult {
+    const remainingMs = this.lockout.getRemainingMs();
+    return remainingMs > 0
+      ? { outcome: 'locked-out', remainingMs }
+      : { outcome: 'wrong', remainingAttemptCount: this.lockout.getRemainingAttemptCount() };
+  }
+}

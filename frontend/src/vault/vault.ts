@@ -1,0 +1,165 @@
+import type { Unsubscribe } from '../adapters/platform';
+import { logError } from '../runtime/log-error';
+import { PendingRequests } from './account/pending-requests';
+import { VaultAccount } from './account/vault-account';
+import { VaultRestore } from './account/vault-restore';
+import { BackupEngine } from './backup/backup-engine';
+import type { VaultEnvironment } from './environment';
+import { EvidenceReader } from './evidence/evidence-reader';
+import { EvidenceStore } from './evidence/evidence-store';
+import { Credentials } from './keys/credentials';
+import { Keyring } from './keys/keyring';
+import { AutoLock } from './lock/auto-lock';
+import { Lockout } from './lock/lockout';
+import { VaultLock, type PinResult, type VaultSession } from './lock/vault-lock';
+import { Mutex } from './mutex';
+import { Observable } from './observable';
+import { importAlerts } from './panic/alert-import';
+import { PanicRecordings } from './panic/panic-recordings';
+import { RecordStore } from './records/record-store';
+import { recoverFromPreviousRun } from './start-up-recovery';
+import { getTemporaryDirectory, listLeftoverPaths } from './storage/plaintext-files';
+import { StorageRegistry } from './storage/storage-registry';
+import { buildVaultState, type VaultState } from './vault-state';
+
+/** The vault engine: it composes the parts and runs their background work. */
+export class Vault {
+  readonly state: Observable<VaultState>;
+  readonly lockout: Lockout;
+  readonly autoLock: AutoLock;
+  readonly credentials: Credentials;
+  readonly records: RecordStore;
+  readonly evidence: EvidenceStore;
+  readonly panicRecordings: PanicRecordings;
+  readonly backup: BackupEngine;
+  readonly account: VaultAccount;
+  readonly restore: VaultRestore;
+
+  private readonly keyring: Keyring;
+  private readonly storages: StorageRegistry;
+  private readonly vaultLock: VaultLock;
+  private readonly pendingRequests: PendingRequests;
+  private readonly maintenanceMutex = new Mutex();
+
+  constructor(private readonly environment: VaultEnvironment) {
+    const keyring = new Keyring(environment.secureStorage);
+    this.lockout = new Lockout(environment);
+    const storages = new StorageRegistry(environment, keyring, this.lockout);
+    const lock = new VaultLock(environment, keyring, storages, this.lockout);
+    const records = new RecordStore(lock);
+    const reader = new EvidenceReader(environment, keyring, lock);
+    this.keyring = keyring;
+    this.storages = storages;
+    this.vaultLock = lock;
+    this.records = records;
+    this.pendingRequests = new PendingRequests(environment);
+    this.autoLock = new AutoLock(environment, lock);
+    this.credentials = new Credentials(environment, keyring, storages, lock);
+    this.evidence = new EvidenceStore({ environment, lock, records, reader });
+    this.panicRecordings = new PanicRecordings(environment, storages);
+    this.backup = new BackupEngine(environment, keyring, storages, lock, records);
+    this.account = new VaultAccount(environment, keyring, storages, lock, this.pendingRequests);
+    this.restore = new VaultRestore(environment, keyring, lock, records);
+
+    const getState = (): VaultState =>
+      buildVaultState(storages.status.getValue(), keyring, lock.session.getValue());
+    this.state = new Observable(getState());
+    for (const { subscribe } of [storages.status, keyring.changes, lock.session]) {
+      subscribe(() => this.state.setValue(getState()));
+    }
+  }
+
+  /** Loads the keys and starts auto-lock, clean-up and backup. Returns the function that stops them. */
+  start(): Unsubscribe {
+    const stopFunctions = [
+      this.autoLock.start(),
+      this.pendingRequests.start(),
+      this.vaultLock.session.subscribe((session) => this.handleSession(session)),
+      () => this.lockout.stop(),
+    ];
+    const unsubscribeFromStatus = this.storages.status.subscribe((status) => {
+      if (status === 'error') return;
+      unsubscribeFromStatus();
+      stopFunctions.push(this.backup.start());
+    });
+    this.runMaintenance('startVault', () => this.recover());
+    return () => [unsubscribeFromStatus, ...stopFunctions].forEach((stop) => stop());
+  }
+
+  /** Resolves once the keys are loaded. After a failure, a call tries again. */
+  waitUntilLoaded(): Promise<void> {
+    return this.storages.waitUntilLoaded();
+  }
+
+  /** Resolves once the clean-up and imports that are already scheduled have ended. */
+  waitUntilIdle(): Promise<void> {
+    return this.maintenanceMutex.runExclusive(() => Promise.resolve());
+  }
+
+  /** Opens the vault of `pin`. Rejects, without counting an attempt, on any error but a wrong PIN. */
+  unlock(pin: string): Promise<PinResult> {
+    return this.vaultLock.unlock(pin);
+  }
+
+  /** Like `unlock`, but opens nothing and raises no silent alert. */
+  verifyPin(pin: string): Promise<PinResult> {
+    return this.vaultLock.verifyPin(pin);
+  }
+
+  lock(): void {
+    this.vaultLock.lock();
+  }
+
+  /** For services that must leave real data alone. No screen may show it. */
+  isDecoyOpen(): boolean {
+    return this.vaultLock.session.getValue()?.isDecoy ?? false;
+  }
+
+  /** `listener` runs when the duress PIN unlocks and she chose a silent alert for that. */
+  subscribeToSilentAlerts(listener: () => void): Unsubscribe {
+    return this.vaultLock.silentAlerts.subscribe(listener);
+  }
+
+  /** Counts the open vault's records and queued jobs that failed to decrypt or parse. */
+  getUnreadableCount(): number {
+    const unreadableJobCount = this.vaultLock.session.getValue()?.storage.queue.unreadableCount ?? 0;
+    return this.records.getUnreadableIds().size + unreadableJobCount;
+  }
+
+  /** Adds interrupted panic recordings and ended alerts to the open vault. Every unlock does this. */
+  importPanicEvidence(): void {
+    this.runMaintenance('importPanicEvidence', async () => {
+      if (this.state.getValue().status !== 'unlocked') return;
+      const session = await this.records.waitUntilReady();
+      const { environment, evidence, panicRecordings } = this;
+      await panicRecordings.recoverRecordings(session);
+      const { sessionToken, isRestorePending } = this.keyring.getEntry(session.vaultId);
+      // An unfinished restore may still bring an alert's item.
+      if (sessionToken === null || isRestorePending || !environment.network.getState().isOnline) return;
+      await importAlerts({ environment, evidence, panicRecordings, storage: session.storage, sessionToken });
+    });
+  }
+
+  private runMaintenance(name: string, operation: () => Promise<void>): void {
+    this.maintenanceMutex.runExclusive(operation).catch((error: unknown) => logError(name, error));
+  }
+
+  private async recover(): Promise<void> {
+    const [leftoverPaths] = await Promise.all([
+      listLeftoverPaths(this.environment.files),
+      this.storages.waitUntilLoaded(),
+    ]);
+    const storages = this.keyring.getEntries().map(({ id }) => this.storages.getStorage(id));
+    await recoverFromPreviousRun(this.environment, storages, leftoverPaths);
+  }
+
+  private handleSession(session: VaultSession | null): void {
+    const { files } = this.environment;
+    files
+      .remove(getTemporaryDirectory(files))
+      .catch((error: unknown) => logError('removeTemporaryFiles', error));
+    if (!session) return;
+    this.importPanicEvidence();
+    this.runMaintenance('refreshUsage', () => this.backup.refreshUsage());
+  }
+}
