@@ -1,6 +1,6 @@
+import { selectHasOpenAlert } from '../alerts/selectors';
 import type { StartFeature } from '../runtime/runtime';
 import { watchStore } from '../store/watch-store';
-import { selectHasOpenAlert } from './account/alert-selectors';
 import { getVault } from './get-vault';
 
 export const startVault: StartFeature = (runtime) => {

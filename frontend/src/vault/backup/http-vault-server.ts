@@ -197,9 +197,9 @@ export function createHttpVaultServer(http: AxiosInstance, files: FilesAdapter):
         startedAt: new Date(startedAt).toISOString(),
         hasAudio: audioDurationMs > 0,
         timeline: {
-          text: timeline.document,
+          text: timeline.text,
           signature: timeline.signature,
-          publicKeyPem: timeline.publicKey,
+          publicKeyPem: timeline.publicKeyPem,
         },
       }));
     },
