@@ -19,6 +19,7 @@ from nawe.service_directory.enums import (
 from nawe.service_directory.geo import Point
 from nawe.service_directory.hours import normalise_hours
 from nawe.service_directory.localities import get_locality_index
+from nawe.service_directory.locality_index import Locality
 from nawe.service_directory.models import ServiceListing
 from nawe.service_directory.phones import parse_phone_cell
 from nawe.service_directory.provinces import LocationError, check_location
@@ -94,11 +95,8 @@ async def update_listing(db: AsyncSession, listing: ServiceListing, request: Dir
         raise _create_field_error("kind", f"kind={request.kind} does not fit category={request.category}")
     phone = parse_phone_cell(request.phone)
     if request.phone and phone is None:
-        raise _create_field_error("phone", f"phone={request.phone!r} is not a complete South African number")
-    try:
-        await _set_location(db, listing, request)
-    except LocationError as error:
-        raise _create_field_error("location", str(error)) from error
+        raise _create_field_error("phone", "phone is not a complete South African number")
+    await _set_location(db, listing, request)
 
     listing.name, listing.category, listing.kind = request.name, request.category, request.kind
     listing.phone, listing.hours = phone, normalise_hours(request.hours)
@@ -134,16 +132,31 @@ def _require_local_service(listing: ServiceListing) -> None:
 async def _set_location(db: AsyncSession, listing: ServiceListing, request: DirectoryEntryRequest) -> None:
     is_confidential = is_confidential_service(request.name, request.category)
     town = request.town
-    if not is_confidential and request.lat is not None and request.lng is not None:
-        point, precision = Point(request.lat, request.lng), LocationPrecision.EXACT
-        check_location(point, request.province)
-    elif not is_confidential and (request.lat is None) != (request.lng is None):
-        raise LocationError("latitude and longitude are needed together")
-    elif town:
-        locality = (await get_locality_index(db)).resolve_town(town, request.province)
+    if is_confidential or (request.lat is None and request.lng is None):
+        locality = await _resolve_town(db, request)
         point, precision, town = locality.point, LocationPrecision.TOWN, locality.name
     else:
-        raise LocationError("a town is needed for a listing without coordinates")
+        point, precision = _check_coordinates(request), LocationPrecision.EXACT
     listing.province, listing.town = request.province, town or None
     listing.address = None if is_confidential else request.address or None
     listing.lat, listing.lng, listing.location_precision = point.lat, point.lng, precision
+
+
+async def _resolve_town(db: AsyncSession, request: DirectoryEntryRequest) -> Locality:
+    if not request.town:
+        raise _create_field_error("town", "a town is needed for a shelter or a listing without coordinates")
+    try:
+        return (await get_locality_index(db)).resolve_town(request.town, request.province)
+    except LocationError as error:
+        raise _create_field_error("town", str(error)) from error
+
+
+def _check_coordinates(request: DirectoryEntryRequest) -> Point:
+    if request.lat is None or request.lng is None:
+        raise _create_field_error("coordinates", "lat and lng are needed together")
+    point = Point(request.lat, request.lng)
+    try:
+        check_location(point, request.province)
+    except LocationError as error:
+        raise _create_field_error("coordinates", str(error)) from error
+    return point

@@ -13,7 +13,7 @@ from nawe.service_directory.locality_index import Locality, LocalityIndex
 from nawe.service_directory.models import LocalityRecord, ServiceListing
 from nawe.service_directory.town_mentions import find_mentioned_town
 
-Revision = tuple[datetime | None, datetime | None]
+Revision = tuple[datetime | None, ...]
 
 
 @dataclass

@@ -1,6 +1,7 @@
 """Parsing of the cells that service and locality files share."""
 
 import re
+import unicodedata
 
 from nawe.service_directory.enums import Province
 from nawe.service_directory.geo import Point
@@ -9,10 +10,10 @@ from nawe.service_directory.names import build_name_key
 from nawe.service_directory.provinces import parse_province
 from nawe.service_directory.schemas import MAX_TEXT_LENGTH
 
-NUMBER = r"\d{1,3}(?:\.\d+)?"
+NUMBER = r"\d{1,3}(?:\.\d+)?(?:E[-+]\d{1,2})?"
 COORDINATE_PATTERN = re.compile(
     rf"(?P<prefix>[-+NSEW])? ?(?P<degrees>{NUMBER})"
-    rf"(?: ?° ?(?:(?P<minutes>{NUMBER}) ?' ?(?:(?P<seconds>{NUMBER}) ?\")?)?)? ?(?P<suffix>[NSEW])?"
+    rf"(?: ?° ?(?:(?P<minutes>{NUMBER}) ?' ?(?:(?P<seconds>{NUMBER}) ?\")?)?)? ?(?P<suffix>[-NSEW])?"
 )
 COORDINATE_SYMBOLS = str.maketrans(",\u2212\u2013º\u2032\u2019\u2033\u201d", ".--°''\"\"")
 
@@ -55,6 +56,8 @@ def parse_row_province(row: TableRow) -> Province | None:
 def parse_coordinate(field: str, text: str) -> float:
     """Read decimal degrees with a point or a comma, or degrees, minutes and seconds."""
     normalised = text.removeprefix("'").upper().translate(COORDINATE_SYMBOLS)
+    # The accounting number format writes a negative value in parentheses.
+    normalised = re.sub(r"^\((.*)\)$", r"-\1", unicodedata.normalize("NFKC", normalised))
     match = COORDINATE_PATTERN.fullmatch(normalised)
     if match is None:
         raise RowError(f"{field}={text!r} is not a coordinate")

@@ -85,21 +85,24 @@ def _read_csv(path: Path, encoding: str) -> list[NumberedCells]:
             "such as cp1252 or utf-16"
         ) from error
     for delimiter in DELIMITERS:
-        first_records = list(islice(_parse_csv(text, delimiter), MAX_TITLE_ROW_COUNT))
+        first_records = list(islice(_parse_csv(text, delimiter, is_strict=False), MAX_TITLE_ROW_COUNT))
         if _find_header_index(first_records) is not None:
-            return list(_parse_csv(text, delimiter))
+            # Without strict parsing, an unclosed quote would hide every row after it.
+            return list(_parse_csv(text, delimiter, is_strict=True))
     return []
 
 
-def _parse_csv(text: str, delimiter: str) -> Iterator[NumberedCells]:
-    reader = csv.reader(io.StringIO(text, newline=""), delimiter=delimiter, skipinitialspace=True)
+def _parse_csv(text: str, delimiter: str, *, is_strict: bool) -> Iterator[NumberedCells]:
+    reader = csv.reader(
+        io.StringIO(text, newline=""), delimiter=delimiter, skipinitialspace=True, strict=is_strict
+    )
     line_number = 1
     try:
         for cells in reader:
             yield f"line {line_number}", cells
             line_number = reader.line_num + 1
     except csv.Error as error:
-        raise TableError(f"line {line_number} is not valid CSV: {error}") from error
+        raise TableError(f"line {line_number} is not valid CSV; check its quotes ({error})") from error
 
 
 def _read_sheets(path: Path) -> list[list[NumberedCells]]:
