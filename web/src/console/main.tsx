@@ -31,7 +31,8 @@ if (!container) {
 createRoot(container).render(
   <StrictMode>
     <QueryClientProvider client={queryClient}>
-      <BrowserRouter basename="/console">
+      {/* Without transitions, a shortcut pressed right after J or K acts on the new alert. */}
+      <BrowserRouter basename="/console" useTransitions={false}>
         <App />
       </BrowserRouter>
     </QueryClientProvider>

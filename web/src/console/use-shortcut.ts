@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffectEvent, useLayoutEffect } from 'react';
 
 const DISABLED_STORAGE_KEY = 'nawe.shortcuts-disabled';
 
@@ -27,7 +27,7 @@ export function useShortcut(key: string, onPress: () => void): void {
       onPress();
     }
   });
-  useEffect(() => {
+  useLayoutEffect(() => {
     const listener = (event: KeyboardEvent): void => handleKeyDown(event);
     document.addEventListener('keydown', listener);
     return (): void => document.removeEventListener('keydown', listener);

@@ -34,6 +34,7 @@
         <h1 id="title">Nawe</h1>
         <p id="body"></p>
         <p id="time" class="small"></p>
+        <p id="no-call-advice" data-message="adviceNoCall" hidden></p>
       </section>
       <noscript
         ><p class="notice">
@@ -89,7 +90,6 @@
       <section id="advice" class="card" hidden>
         <h2 data-message="adviceTitle"></h2>
         <ul>
-          <li data-message="adviceNoCall"></li>
           <li data-message="adviceNoConfrontation"></li>
           <li data-message="adviceKeepPrivate"></li>
         </ul>

@@ -36,7 +36,8 @@ function renderStatus(state: PageState, translate: Translate): void {
   setText('title', translate(title, { name }));
   setText('body', translate(body, { name }) + estimate);
   setText('time', alert ? describeTimes(alert, translate) : '');
-  getElement('advice').hidden = tone !== 'urgent' && alert?.state !== 'cancelled';
+  const isDangerPossible = tone === 'urgent' || alert?.state === 'cancelled';
+  getElement('advice').hidden = getElement('no-call-advice').hidden = !isDangerPossible;
 }
 
 export function isPositionStale(position: Position): boolean {

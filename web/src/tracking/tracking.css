@@ -94,13 +94,20 @@ select {
   border: 2px solid #a85800;
   background: #fffbeb;
 }
+#no-call-advice {
+  margin-top: 10px;
+  padding-top: 10px;
+  border-top: 1px solid rgba(0, 0, 0, 0.2);
+  font-size: 0.9375rem;
+}
 .location {
+  border: 1px solid #e3ede0;
   padding: 0;
   overflow: hidden;
 }
 .map {
   position: relative;
-  height: 220px;
+  height: 200px;
   background: #f1f5ea;
 }
 .map > * {

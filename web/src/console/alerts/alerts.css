@@ -35,7 +35,7 @@
 .queue-row {
   display: grid;
   grid-template-columns: minmax(0, 1fr);
-  gap: 3px;
+  gap: 4px;
   width: 100%;
   padding: 12px 16px;
   border: 2px solid var(--border);
@@ -46,7 +46,7 @@
   scroll-margin: 8px;
 }
 .queue-row:hover {
-  border-color: var(--control-border);
+  background: #fcfdfa;
 }
 .queue-row:focus-visible {
   outline-offset: 1px;

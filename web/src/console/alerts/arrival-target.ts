@@ -16,7 +16,7 @@ export function getTargetProgress(alert: AlertSummary, nowMs: number): TargetPro
   const stoppedAt = alert.arrivedAt ?? alert.resolvedAt;
   const endMs = stoppedAt ? Date.parse(stoppedAt) : Math.max(nowMs, startMs);
   const isOverTarget = endMs > targetMs;
-  const difference = formatDuration(Math.abs(targetMs - endMs));
+  const difference = formatDuration(Math.ceil(Math.abs(targetMs - endMs) / 1000) * 1000);
   let text = isOverTarget ? `${difference} over target` : `${difference} to target`;
   if (alert.arrivedAt) {
     text = isOverTarget ? `Arrived ${difference} over target` : 'Arrived within target';

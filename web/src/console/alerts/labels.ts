@@ -1,6 +1,6 @@
 import type { AlarmReason, AlertOutcome, AlertSummary, ResponseStage } from '../../api/generated';
 import type { Tone } from '../components/Badge';
-import { formatDuration, formatPhone } from '../formatting';
+import { formatAge, formatPhone } from '../formatting';
 
 const MIN_REPORTED_DELAY_MS = 30_000;
 
@@ -68,7 +68,7 @@ export function getMarkings(alert: AlertSummary): Label[] {
     alert.isDuress && { text: 'Duress', tone: 'critical' },
     alert.source === 'check_in' && { text: 'Check-in timer', tone: 'neutral' },
     alert.source === 'sms' && { text: 'By SMS', tone: 'neutral' },
-    delayMs !== null && { text: `Delayed ${formatDuration(delayMs)}`, tone: 'neutral' },
+    delayMs !== null && { text: `Delayed ${formatAge(delayMs)}`, tone: 'neutral' },
   ];
   return markings.filter((marking) => marking !== false);
 }

@@ -14,13 +14,13 @@
   display: flex;
   flex-wrap: wrap;
   align-items: center;
-  gap: 8px 28px;
+  gap: 8px 16px;
   padding: 8px 20px;
   border-bottom: 1px solid var(--border);
   background: var(--surface);
 }
 .top-bar nav {
-  flex: 1;
+  flex: 1 1 auto;
 }
 .top-bar nav a {
   padding: 10px 18px;

@@ -39,7 +39,7 @@ function ActionButton({ action, alert, isFirst, onPress }: ActionButtonProps): R
       onClick={onPress}
       data-testid={`${action}-button`}
     >
-      {action === 'responder-sent' && alert.response === 'responder_sent' ? 'New estimate' : label}
+      {action === 'responder-sent' && alert.response === 'responder_sent' ? 'New ETA' : label}
       <kbd aria-hidden>{key}</kbd>
     </Button>
   );
@@ -82,7 +82,7 @@ export function ActionPanel({ alert, onClosed }: ActionPanelProps): ReactElement
   }
 
   return (
-    <section className="card stack" aria-label="Actions" aria-busy={ownership.isPending}>
+    <section className="card stack action-panel" aria-label="Actions" aria-busy={ownership.isPending}>
       <p role="status" data-testid="alert-owner">
         <strong>{ownership.isPending ? 'Sending…' : describeOwner(alert, staff.id)}</strong>
       </p>

@@ -14,7 +14,7 @@ export function FeedBadges(): ReactElement {
   const isSoundEnabled = useIsSoundEnabled();
   return (
     <>
-      <span data-testid="connection-status">
+      <span className="row" data-testid="connection-status">
         <Badge tone={connection === 'live' ? 'success' : 'error'}>
           <Radio size={14} />
           {{ connecting: 'Connecting', live: 'Live', lost: 'Offline' }[connection]}

@@ -1,8 +1,10 @@
+import { Headset } from 'lucide-react';
 import { memo, type ReactElement } from 'react';
 
 import type { AlertSummary, Position } from '../../../api/generated';
 import { formatCoordinates } from '../../../shared/position';
 import { formatDuration, formatTime } from '../../formatting';
+import { useStaff } from '../../session/session';
 import { useServerNowMs } from '../../use-server-now';
 import { AlertBadges } from '../AlertBadges';
 import { getTargetProgress } from '../arrival-target';
@@ -39,6 +41,7 @@ export const QueueRow = memo(function QueueRow({
   isContinuation,
   shouldLookUpTown,
 }: QueueRowProps): ReactElement {
+  const staff = useStaff();
   const { position, dispatcher } = alert;
   return (
     <li className={isContinuation ? 'queue-item queue-continuation' : 'queue-item'}>
@@ -57,15 +60,19 @@ export const QueueRow = memo(function QueueRow({
           {isAlertOpen(alert) ? (
             <ElapsedTime alert={alert} />
           ) : (
-            <span className="muted numeric">{formatTime(alert.startedAt)}</span>
+            <span className="muted numeric">at {formatTime(alert.startedAt).slice(0, 5)}</span>
           )}
         </span>
         <span className="muted">
           {!position && 'No location'}
           {position && (shouldLookUpTown ? <NearestTown position={position} /> : formatCoordinates(position))}
-          {dispatcher && ` · ${dispatcher.name}`}
         </span>
         <AlertBadges alert={alert} />
+        {dispatcher && (
+          <span className="muted row">
+            <Headset size={14} /> {dispatcher.id === staff.id ? 'You' : dispatcher.name}
+          </span>
+        )}
       </button>
     </li>
   );

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { AlertSummary } from '../../../api/generated';
 import { Notice } from '../../components/Notice';
-import { formatDate, formatDuration, formatTime } from '../../formatting';
+import { formatAge, formatDate, formatDuration, formatTime } from '../../formatting';
 import { useServerNowMs } from '../../use-server-now';
 import { AlertBadges } from '../AlertBadges';
 import { getTargetProgress } from '../arrival-target';
@@ -70,7 +70,7 @@ export function AlertHeader({ alert, checkInNote }: AlertHeaderProps): ReactElem
       )}
       {delayMs !== null && (
         <Notice tone="neutral">
-          <strong>Reached us {formatDuration(delayMs)} late.</strong> It was raised at{' '}
+          <strong>Reached us {formatAge(delayMs)} late.</strong> It was raised at{' '}
           {formatTime(alert.startedAt)} on {formatDate(alert.startedAt)}.
         </Notice>
       )}

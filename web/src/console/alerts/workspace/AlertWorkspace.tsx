@@ -59,11 +59,11 @@ export function AlertWorkspace({ alertId, onClosed }: AlertWorkspaceProps): Reac
             <>
               <CallerCard alert={detail} />
               <ContactsCard alert={detail} />
-              <TimelineCard alert={detail} />
             </>
           ) : (
             <LoadingState />
           )}
+          <TimelineCard alert={alert} entries={detail?.timeline ?? []} />
         </div>
       </div>
     </div>

@@ -18,6 +18,10 @@ import { PhoneLink } from './PhoneLink';
 
 const SURROUNDINGS_DECIMAL_COUNT = 3;
 
+function formatKilometres(distanceKm: number): string {
+  return `${distanceKm.toFixed(1)} km`;
+}
+
 function CopyButton({ text }: { text: string }): ReactElement {
   const copy = useMutation({ mutationFn: (value: string) => navigator.clipboard.writeText(value) });
   const states = {
@@ -81,8 +85,7 @@ function ServiceFact({ icon, label, nearest, fallback }: ServiceFactProps): Reac
   const { name, phone } = nearest.service;
   return (
     <Fact icon={icon} title={name}>
-      {label} · {formatDistance(nearest.distanceKm * 1000)} ·{' '}
-      {phone ? <PhoneLink phone={phone} /> : 'no number'}
+      {label} · {formatKilometres(nearest.distanceKm)} · {phone ? <PhoneLink phone={phone} /> : 'no number'}
     </Fact>
   );
 }
@@ -96,15 +99,15 @@ export function LocationFacts({ position }: { position: Position }): ReactElemen
     <div className="location-facts" data-testid="location-facts">
       <PositionFact position={position} />
       <Fact icon={Signpost} title={town ? `${town.name}, ${town.province}` : 'Nearest town'}>
-        {town ? `Nearest town · ${formatDistance(town.distanceKm * 1000)}` : fallback} ·{' '}
+        {town ? `Nearest town · ${formatKilometres(town.distanceKm)}` : fallback} ·{' '}
         <a href={buildDirectionsUrl(position)} target="_blank" rel="noreferrer">
-          Directions
+          Route to caller
         </a>
       </Fact>
       <ServiceFact icon={Shield} label="Police" nearest={surroundings?.policeStation} fallback={fallback} />
       <ServiceFact
         icon={HeartPulse}
-        label="Thuthuzela centre"
+        label="Thuthuzela"
         nearest={surroundings?.careCentre}
         fallback={fallback}
       />

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { AlertDetail, TimelineKind } from '../../../api/generated';
+import type { AlertSummary, TimelineEntry, TimelineKind } from '../../../api/generated';
 import { formatDate, formatTime } from '../../formatting';
 import { NoteForm } from '../actions/NoteForm';
 
@@ -24,13 +24,18 @@ const ENTRY_TEXTS: Record<TimelineKind, string> = {
   cleared: 'Cleared',
 };
 
-export function TimelineCard({ alert }: { alert: AlertDetail }): ReactElement {
+interface TimelineCardProps {
+  alert: AlertSummary;
+  entries: readonly TimelineEntry[];
+}
+
+export function TimelineCard({ alert, entries }: TimelineCardProps): ReactElement {
   return (
     <section className="card stack">
       <h2 className="section-title">Timeline · {formatDate(alert.receivedAt)}</h2>
       <NoteForm alertId={alert.id} />
       <ol className="timeline" reversed data-testid="alert-timeline">
-        {alert.timeline
+        {entries
           .map(({ kind, at, staffName, text }, index) => (
             <li key={index}>
               <time className="muted numeric" dateTime={at} title={formatDate(at)}>

@@ -26,6 +26,8 @@
   gap: 10px;
 }
 .workspace .card {
+  border: 1px solid var(--border);
+  box-shadow: none;
   padding: 16px 20px;
 }
 
@@ -181,9 +183,10 @@
   gap: 8px;
 }
 .actions .button {
-  flex: 1 1 40%;
+  flex: 1 1 auto;
   justify-content: space-between;
-  padding-inline: 14px;
+  padding-inline: 12px;
+  font-size: 0.875rem;
   text-align: left;
 }
 .actions .button:first-child {
@@ -224,19 +227,28 @@
 }
 
 .connection-lost + main {
-  outline: 6px solid var(--error);
-  outline-offset: -6px;
+  border: 6px solid var(--error);
+  border-top: 0;
 }
 
 @media (width < 1100px) {
   .workspace {
-    grid-template-columns: minmax(0, 1fr);
-    grid-auto-rows: max-content;
+    display: flex;
+    flex-direction: column;
+    gap: 12px;
     overflow-y: auto;
   }
   .workspace-main,
+  .workspace-side {
+    display: contents;
+  }
   .workspace-details {
+    flex: none;
     overflow: visible;
+  }
+  .alert-header,
+  .action-panel {
+    order: -1;
   }
   .alert-header > .row-between {
     flex-wrap: wrap;
