@@ -14,11 +14,12 @@ import { Sheet } from '../../src/components/Sheet';
 import { SwitchRow } from '../../src/components/SwitchRow';
 import { formatPhoneNumber } from '../../src/contacts/phone-number';
 import { createContactSchema, type ContactValues } from '../../src/contacts/schemas';
-import { contactRemoved, contactSaved, type TrustedContact } from '../../src/contacts/slice';
+import type { TrustedContact } from '../../src/contacts/slice';
 import { useContactPicker } from '../../src/contacts/use-contact-picker';
+import { useContacts } from '../../src/contacts/use-contacts';
 import { createUuid } from '../../src/crypto/bytes';
 import { useAdapters } from '../../src/runtime/hooks';
-import { useAppDispatch, useAppSelector } from '../../src/store/hooks';
+import { useAppSelector } from '../../src/store/hooks';
 
 interface ContactEditorProps {
   /** Null creates a contact. */
@@ -29,12 +30,10 @@ interface ContactEditorProps {
 export function ContactEditor({ contact, onClose }: ContactEditorProps): ReactElement {
   const { t } = useTranslation('contacts');
   const { t: tCommon } = useTranslation();
-  const dispatch = useAppDispatch();
+  const { contacts, saveContact, removeContact } = useContacts();
   const { crypto } = useAdapters().vault;
   const ownPhone = useAppSelector((state) => state.account.phone);
-  const otherContacts = useAppSelector((state) => state.contacts.items).filter(
-    ({ id }) => id !== contact?.id,
-  );
+  const otherContacts = contacts.filter(({ id }) => id !== contact?.id);
   const [openDialog, setOpenDialog] = useState<'discard' | 'remove' | null>(null);
   const {
     control,
@@ -54,8 +53,8 @@ export function ContactEditor({ contact, onClose }: ContactEditorProps): ReactEl
     setValue('phone', phone, { shouldDirty: true, shouldValidate: true });
   });
 
-  const saveContact = handleSubmit((values) => {
-    dispatch(contactSaved({ ...values, id: contact?.id ?? createUuid(crypto) }));
+  const submitForm = handleSubmit((values) => {
+    saveContact({ ...values, id: contact?.id ?? createUuid(crypto) });
     onClose();
   });
 
@@ -66,7 +65,7 @@ export function ContactEditor({ contact, onClose }: ContactEditorProps): ReactEl
       title={t(contact ? 'editor.editTitle' : 'editor.addTitle')}
       onClose={isDirty ? () => setOpenDialog('discard') : onClose}
       footer={
-        <Button testID="contact-save" label={tCommon('actions.save')} onPress={() => void saveContact()} />
+        <Button testID="contact-save" label={tCommon('actions.save')} onPress={() => void submitForm()} />
       }
     >
       {!contact && (
@@ -126,7 +125,7 @@ export function ContactEditor({ contact, onClose }: ContactEditorProps): ReactEl
             message={t('editor.removeMessage')}
             confirmLabel={tCommon('actions.remove')}
             onConfirm={() => {
-              dispatch(contactRemoved(contact.id));
+              removeContact(contact.id);
               onClose();
             }}
             onCancel={() => setOpenDialog(null)}

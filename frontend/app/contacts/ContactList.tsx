@@ -11,13 +11,13 @@ import { Pill } from '../../src/components/Pill';
 import { Text } from '../../src/components/Text';
 import { formatPhoneNumber } from '../../src/contacts/phone-number';
 import { MAX_CONTACT_COUNT, type TrustedContact } from '../../src/contacts/slice';
-import { useAppSelector } from '../../src/store/hooks';
+import { useContacts } from '../../src/contacts/use-contacts';
 import { ContactEditor } from './ContactEditor';
 
 /** The trusted contacts with their editor. Onboarding and the Contacts screen both render it. */
 export function ContactList(): ReactElement {
   const { t } = useTranslation('contacts');
-  const contacts = useAppSelector((state) => state.contacts.items);
+  const { contacts } = useContacts();
   const [editedContact, setEditedContact] = useState<TrustedContact | 'new' | null>(null);
   return (
     <>

@@ -7,15 +7,17 @@ import { Banner } from '../../src/components/Banner';
 import { EmptyState } from '../../src/components/EmptyState';
 import { Screen } from '../../src/components/Screen';
 import { Text } from '../../src/components/Text';
+import { useContacts } from '../../src/contacts/use-contacts';
 import { useAppSelector } from '../../src/store/hooks';
 import { ContactList } from './ContactList';
 
 export function ContactsScreen(): ReactElement {
   const { t } = useTranslation('contacts');
-  const { items, revision, syncedRevision } = useAppSelector((state) => state.contacts);
+  const { contacts } = useContacts();
+  const { revision, syncedRevision } = useAppSelector((state) => state.contacts);
   return (
     <Screen testID="contacts-screen" title={t('title')}>
-      {items.length === 0 ? (
+      {contacts.length === 0 ? (
         <EmptyState icon={Users} title={t('empty')} message={t('introduction')} />
       ) : (
         <Text color="textMuted">{t('introduction')}</Text>

@@ -5,14 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../src/components/Banner';
 import { Button } from '../../src/components/Button';
 import { Hero } from '../../src/components/Hero';
-import { useAppSelector } from '../../src/store/hooks';
+import { useContacts } from '../../src/contacts/use-contacts';
 import { ContactList } from '../contacts/ContactList';
 import { StepScreen, type StepProps } from './StepScreen';
 
 export function ContactsStep({ onBack, onContinue }: StepProps): ReactElement {
   const { t } = useTranslation('contacts');
   const { t: tCommon } = useTranslation();
-  const hasContacts = useAppSelector((state) => state.contacts.items.length > 0);
+  const hasContacts = useContacts().contacts.length > 0;
   return (
     <StepScreen
       testID="onboarding-contacts"

@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Pill } from '../../src/components/Pill';
+import { useContacts } from '../../src/contacts/use-contacts';
 import { usePermission } from '../../src/permissions/use-permission';
 import { logError } from '../../src/runtime/log-error';
-import { useAppSelector } from '../../src/store/hooks';
 import { sizes } from '../../src/theme';
 import { useAppNavigation } from '../navigation/hooks';
 
@@ -46,9 +46,7 @@ function PermissionPill({ name }: { name: 'location' | 'microphone' }): ReactEle
 /** What an alert would include right now. Each missing item is the button that fixes it. */
 export function Readiness(): ReactElement {
   const navigation = useAppNavigation();
-  const hasContacts = useAppSelector((state) =>
-    state.contacts.items.some((contact) => contact.notifyOnPanic),
-  );
+  const hasContacts = useContacts().contacts.some((contact) => contact.notifyOnPanic);
   return (
     <View style={styles.row}>
       <PermissionPill name="location" />

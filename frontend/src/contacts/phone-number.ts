@@ -1,5 +1,7 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js/max';
 
+const NATIONAL_NUMBER_LENGTH = 9;
+
 type PhoneNumberProblem = 'invalid' | 'notMobile';
 
 type ParsedMobileNumber =
@@ -9,6 +11,9 @@ type ParsedMobileNumber =
 export function parseMobileNumber(input: string): ParsedMobileNumber {
   const number = parsePhoneNumberFromString(input, 'ZA');
   if (!number?.isValid()) return { problem: 'invalid' };
+  // libphonenumber accepts South African mobile numbers with fewer digits, which hides a typo.
+  if (number.country === 'ZA' && number.nationalNumber.length !== NATIONAL_NUMBER_LENGTH)
+    return { problem: 'invalid' };
   if (!number.getType()?.endsWith('MOBILE')) return { problem: 'notMobile' };
   return { phone: number.number };
 }

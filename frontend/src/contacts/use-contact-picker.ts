@@ -29,7 +29,7 @@ export function useContactPicker(
   };
 
   const pickContact = (): void => {
-    vault.runWithAutoLockSuspended(openPicker).catch((error: unknown) => {
+    vault.autoLock.runSuspended(openPicker).catch((error: unknown) => {
       logError('Picking a contact', error);
       setHasFailed(true);
     });

@@ -1,8 +1,9 @@
 import { useEffect, useState } from 'react';
 
 import type { PermissionName, PermissionStatus } from '../adapters/platform';
-import { useAdapters } from '../runtime/hooks';
+import { useAdapters, useService } from '../runtime/hooks';
 import { logError } from '../runtime/log-error';
+import { getVault } from '../vault/get-vault';
 
 interface Permission {
   /** Null until the first check completes. */
@@ -16,6 +17,7 @@ const changeListeners = new Set<() => void>();
 /** Checks again on each return to the app, since the system settings can revoke a permission. */
 export function usePermission(name: PermissionName): Permission {
   const { permissions, appState, linking } = useAdapters().platform;
+  const vault = useService(getVault);
   const [status, setStatus] = useState<PermissionStatus | null>(null);
 
   useEffect(() => {
@@ -40,7 +42,7 @@ export function usePermission(name: PermissionName): Permission {
       await linking.openAppSettings();
       return status;
     }
-    const nextStatus = await permissions.request(name);
+    const nextStatus = await vault.autoLock.runSuspended(() => permissions.request(name));
     changeListeners.forEach((refreshStatus) => refreshStatus());
     return nextStatus;
   };

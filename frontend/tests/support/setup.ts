@@ -6,4 +6,7 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
+// Background services log each route that a test's fake API does not handle.
+jest.mock('../../src/runtime/log-error', () => ({ logError: jest.fn() }));
+
 configure({ asyncUtilTimeout: 15_000 });

@@ -17,7 +17,7 @@ import { keyValueStorage, secureStorage } from './storage';
 function readAppConfig(): AppConfig {
   const apiBaseUrl: unknown = Constants.expoConfig?.extra?.apiBaseUrl;
   if (typeof apiBaseUrl !== 'string')
-    throw new Error('extra.apiBaseUrl is missing: build with NAWE_API_URL set');
+    throw new Error('extra.apiBaseUrl is missing: build with EXPO_PUBLIC_API_URL set');
   return { apiBaseUrl, isReleaseBuild: !__DEV__, appVersion: Constants.expoConfig?.version ?? '' };
 }
 

@@ -1,0 +1,38 @@
+import { logError } from '../runtime/log-error';
+import { useAppDispatch, useAppSelector } from '../store/hooks';
+import { useVault, useVaultRecords } from '../vault/hooks';
+import { defineRecordKind } from '../vault/records/record-kind';
+import { contactRemoved, contactSaved, type TrustedContact } from './slice';
+
+const DECOY_CONTACT_RECORD = defineRecordKind<TrustedContact>('contact');
+
+interface Contacts {
+  contacts: readonly TrustedContact[];
+  saveContact: (contact: TrustedContact) => void;
+  removeContact: (contactId: string) => void;
+}
+
+/**
+ * The contacts that screens show and edit. After a duress unlock they are records of the decoy
+ * vault, so that the real contacts are neither revealed nor changed.
+ */
+export function useContacts(): Contacts {
+  const dispatch = useAppDispatch();
+  const vault = useVault();
+  const realContacts = useAppSelector((state) => state.contacts.items);
+  const decoyContacts = useVaultRecords(DECOY_CONTACT_RECORD).records;
+  const logFailure = (error: unknown): void => logError('Changing a contact', error);
+
+  if (vault.isDecoyOpen()) {
+    return {
+      contacts: decoyContacts,
+      saveContact: (contact) => void vault.records.save(DECOY_CONTACT_RECORD, contact).catch(logFailure),
+      removeContact: (contactId) => void vault.records.delete(contactId).catch(logFailure),
+    };
+  }
+  return {
+    contacts: realContacts,
+    saveContact: (contact) => dispatch(contactSaved(contact)),
+    removeContact: (contactId) => dispatch(contactRemoved(contactId)),
+  };
+}
