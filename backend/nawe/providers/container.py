@@ -2,7 +2,10 @@
 
 from dataclasses import dataclass
 
+from nawe.chat.guide_assistant import GuideAssistant
+from nawe.providers.assistant import Assistant
 from nawe.providers.bulksms import BulkSmsGateway
+from nawe.providers.chat_completions import ChatCompletionsAssistant
 from nawe.providers.media import MediaStore
 from nawe.providers.sms import SmsGateway
 from nawe.settings import Settings
@@ -12,14 +15,28 @@ from nawe.settings import Settings
 class Providers:
     sms: SmsGateway
     media: MediaStore
+    assistant: Assistant
 
     async def aclose(self) -> None:
         await self.sms.aclose()
+        await self.assistant.aclose()
+
+
+def _create_assistant(settings: Settings) -> Assistant:
+    if settings.assistant_url is None:
+        return GuideAssistant()
+    return ChatCompletionsAssistant(
+        str(settings.assistant_url),
+        settings.assistant_model,
+        settings.assistant_api_key.get_secret_value() if settings.assistant_api_key else None,
+        settings.assistant_max_concurrency,
+    )
 
 
 def create_providers(settings: Settings) -> Providers:
     """Create the production providers. None of them connects until it is used."""
     return Providers(
+        assistant=_create_assistant(settings),
         media=MediaStore(settings.media_directory, settings.media_reserved_bytes),
         sms=BulkSmsGateway(
             settings.bulksms_url,

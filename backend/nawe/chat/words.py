@@ -1,0 +1,55 @@
+"""Normalization of text into words, and the other spellings that a word may stand for."""
+
+import re
+import unicodedata
+from functools import cache
+
+from nawe.chat.content import ContentModel, read_content
+
+MIN_LOAN_WORD_LENGTH = 3
+
+_IGNORED_CHARACTER = re.compile("['’‘`\u0300-\u036f\u200b-\u200d]")
+_WORD = re.compile(r"[a-z0-9]+")
+_ELONGATION = re.compile(r"([a-z])\1{2,}")
+_DOUBLE_LETTER = re.compile(r"([a-z])\1")
+
+
+class _Spellings(ContentModel):
+    contractions: dict[str, str]
+    abbreviations: dict[str, str]
+    loan_prefixes: tuple[str, ...]
+    """The Nguni and Sesotho prefixes that attach to English words, as in "iprotection"."""
+    orthography: dict[str, str]
+    """Lesotho's spelling of Sesotho to South Africa's."""
+
+
+@cache
+def _load_spellings() -> _Spellings:
+    return read_content("chat/spellings.json", _Spellings)
+
+
+def split_words(text: str) -> list[str]:
+    """Return lower-case ASCII words, without accents, apostrophes or elongated letters."""
+    plain_text = _IGNORED_CHARACTER.sub("", unicodedata.normalize("NFKD", text).lower())
+    words = _WORD.findall(_ELONGATION.sub(r"\1\1", plain_text))
+    spaced_text = f" {' '.join(words)} "
+    for phrase, contraction in _load_spellings().contractions.items():
+        spaced_text = spaced_text.replace(f" {phrase} ", f" {contraction} ")
+    return spaced_text.split()
+
+
+def expand_abbreviation(word: str) -> str | None:
+    return _load_spellings().abbreviations.get(word)
+
+
+def list_spelling_variants(word: str) -> set[str]:
+    spellings = _load_spellings()
+    variants = {
+        word.removeprefix(prefix)
+        for prefix in spellings.loan_prefixes
+        if word.startswith(prefix) and len(word) - len(prefix) >= MIN_LOAN_WORD_LENGTH
+    }
+    respelled_word = word
+    for letters, replacement in spellings.orthography.items():
+        respelled_word = respelled_word.replace(letters, replacement)
+    return (variants | {respelled_word, _DOUBLE_LETTER.sub(r"\1", word)}) - {word}
