@@ -1,5 +1,8 @@
 """The HTTP application of the SMS and mail stand-ins, with their inbox page."""
 
+import asyncio
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
 from pathlib import Path
 
 import pyotp
@@ -12,7 +15,13 @@ from nawe_dev.sms_stand_in import SmsStandIn, create_sms_router
 
 
 def create_inbox_app(sms: SmsStandIn, mail: MailStandIn) -> FastAPI:
-    app = FastAPI(openapi_url=None)
+    @asynccontextmanager
+    async def lifespan(app: FastAPI) -> AsyncIterator[None]:
+        report_task = asyncio.create_task(sms.send_delivery_reports())
+        yield
+        report_task.cancel()
+
+    app = FastAPI(openapi_url=None, lifespan=lifespan)
     app.include_router(create_sms_router(sms))
 
     @app.get("/")

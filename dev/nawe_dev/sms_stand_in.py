@@ -7,13 +7,14 @@ from enum import StrEnum
 from typing import Annotated
 
 import httpx
-from fastapi import APIRouter, BackgroundTasks, Depends, HTTPException, Query
+from fastapi import APIRouter, Depends, HTTPException, Query
 from fastapi.security import HTTPBasic, HTTPBasicCredentials
 from pydantic import BaseModel, Field
 
 TOKEN_ID = "development-token-id"
 TOKEN_SECRET = "development-token-secret"
-DELIVERY_DELAY_SECONDS = 0.5
+DELIVERY_INTERVAL_SECONDS = 0.5
+REPORT_BATCH_SIZE = 10
 STALL_SECONDS = 60
 # Messages to these numbers are accepted and then reported as failed with the given subtype.
 FAILURE_SUBTYPE_BY_PHONE = {"+27825550198": "HANDSET_ERROR", "+27825550199": "BLOCKED"}
@@ -51,7 +52,7 @@ class SmsStandIn:
     messages: list[Message] = field(default_factory=list)
     messages_by_deduplication_id: dict[int, list[Message]] = field(default_factory=dict)
     message_ids: "itertools.count[int]" = field(default_factory=lambda: itertools.count(1))
-    client: httpx.AsyncClient = field(default_factory=httpx.AsyncClient)
+    unreported_messages: list[Message] = field(default_factory=list)
 
     def accept_submission(self, submission: Submission) -> Message:
         message = Message(
@@ -62,20 +63,25 @@ class SmsStandIn:
         self.messages.append(message)
         return message
 
-    async def send_delivery_reports(self, messages: list[Message]) -> None:
-        await asyncio.sleep(DELIVERY_DELAY_SECONDS)
-        for message in messages:
-            subtype = FAILURE_SUBTYPE_BY_PHONE.get(message.to)
-            status_type = "FAILED" if subtype else "DELIVERED"
-            message.status = Status(
-                id=f"{status_type}.{subtype or 'null'}", type=status_type, subtype=subtype
-            )
-        try:
-            await self.client.post(
-                self.delivery_report_url, json=[message.model_dump(by_alias=True) for message in messages]
-            )
-        except httpx.TransportError as error:
-            print(f"Delivery report was not received: {error!r}")
+    async def send_delivery_reports(self) -> None:
+        """Post pending reports in batches until cancelled, keeping those that the API does not accept."""
+        async with httpx.AsyncClient() as client:
+            while True:
+                await asyncio.sleep(DELIVERY_INTERVAL_SECONDS)
+                while batch := self.unreported_messages[:REPORT_BATCH_SIZE]:
+                    try:
+                        reports = [create_delivery_report(message) for message in batch]
+                        (await client.post(self.delivery_report_url, json=reports)).raise_for_status()
+                    except httpx.HTTPError:
+                        break
+                    del self.unreported_messages[: len(batch)]
+
+
+def create_delivery_report(message: Message) -> dict[str, object]:
+    subtype = FAILURE_SUBTYPE_BY_PHONE.get(message.to)
+    status_type = "FAILED" if subtype else "DELIVERED"
+    status = Status(id=f"{status_type}.{subtype or 'null'}", type=status_type, subtype=subtype)
+    return message.model_copy(update={"status": status}).model_dump(by_alias=True)
 
 
 def check_credentials(credentials: Annotated[HTTPBasicCredentials, Depends(HTTPBasic())]) -> None:
@@ -89,7 +95,6 @@ def create_sms_router(stand_in: SmsStandIn) -> APIRouter:
     @router.post("/v1/messages", status_code=201, dependencies=[Depends(check_credentials)])
     async def submit_messages(
         submissions: list[Submission],
-        background_tasks: BackgroundTasks,
         deduplication_id: Annotated[
             int | None, Query(alias="deduplication-id", ge=-(2**31), lt=2**31)
         ] = None,
@@ -107,7 +112,7 @@ def create_sms_router(stand_in: SmsStandIn) -> APIRouter:
             stand_in.messages_by_deduplication_id[deduplication_id] = messages
         if stand_in.fault_mode is FaultMode.ACCEPT_WITHOUT_RESPONSE:
             await asyncio.sleep(STALL_SECONDS)
-        background_tasks.add_task(stand_in.send_delivery_reports, messages)
+        stand_in.unreported_messages.extend(messages)
         return messages
 
     @router.get("/messages")
