@@ -2,8 +2,10 @@
 
 import math
 from collections.abc import Sequence
+from functools import cache
 
-from sqlalchemy import ColumnElement, Select, func, select, update
+from pydantic import TypeAdapter
+from sqlalchemy import BindParameter, Double, Executable, Integer, bindparam, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from nawe.service_directory.enums import FlagReason, ServiceCategory, ServiceKind, Verification
@@ -17,21 +19,45 @@ MAX_RADIUS_KM = 100
 MAX_RESULT_COUNT = 50
 
 
-def _select_active() -> Select[ServiceListing]:
-    return select(ServiceListing).where(~ServiceListing.is_retired)
+_SERVICES_ADAPTER = TypeAdapter(list[ServicePoint])
+_COLUMNS = ServiceListing.__table__.c
+_IS_VERIFIED = _COLUMNS.verification != Verification.NONE
+# Plain rows and statements that are built once keep the ORM's cost out of a search.
+_ACTIVE_SERVICES = select(
+    *(_COLUMNS[field] for field in ServicePoint.model_fields if field != "verified"),
+    _IS_VERIFIED.label("verified"),
+).where(~_COLUMNS.is_retired)
 
 
-def _build_haversine(origin: Point) -> ColumnElement[float]:
-    """Return the haversine of the angle from `origin`, which increases with the distance."""
-    lat_term = func.sind((ServiceListing.lat - origin.lat) * 0.5)
-    lng_term = func.sind((ServiceListing.lng - origin.lng) * 0.5)
-    lng_scale = func.cosd(ServiceListing.lat) * math.cos(math.radians(origin.lat))
-    haversine: ColumnElement[float] = func.pow(lat_term, 2) + lng_scale * func.pow(lng_term, 2)
-    return haversine
+@cache
+def _build_search_statement(
+    category: ServiceCategory | None, kind: ServiceKind | None, verified_only: bool
+) -> Executable:
+    def bind_float(name: str) -> BindParameter[float]:
+        return bindparam(name, type_=Double)
+
+    # The haversine of the angle from the origin increases with the distance.
+    lat_term = func.pow(func.sind((_COLUMNS.lat - bind_float("lat")) * 0.5), 2)
+    lng_term = func.pow(func.sind((_COLUMNS.lng - bind_float("lng")) * 0.5), 2)
+    haversine = lat_term + func.cosd(_COLUMNS.lat) * bind_float("cos_lat") * lng_term
+    statement = _ACTIVE_SERVICES.where(
+        _COLUMNS.lat.between(bind_float("south"), bind_float("north")),
+        _COLUMNS.lng.between(bind_float("west"), bind_float("east")),
+        haversine <= bind_float("max_haversine"),
+    )
+    if category is not None:
+        statement = statement.where(_COLUMNS.category == category)
+    if kind is not None:
+        statement = statement.where(_COLUMNS.kind == kind)
+    if verified_only:
+        statement = statement.where(_IS_VERIFIED)
+    return statement.order_by(haversine, _COLUMNS.id).limit(bindparam("limit", type_=Integer))
 
 
-async def _fetch_services(db: AsyncSession, query: Select[ServiceListing]) -> list[ServicePoint]:
-    return [ServicePoint.model_validate(listing) for listing in await db.scalars(query)]
+async def _fetch_services(db: AsyncSession, statement: Executable, **parameters: float) -> list[ServicePoint]:
+    result = await db.execute(statement, parameters)
+    fields = list(result.keys())
+    return _SERVICES_ADAPTER.validate_python([dict(zip(fields, row, strict=True)) for row in result.all()])
 
 
 async def find_nearby_services(
@@ -45,24 +71,20 @@ async def find_nearby_services(
     limit: int = MAX_RESULT_COUNT,
 ) -> ServiceSearchResponse:
     """Return the nearest services within `radius_km`, or within MAX_RADIUS_KM if there are none."""
-    haversine = _build_haversine(point)
-    query = _select_active().order_by(haversine, ServiceListing.id).limit(limit)
-    if category is not None:
-        query = query.where(ServiceListing.category == category)
-    if kind is not None:
-        query = query.where(ServiceListing.kind == kind)
-    if verified_only:
-        query = query.where(ServiceListing.verification != Verification.NONE)
-
     for searched_radius_km in sorted({radius_km, MAX_RADIUS_KM}):
         south_west, north_east = compute_bounding_box(point, searched_radius_km)
         services = await _fetch_services(
             db,
-            query.where(
-                ServiceListing.lat.between(south_west.lat, north_east.lat),
-                ServiceListing.lng.between(south_west.lng, north_east.lng),
-                haversine <= math.sin(searched_radius_km / EARTH_RADIUS_KM / 2) ** 2,
-            ),
+            _build_search_statement(category, kind, verified_only),
+            lat=point.lat,
+            lng=point.lng,
+            cos_lat=math.cos(math.radians(point.lat)),
+            south=south_west.lat,
+            west=south_west.lng,
+            north=north_east.lat,
+            east=north_east.lng,
+            max_haversine=math.sin(searched_radius_km / EARTH_RADIUS_KM / 2) ** 2,
+            limit=limit,
         )
         if services:
             break
@@ -71,7 +93,7 @@ async def find_nearby_services(
 
 async def get_services(db: AsyncSession, ids: Sequence[str]) -> list[ServicePoint]:
     """Return the active services among `ids`, in the order of `ids`."""
-    services = await _fetch_services(db, _select_active().where(ServiceListing.id.in_(ids)))
+    services = await _fetch_services(db, _ACTIVE_SERVICES.where(_COLUMNS.id.in_(ids)))
     return sorted(services, key=lambda service: ids.index(service.id))
 
 
