@@ -13,10 +13,10 @@ def _split_list(value: object) -> object:
 
 
 class AlertsSettings(BaseSettings):
-    control_room_phone: Annotated[str, AfterValidator(parse_phone_number)] = "+27115550100"
+    control_room_phone: Annotated[str, AfterValidator(parse_phone_number)]
     supervisor_phones: Annotated[
         list[MobileNumber], NoDecode, BeforeValidator(_split_list), Field(min_length=1)
-    ] = ["+27825550199"]
+    ]
     """Comma-separated. They get an SMS while an alert is unattended."""
     inbound_sms_phone: str | None = Field(default=None, pattern=r"^\+?\d{4,20}$")
     """A number or short code whose messages the provider posts to `/alerts/inbound-sms`."""

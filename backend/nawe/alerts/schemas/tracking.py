@@ -20,7 +20,7 @@ from nawe.schemas import Schema
 
 class LocationSharing(StrEnum):
     LIVE = "live"
-    SECRET = "secret"
+    SECRET = "secret"  # noqa: S105 - a sharing mode, not a credential
     ENDED = "ended"
     EXPIRED = "expired"
 
