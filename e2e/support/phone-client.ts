@@ -40,7 +40,7 @@ function createAudioSamples(sequence: number) {
 export class PhoneClient {
   readonly phone = createPhoneNumber();
   alertId = '';
-  private token = '';
+  token = '';
   private contactPhones: string[] = [];
   private socket: WebSocket | undefined;
   private readonly frames: Frame[] = [];

@@ -1,9 +1,8 @@
 import BatteryWarning from 'lucide-react-native/icons/battery-warning';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { shallowEqual } from 'react-redux';
 
-import { selectAlertContacts } from '../../src/alerts/selectors';
+import { selectHasUnreachableContact } from '../../src/alerts/selectors';
 import { getAlertEngine } from '../../src/alerts/service';
 import { isHidden } from '../../src/alerts/state';
 import { useBatteryOptimization } from '../../src/alerts/use-battery-optimization';
@@ -40,28 +39,22 @@ function HiddenAlertNotice(): ReactElement | null {
 export function AlertReadiness(): ReactElement {
   const { t } = useTranslation('alerts');
   const navigation = useAppNavigation();
-  const contacts = useAppSelector(selectAlertContacts, shallowEqual);
-  const contactStatuses = useAppSelector((state) => state.alerts.contactStatuses);
+  const hasUnreachableContact = useAppSelector(selectHasUnreachableContact);
   const isGuidanceDismissed = useAppSelector((state) => state.alerts.isBatteryGuidanceDismissed);
   const isBatteryOptimized = useBatteryOptimization();
-
-  const contactProblems = contacts.flatMap(({ id, name }) => {
-    const status = contactStatuses.find(({ contactId }) => contactId === id)?.status;
-    return status === 'failed' || status === 'blocked' ? [t(`readiness.${status}`, { name })] : [];
-  });
 
   return (
     <>
       <HiddenAlertNotice />
-      {contactProblems.length > 0 && (
+      {hasUnreachableContact && (
         <Banner
           testID="contact-problems"
           tone="warning"
-          message={contactProblems.join('\n')}
+          message={t('readiness.contactProblem')}
           action={{
             testID: 'check-contacts',
             label: t('readiness.openContacts'),
-            onPress: () => navigation.navigate('Contacts'),
+            onPress: () => navigation.navigate('PracticeMessages'),
           }}
         />
       )}

@@ -2,7 +2,6 @@ import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import Siren from 'lucide-react-native/icons/siren';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { shallowEqual } from 'react-redux';
 
 import { simulatePracticeAlert } from '../../src/alerts/practice-alert';
 import { selectAlertContacts } from '../../src/alerts/selectors';
@@ -15,12 +14,16 @@ import { useAppSelector } from '../../src/store/hooks';
 import { useAppNavigation } from '../navigation/hooks';
 import { OpenAlertView } from './OpenAlertView';
 import { PinStep } from './PinStep';
-import { PracticeMessages } from './PracticeMessages';
+import { PracticeMessagesLink } from './PracticeMessagesLink';
 
 export function PracticeAlertScreen(): ReactElement {
   const { t } = useTranslation('alerts');
   const navigation = useAppNavigation();
-  const contacts = useAppSelector(selectAlertContacts, shallowEqual);
+  const contactCount = useAppSelector((state) => selectAlertContacts(state).length);
+  // Practice needs no PIN, so it does not show the real names.
+  const contactNames = Array.from({ length: contactCount }, (_, index) =>
+    t('practice.contactName', { number: index + 1 }),
+  );
   const now = useClockReading();
   const [start] = useState(now);
   const [step, setStep] = useState<'alert' | 'pin' | 'done'>('alert');
@@ -44,13 +47,13 @@ export function PracticeAlertScreen(): ReactElement {
         footer={<Button testID="practice-done" label={t('actions.home')} onPress={returnHome} />}
       >
         <Hero icon={GraduationCap} title={t('practice.done.title')} message={t('practice.done.message')} />
-        <PracticeMessages />
+        <PracticeMessagesLink />
       </Screen>
     );
   }
   return (
     <OpenAlertView
-      alert={simulatePracticeAlert(start, now, contacts)}
+      alert={simulatePracticeAlert(start, now, contactNames)}
       now={now}
       isLinkDown={false}
       practiceAction={

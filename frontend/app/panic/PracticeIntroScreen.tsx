@@ -10,7 +10,7 @@ import { useAdapters } from '../../src/runtime/hooks';
 import { colors } from '../../src/theme';
 import { useAppNavigation } from '../navigation/hooks';
 import { HoldButton } from './HoldButton';
-import { PracticeMessages } from './PracticeMessages';
+import { PracticeMessagesLink } from './PracticeMessagesLink';
 
 export function PracticeIntroScreen(): ReactElement {
   const { t } = useTranslation('alerts');
@@ -35,7 +35,7 @@ export function PracticeIntroScreen(): ReactElement {
       <Text variant="caption" color="textMuted" align="center">
         {t('practice.caption')}
       </Text>
-      <PracticeMessages />
+      <PracticeMessagesLink />
     </Screen>
   );
 }

@@ -4,6 +4,7 @@ export type PanicParamList = {
   PanicActive: undefined;
   PracticeIntro: undefined;
   PracticeAlert: undefined;
+  PracticeMessages: undefined;
   BatteryGuidance: undefined;
 };
 
@@ -22,6 +23,12 @@ export const panicRoutes: RouteDefinitions<PanicParamList> = {
     access: 'signed-in',
     getComponent: () =>
       (require('./PracticeAlertScreen') as typeof import('./PracticeAlertScreen')).PracticeAlertScreen,
+  },
+  PracticeMessages: {
+    access: 'pin',
+    getComponent: () =>
+      (require('./PracticeMessagesScreen') as typeof import('./PracticeMessagesScreen'))
+        .PracticeMessagesScreen,
   },
   BatteryGuidance: {
     access: 'signed-in',

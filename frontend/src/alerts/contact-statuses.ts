@@ -7,6 +7,10 @@ export function isNotified(status: ContactStatus): boolean {
   return status === 'sent' || status === 'delivered';
 }
 
+export function isUnreachable(status: ContactStatus | undefined): status is 'failed' | 'blocked' {
+  return status === 'failed' || status === 'blocked';
+}
+
 export async function refreshContactStatuses({ store }: Runtime): Promise<void> {
   const { data } = await listContactStatuses();
   store.dispatch(alertActions.contactStatusesReceived(data));

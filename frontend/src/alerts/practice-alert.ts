@@ -1,5 +1,4 @@
 import type { PhoneAlert } from '../api/generated';
-import type { TrustedContact } from '../contacts/slice';
 import { RECORDING_CHUNK_COUNT } from './constants';
 import { createLocalAlert, type LocalAlert } from './state';
 import type { ClockReading } from './use-clock-reading';
@@ -10,7 +9,7 @@ const ACKNOWLEDGED_AFTER_MS = 6_000;
 const RESPONDER_SENT_AFTER_MS = 14_000;
 const SIMULATED_ACCURACY_M = 15;
 
-function simulateServerAlert(startedAtMs: number, elapsedMs: number, contacts: TrustedContact[]): PhoneAlert {
+function simulateServerAlert(startedAtMs: number, elapsedMs: number, contactNames: string[]): PhoneAlert {
   const formatOffset = (offsetMs: number): string => new Date(startedAtMs + offsetMs).toISOString();
   const isAcknowledged = elapsedMs >= ACKNOWLEDGED_AFTER_MS;
   const status = elapsedMs >= CONTACTS_NOTIFIED_AFTER_MS ? 'sent' : 'queued';
@@ -28,7 +27,7 @@ function simulateServerAlert(startedAtMs: number, elapsedMs: number, contacts: T
     isUnanswered: false,
     isDuress: false,
     outcome: null,
-    contacts: contacts.map(({ id, name }) => ({ id, name, status })),
+    contacts: contactNames.map((name) => ({ id: name, name, status })),
     serverTime: formatOffset(elapsedMs),
   };
 }
@@ -40,7 +39,7 @@ function simulateServerAlert(startedAtMs: number, elapsedMs: number, contacts: T
 export function simulatePracticeAlert(
   start: ClockReading,
   now: ClockReading,
-  contacts: TrustedContact[],
+  contactNames: string[],
 ): LocalAlert {
   const elapsedMs = Math.max(0, now.monotonicTimeMs - start.monotonicTimeMs);
   const recordedChunkCount = Math.min(Math.floor(elapsedMs / 1_000), RECORDING_CHUNK_COUNT);
@@ -54,7 +53,7 @@ export function simulatePracticeAlert(
       activatedAtMonotonicMs: start.monotonicTimeMs,
       isDuress: false,
     }),
-    serverAlert: isConfirmed ? simulateServerAlert(start.wallTimeMs, elapsedMs, contacts) : null,
+    serverAlert: isConfirmed ? simulateServerAlert(start.wallTimeMs, elapsedMs, contactNames) : null,
     sharedFix: isConfirmed ? fix : null,
     recordingStatus: recordedChunkCount < RECORDING_CHUNK_COUNT ? 'recording' : 'none',
     recordedChunkCount,

@@ -1,5 +1,6 @@
 import type { TrustedContact } from '../contacts/slice';
 import type { RootState } from '../store/store';
+import { isUnreachable } from './contact-statuses';
 import { isOpen } from './state';
 
 /** Includes a hidden duress alert, so the result must not change what a screen shows. */
@@ -7,7 +8,12 @@ export function selectHasOpenAlert(state: RootState): boolean {
   return state.alerts.items.some(isOpen);
 }
 
-/** Returns a new array on each call; pass `shallowEqual` to `useAppSelector`. */
 export function selectAlertContacts(state: RootState): TrustedContact[] {
   return state.contacts.items.filter((contact) => contact.notifyOnPanic);
+}
+
+export function selectHasUnreachableContact(state: RootState): boolean {
+  return selectAlertContacts(state).some(({ id }) =>
+    state.alerts.contactStatuses.some(({ contactId, status }) => contactId === id && isUnreachable(status)),
+  );
 }

@@ -7,13 +7,11 @@ import { refreshContactStatuses } from './contact-statuses';
 import { startServerRefresh } from './server-refresh';
 import { getAlertEngine } from './service';
 import { alertActions } from './slice';
-import { isHidden } from './state';
 
 async function refreshReadiness(runtime: Runtime): Promise<void> {
   const { data } = await getAlertConfiguration();
   runtime.store.dispatch(alertActions.configurationReceived(data));
-  // A status would reveal the SMS that a hidden alert sent.
-  if (!runtime.store.getState().alerts.items.some(isHidden)) await refreshContactStatuses(runtime);
+  await refreshContactStatuses(runtime);
 }
 
 export const startAlerts: StartFeature = (runtime) => {

@@ -1,5 +1,5 @@
 import { mulaw } from 'alawmulaw';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { ChunkEncoder } from '../../src/alerts/audio/chunk-encoder';
 import { Resampler } from '../../src/alerts/audio/resampler';

@@ -1,6 +1,6 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
 
-import type { AlertsAdapters, ServiceNotification } from '../../adapters/alerts';
+import type { AlertsAdapters, Battery, ServiceNotification } from '../../adapters/alerts';
 import type { AppStateMonitor, Clock, NetworkMonitor, Unsubscribe } from '../../adapters/platform';
 import type { AlertRecipient } from '../../api/generated';
 import type { AlertsState, LocalAlert } from '../state';
@@ -23,7 +23,9 @@ export interface RecordingSink {
 }
 
 export interface AlertEngineDependencies {
-  adapters: Pick<AlertsAdapters, 'location' | 'microphone' | 'battery' | 'openSocket'>;
+  adapters: Pick<AlertsAdapters, 'location' | 'microphone' | 'openSocket'> & {
+    battery: Pick<Battery, 'getLevel'>;
+  };
   appState: AppStateMonitor;
   clock: Clock;
   network: NetworkMonitor;

@@ -2,7 +2,7 @@ import { parse as parseUuid } from 'uuid';
 
 import type { LocationFix } from '../../adapters/alerts';
 import type {
-  AlertPing,
+  PingReport,
   AlertRecipient,
   ErrorFrame,
   EventAckFrame,
@@ -37,7 +37,7 @@ export function toApiFix({ lat, lng, accuracyM, timestampMs }: LocationFix): Api
   };
 }
 
-export function createPing(fix: LocationFix, context: SendContext): AlertPing {
+export function createPing(fix: LocationFix, context: SendContext): PingReport {
   return { ...toApiFix(fix), batteryLevel: context.batteryLevel };
 }
 
@@ -50,7 +50,7 @@ export function createStartRequest(alert: LocalAlert, context: SendContext): Sta
     batteryLevel: context.batteryLevel,
     contacts: context.contacts,
     finalState: alert.serverAlert ? null : alert.ending?.state,
-    isDuress: alert.isDuress,
+    isDuress: alert.isDuress && alert.ending === null,
     isLocationSecret: context.isLocationSecret,
   };
 }

@@ -16,7 +16,6 @@ export class Recording {
   private isFinished = false;
   private lastBufferAtMs: number;
   private pendingWrites = Promise.resolve();
-  private hasWriteFailed = false;
 
   constructor(
     private readonly dependencies: AlertEngineDependencies,
@@ -55,8 +54,16 @@ export class Recording {
     this.encoder.flushChunks().forEach((chunk) => this.addChunk(chunk));
     if (this.chunkSamples.length === 0) return this.setStatus('unavailable');
 
-    this.enqueueWrite(() => this.dependencies.recordingSink.finish(this.alert.id));
-    void this.pendingWrites.then(() => this.setStatus(this.hasWriteFailed ? 'save-failed' : 'saved'));
+    const { recordingSink } = this.dependencies;
+    void this.pendingWrites
+      .then(() => recordingSink.finish(this.alert.id))
+      .then(
+        () => this.setStatus('saved'),
+        (error: unknown) => {
+          logError('Saving the panic recording', error);
+          this.setStatus('save-failed');
+        },
+      );
   }
 
   stopCapture(): void {
@@ -88,11 +95,10 @@ export class Recording {
     store.dispatch(alertActions.chunkRecorded({ alertId, sequenceNumber }));
   }
 
-  /** A failed write, for example on a full disk, stops neither the stream nor later writes. */
+  /** A failed write, for example on a full disk, stops neither the stream nor the final save. */
   private enqueueWrite(write: () => Promise<void>): void {
     this.pendingWrites = this.pendingWrites.then(write).catch((error: unknown) => {
-      this.hasWriteFailed = true;
-      logError('Saving the panic recording', error);
+      logError('Saving an audio chunk', error);
     });
   }
 

@@ -1,25 +1,26 @@
 import { useMutation } from '@tanstack/react-query';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Send from 'lucide-react-native/icons/send';
-import UserPlus from 'lucide-react-native/icons/user-plus';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { shallowEqual } from 'react-redux';
 
-import { refreshContactStatuses } from '../../src/alerts/contact-statuses';
-import { selectAlertContacts } from '../../src/alerts/selectors';
+import { isUnreachable, refreshContactStatuses } from '../../src/alerts/contact-statuses';
 import { useErrorMessage } from '../../src/api/errors';
 import { sendPracticeMessage } from '../../src/api/generated';
 import { Banner } from '../../src/components/Banner';
 import { Button } from '../../src/components/Button';
+import { Hero } from '../../src/components/Hero';
 import { ListCard } from '../../src/components/ListCard';
 import { ListRow } from '../../src/components/ListRow';
-import { SectionLabel } from '../../src/components/SectionLabel';
+import { Screen } from '../../src/components/Screen';
 import { Text } from '../../src/components/Text';
 import type { TrustedContact } from '../../src/contacts/slice';
+import { useContacts } from '../../src/contacts/use-contacts';
 import { useRuntime } from '../../src/runtime/hooks';
 import { logError } from '../../src/runtime/log-error';
 import { useAppSelector } from '../../src/store/hooks';
+import { useVault } from '../../src/vault/hooks';
 import { useAppNavigation } from '../navigation/hooks';
 
 const STATUS_POLL_INTERVAL_MS = 2_000;
@@ -27,19 +28,20 @@ const STATUS_POLL_INTERVAL_MS = 2_000;
 function ContactRow({ contact, index }: { contact: TrustedContact; index: number }): ReactElement {
   const { t } = useTranslation('alerts');
   const runtime = useRuntime();
+  const vault = useVault();
   const getErrorMessage = useErrorMessage();
   const latestStatus = useAppSelector(
     (state) => state.alerts.contactStatuses.find(({ contactId }) => contactId === contact.id)?.status,
   );
   const { mutate, isPending, isSuccess, error } = useMutation({
     async mutationFn() {
-      await sendPracticeMessage({ body: { contactId: contact.id } });
+      // The server does not know the decoy's contacts, and its refusal would give the decoy away.
+      if (!vault.isDecoyOpen()) await sendPracticeMessage({ body: { contactId: contact.id } });
       await refreshContactStatuses(runtime);
     },
   });
-  // This screen needs no PIN, so it does not show the status of an earlier alert's SMS.
-  const status = isSuccess ? latestStatus : undefined;
-  const isAwaitingReport = status === 'queued' || status === 'sent';
+  const status = latestStatus ?? (isSuccess ? 'queued' : undefined);
+  const isAwaitingReport = isSuccess && (status === 'queued' || status === 'sent');
 
   useEffect(() => {
     if (!isAwaitingReport) return undefined;
@@ -53,10 +55,15 @@ function ContactRow({ contact, index }: { contact: TrustedContact; index: number
     <ListRow
       testID={`practice-contact-${index}`}
       icon={UserRound}
-      tone={status === 'failed' || status === 'blocked' ? 'warning' : 'primary'}
+      tone={isUnreachable(status) ? 'warning' : 'primary'}
       title={contact.name}
       subtitle={status && t(`contactStatus.${status}`)}
     >
+      {isUnreachable(status) && (
+        <Text testID={`contact-advice-${index}`} variant="captionStrong" color="warning">
+          {t(`contactAdvice.${status}`)}
+        </Text>
+      )}
       {error && <Banner tone="danger" message={getErrorMessage(error)} />}
       {!isSuccess && (
         <Button
@@ -73,29 +80,35 @@ function ContactRow({ contact, index }: { contact: TrustedContact; index: number
   );
 }
 
-export function PracticeMessages(): ReactElement {
+export function PracticeMessagesScreen(): ReactElement {
   const { t } = useTranslation('alerts');
   const navigation = useAppNavigation();
-  const contacts = useAppSelector(selectAlertContacts, shallowEqual);
+  const contacts = useContacts().contacts.filter((contact) => contact.notifyOnPanic);
+  const hasContacts = contacts.length > 0;
   return (
-    <>
-      <SectionLabel>{t('practice.messages.title')}</SectionLabel>
-      <Text variant="caption" color="textMuted">
-        {t('practice.messages.explanation')}
-      </Text>
-      <ListCard>
-        {contacts.map((contact, index) => (
-          <ContactRow key={contact.id} contact={contact} index={index} />
-        ))}
-        {contacts.length === 0 && (
-          <ListRow
-            testID="practice-add-contact"
-            icon={UserPlus}
-            title={t('practice.messages.add')}
-            onPress={() => navigation.navigate('Contacts')}
-          />
-        )}
-      </ListCard>
-    </>
+    <Screen
+      testID="practice-messages-screen"
+      footer={
+        <Button
+          testID="practice-edit-contacts"
+          variant={hasContacts ? 'text' : 'primary'}
+          label={t(hasContacts ? 'practice.messages.edit' : 'practice.messages.add')}
+          onPress={() => navigation.navigate('Contacts')}
+        />
+      }
+    >
+      <Hero
+        icon={MessageSquareText}
+        title={t('practice.messages.title')}
+        message={t('practice.messages.explanation')}
+      />
+      {hasContacts && (
+        <ListCard>
+          {contacts.map((contact, index) => (
+            <ContactRow key={contact.id} contact={contact} index={index} />
+          ))}
+        </ListCard>
+      )}
+    </Screen>
   );
 }

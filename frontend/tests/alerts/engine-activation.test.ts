@@ -1,0 +1,181 @@
+import { contactRemoved } from '../../src/contacts/slice';
+import {
+  LERATO,
+  MUTED_CONTACT,
+  restartEngine,
+  setOnline,
+  setUpAlertTests,
+  SIPHO,
+  startEngine,
+} from './support';
+
+setUpAlertTests();
+
+describe('preparation', () => {
+  it('authenticates the socket without creating an alert', async () => {
+    const { engine, server, getState } = await startEngine();
+    engine.beginPreparation();
+    await jest.advanceTimersByTimeAsync(3_000);
+    expect(server.receivedEvents).toEqual([{ type: 'auth', token: 'test-token' }]);
+    expect(getState().items).toEqual([]);
+  });
+
+  it('closes the socket when the hold is cancelled', async () => {
+    const { engine, server } = await startEngine();
+    engine.beginPreparation();
+    await jest.advanceTimersByTimeAsync(3_000);
+    engine.cancelPreparation();
+    expect(server.connections.size).toBe(0);
+  });
+});
+
+describe('activation', () => {
+  it('sends the start synchronously, with the fix from the hold', async () => {
+    const { engine, server } = await startEngine();
+    engine.beginPreparation();
+    await jest.advanceTimersByTimeAsync(5_000);
+    engine.raiseAlert();
+    expect(server.getReceivedEvents('alert.start')).toEqual([
+      expect.objectContaining({
+        ageMs: 0,
+        batteryLevel: 0.5,
+        location: expect.objectContaining({ lat: -26.2041, lng: 28.0473 }),
+      }),
+    ]);
+  });
+
+  it('goes at once without a location fix', async () => {
+    const { holdAndRaise, server, location } = await startEngine();
+    location.setFix(null);
+    await holdAndRaise();
+    expect(server.getReceivedEvents('alert.start')[0]?.location).toBeNull();
+  });
+
+  it('never sends the coordinates 0,0', async () => {
+    const { holdAndRaise, server, location } = await startEngine();
+    location.setFix({ lat: 0, lng: 0, accuracyM: 0 });
+    await holdAndRaise();
+    await jest.advanceTimersByTimeAsync(20_000);
+    expect(server.getReceivedEvents('alert.start')[0]?.location).toBeNull();
+    expect(server.getReceivedEvents('ping')).toEqual([]);
+  });
+
+  it('sends a cached fix with its own time', async () => {
+    const { holdAndRaise, server, location } = await startEngine();
+    location.setFix({ lat: -26.2, lng: 28, accuracyM: 50, timestampMs: Date.parse('2027-01-08T18:00:00Z') });
+    await holdAndRaise();
+    expect(server.getReceivedEvents('alert.start')[0]?.location?.at).toBe('2027-01-08T18:00:00.000Z');
+  });
+
+  it('goes without a prompt when both permissions are missing', async () => {
+    const { holdAndRaise, adapters, location, microphone, getAlert, getState } = await startEngine();
+    location.isPermitted = false;
+    microphone.isPermitted = false;
+    await holdAndRaise();
+    expect(getAlert()).toMatchObject({ serverAlert: { state: 'active' }, recordingStatus: 'unavailable' });
+    expect(getState().isLocationAvailable).toBe(false);
+    expect(adapters.platform.permissions.requestedNames).toEqual([]);
+  });
+
+  it('omits a contact that was removed while offline', async () => {
+    const { holdAndRaise, adapters, runtime, server } = await startEngine();
+    setOnline(adapters, false);
+    runtime.store.dispatch(contactRemoved(SIPHO.id));
+    await holdAndRaise();
+    setOnline(adapters, true);
+    await jest.advanceTimersByTimeAsync(0);
+    expect(server.getReceivedEvents('alert.start')[0]?.contacts).toEqual([LERATO, MUTED_CONTACT]);
+  });
+
+  it('delivers each of three activate-and-end cycles', async () => {
+    const { holdAndRaise, engine, server } = await startEngine();
+    for (let cycleIndex = 0; cycleIndex < 3; cycleIndex++) engine.cancelAlert(await holdAndRaise());
+    expect([...server.alerts.values()].map(({ state }) => state)).toEqual([
+      'cancelled',
+      'cancelled',
+      'cancelled',
+    ]);
+  });
+});
+
+describe('ending', () => {
+  it('ignores a cancel after 10 s', async () => {
+    const { holdAndRaise, engine, getAlert } = await startEngine();
+    const alertId = await holdAndRaise();
+    await jest.advanceTimersByTimeAsync(10_001);
+    engine.cancelAlert(alertId);
+    expect(getAlert().ending).toBeNull();
+  });
+
+  it('does not reopen the cancel window when the wall clock is set back', async () => {
+    const { holdAndRaise, adapters, engine, getAlert } = await startEngine();
+    const alertId = await holdAndRaise();
+    await jest.advanceTimersByTimeAsync(15_000);
+    adapters.platform.clock.setWallTime(Date.now() - 14_000);
+    engine.cancelAlert(alertId);
+    expect(getAlert().ending).toBeNull();
+  });
+
+  it('closes the cancel window on a restart', async () => {
+    const { holdAndRaise, runtime } = await startEngine();
+    const alertId = await holdAndRaise();
+    const { engine, getAlert } = await restartEngine(runtime);
+    engine.cancelAlert(alertId);
+    expect(getAlert().ending).toBeNull();
+  });
+
+  it('shows the alert again if the server refuses the cancel', async () => {
+    const { holdAndRaise, engine, server, getAlert } = await startEngine();
+    server.errors.set('alert.cancel', { code: 'cancel_window_closed', isRetryable: false });
+    engine.cancelAlert(await holdAndRaise());
+    await jest.advanceTimersByTimeAsync(0);
+    expect(getAlert()).toMatchObject({ ending: null, isDismissed: false });
+  });
+
+  it('makes no location request and holds no socket after the alert has ended', async () => {
+    const { holdAndRaise, server, location } = await startEngine();
+    await holdAndRaise();
+    server.updateAlert({ state: 'resolved', outcome: 'safe' });
+    await jest.advanceTimersByTimeAsync(0);
+    const { requestCount } = location;
+    await jest.advanceTimersByTimeAsync(60_000);
+    expect(location).toMatchObject({ requestCount, trackingMode: null });
+    expect(server.connections.size).toBe(0);
+  });
+});
+
+describe('duress', () => {
+  it('keeps the alert open and pinging across a restart', async () => {
+    const { holdAndRaise, engine, runtime, server } = await startEngine();
+    await holdAndRaise();
+    engine.declareSafety({ isDuress: true });
+    await restartEngine(runtime);
+    server.receivedEvents.length = 0;
+    await jest.advanceTimersByTimeAsync(30_000);
+    expect(server.getLatestAlert()).toMatchObject({ state: 'active', isDuress: true });
+    expect(server.getReceivedEvents('ping').at(-1)?.at).toBe(new Date().toISOString());
+  });
+
+  it('never opens the SMS composer for a silent alert', async () => {
+    const { adapters, engine, smsComposer } = await startEngine();
+    setOnline(adapters, false);
+    engine.raiseSilentAlert();
+    await jest.advanceTimersByTimeAsync(30_000);
+    expect(smsComposer.drafts).toEqual([]);
+  });
+
+  it('raises one silent alert for repeated duress unlocks', async () => {
+    const { engine, server } = await startEngine();
+    engine.raiseSilentAlert();
+    engine.raiseSilentAlert();
+    await jest.advanceTimersByTimeAsync(0);
+    expect([...server.alerts.values()]).toEqual([expect.objectContaining({ isDuress: true })]);
+  });
+
+  it('raises a visible alert while a hidden one is open', async () => {
+    const { holdAndRaise, engine, getAlert } = await startEngine();
+    engine.raiseSilentAlert();
+    await holdAndRaise();
+    expect(getAlert()).toMatchObject({ isDuress: false, serverAlert: { state: 'active' } });
+  });
+});
