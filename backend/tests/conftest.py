@@ -69,6 +69,8 @@ def settings(database_url, redis_key_prefix, tmp_path, settings_overrides):
         "public_url": "https://nawe.test",
         "media_directory": tmp_path / "media",
         "media_reserved_bytes": 0,
+        "control_room_phone": "+27115550100",
+        "supervisor_phones": ["+27825550199"],
         "bulksms_token_id": "test-token-id",
         "bulksms_token_secret": "test-token-secret",
         # Tests decide when messages leave, with `deliver_sms`.

@@ -70,7 +70,8 @@ class UploadReader:
                 values[name] += event
             if len(values) > _MAX_FIELD_COUNT or len(values[name]) > _MAX_FIELD_SIZE_BYTES:
                 raise _create_malformed_error(
-                    f"at most {_MAX_FIELD_COUNT} fields of {_MAX_FIELD_SIZE_BYTES} bytes may precede {FILE_FIELD_NAME}"
+                    f"at most {_MAX_FIELD_COUNT} fields of {_MAX_FIELD_SIZE_BYTES} bytes "
+                    f"may precede {FILE_FIELD_NAME}"
                 )
         try:
             return UploadFields.model_validate(

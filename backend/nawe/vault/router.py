@@ -7,12 +7,12 @@ from uuid import UUID
 from fastapi import APIRouter, Body, Query, Request
 from fastapi.responses import FileResponse
 
-from nawe.accounts.authentication import BearerToken, CurrentUser, identify_token, require_active_session
+from nawe.accounts.authentication import BearerToken, CurrentUser
 from nawe.body_limits import DEFAULT_MAX_BODY_SIZE_BYTES, limit_body_size
 from nawe.dependencies import CurrentRuntime, DbSession
 from nawe.signing import PublicKey
 from nawe.vault import files, quota, receipts, records, uploads
-from nawe.vault.multipart import FILE_FIELD_NAME, UploadReader
+from nawe.vault.multipart import FILE_FIELD_NAME
 from nawe.vault.schemas import (
     MAX_PART_SIZE_BYTES,
     MAX_RECORD_BATCH_COUNT,
@@ -85,12 +85,8 @@ async def upload_evidence_part(
     evidence_id: UUID, request: Request, token: BearerToken, runtime: CurrentRuntime
 ) -> UploadStatus:
     """Append one part of at most 4 MiB. `part` must be the last field."""
-    async with runtime.sessions() as db:
-        caller = await identify_token(runtime, db, token)
-    require_active_session(caller)
-    reader = UploadReader(request.headers.get("content-type", ""), request.stream())
-    fields = await reader.read_fields()
-    return await uploads.receive_part(runtime, caller.user.id, evidence_id, fields, reader.read_file_chunks())
+    content_type = request.headers.get("content-type", "")
+    return await uploads.receive_part(runtime, token, evidence_id, content_type, request.stream())
 
 
 @router.get("/evidence/{evidence_id}/upload")

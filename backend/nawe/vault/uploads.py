@@ -2,32 +2,63 @@
 
 from collections.abc import AsyncIterator
 from http import HTTPStatus
+from typing import NoReturn
 from uuid import UUID, uuid4
 
+from sqlalchemy import func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from nawe.accounts.authentication import identify_token, require_active_session
 from nawe.accounts.locking import lock_user
 from nawe.clock import get_current_time
 from nawe.errors import ApiError
 from nawe.runtime import Runtime
 from nawe.vault.files import describe_upload, get_media_name, is_missing_bytes, lock_file, remove_file
 from nawe.vault.models import EvidenceFile
+from nawe.vault.multipart import UploadReader
 from nawe.vault.quota import require_space_for_file, require_valid_file_size
 from nawe.vault.schemas import MAX_PART_SIZE_BYTES, UploadFields, UploadStatus
 
+# Fewer, larger writes save switches between the event loop and aiofiles' threads.
+_WRITE_SIZE_BYTES = 1024 * 1024
+# A slow link delivers small chunks, which should not wait in memory.
+_MAX_PENDING_CHUNK_COUNT = 32
+
 
 async def receive_part(
-    runtime: Runtime, user_id: UUID, evidence_id: UUID, fields: UploadFields, chunks: AsyncIterator[bytes]
+    runtime: Runtime, token: str, evidence_id: UUID, content_type: str, body: AsyncIterator[bytes]
 ) -> UploadStatus:
+    """Authenticate `token`, and only then read `body`."""
+    async with runtime.sessions() as db:
+        caller = await identify_token(runtime, db, token)
+        require_active_session(caller)
+        file = await db.get(EvidenceFile, (caller.user.id, evidence_id))
+    reader = UploadReader(content_type, body)
+    fields = await reader.read_fields()
     require_valid_file_size(fields.size_bytes)
-    async with runtime.sessions.begin() as db:
-        file = await _find_or_start_upload(runtime, db, user_id, evidence_id, fields)
+    if file is None or not await _can_resume(runtime, file, fields):
+        async with runtime.sessions.begin() as db:
+            file = await _start_upload(runtime, db, caller.user.id, evidence_id, fields)
     if file.is_complete:
         return describe_upload(file)
     if fields.offset != file.received_bytes:
         raise _create_offset_error(fields.offset, file.received_bytes)
-    end_offset = await _write_part(runtime, file, chunks)
+    end_offset = await _write_part(runtime, file, reader.read_file_chunks())
+    if end_offset == file.size_bytes:
+        await _verify_hash(runtime, file)
     return await _record_part(runtime, file, end_offset)
+
+
+def _has_same_content(file: EvidenceFile, fields: UploadFields) -> bool:
+    return (file.sha256.hex(), file.size_bytes) == (fields.sha256, fields.size_bytes)
+
+
+async def _can_resume(runtime: Runtime, file: EvidenceFile, fields: UploadFields) -> bool:
+    return (
+        file.deleted_at is None
+        and _has_same_content(file, fields)
+        and not await is_missing_bytes(runtime, file)
+    )
 
 
 def _create_offset_error(offset: int, received_bytes: int) -> ApiError:
@@ -38,22 +69,20 @@ def _create_offset_error(offset: int, received_bytes: int) -> ApiError:
     )
 
 
-async def _find_or_start_upload(
+async def _start_upload(
     runtime: Runtime, db: AsyncSession, user_id: UUID, evidence_id: UUID, fields: UploadFields
 ) -> EvidenceFile:
-    if fields.offset == 0:
-        # Concurrent first parts must not both fit into the same remaining quota.
-        await lock_user(db, user_id)
+    # Concurrent first parts must not both fit into the same remaining quota.
+    await lock_user(db, user_id)
     file = await lock_file(db, user_id, evidence_id)
     if file is not None:
+        if await _can_resume(runtime, file, fields):
+            return file
         if file.deleted_at is not None:
             raise ApiError(
                 HTTPStatus.CONFLICT, "evidence_deleted", f"id={evidence_id} is deleted; undelete it first"
             )
-        is_same_content = (file.sha256.hex(), file.size_bytes) == (fields.sha256, fields.size_bytes)
-        if is_same_content and not await is_missing_bytes(runtime, file):
-            return file
-        if file.is_complete and not is_same_content:
+        if file.is_complete and not _has_same_content(file, fields):
             raise ApiError(HTTPStatus.CONFLICT, "evidence_conflict", f"id={evidence_id} holds another sha256")
     if fields.offset != 0:
         raise _create_offset_error(fields.offset, 0)
@@ -80,6 +109,8 @@ async def _write_part(runtime: Runtime, file: EvidenceFile, chunks: AsyncIterato
     offset = file.received_bytes
     max_part_size = min(MAX_PART_SIZE_BYTES, file.size_bytes - offset)
     part_size = 0
+    written_size = 0
+    pending_chunks: list[bytes] = []
     async with runtime.providers.media.open_for_writing(get_media_name(file), offset) as output:
         async for chunk in chunks:
             part_size += len(chunk)
@@ -89,29 +120,55 @@ async def _write_part(runtime: Runtime, file: EvidenceFile, chunks: AsyncIterato
                     "part_too_large",
                     f"the part at offset={offset} exceeds {max_part_size} bytes",
                 )
-            await output.write(chunk)
+            pending_chunks.append(chunk)
+            if (
+                part_size - written_size >= _WRITE_SIZE_BYTES
+                or len(pending_chunks) >= _MAX_PENDING_CHUNK_COUNT
+            ):
+                await output.writelines(pending_chunks)
+                written_size, pending_chunks = part_size, []
+        await output.writelines(pending_chunks)
     if part_size == 0:
         raise ApiError(HTTPStatus.UNPROCESSABLE_ENTITY, "evidence_empty", "the part is empty")
     return offset + part_size
 
 
-async def _record_part(runtime: Runtime, upload: EvidenceFile, end_offset: int) -> UploadStatus:
-    is_corrupt = end_offset == upload.size_bytes and not await runtime.providers.media.matches_sha256(
-        get_media_name(upload), upload.sha256
-    )
+async def _verify_hash(runtime: Runtime, upload: EvidenceFile) -> None:
+    """Hash the file as stored, and discard the upload if it does not match."""
+    if await runtime.providers.media.matches_sha256(get_media_name(upload), upload.sha256):
+        return
     async with runtime.sessions.begin() as db:
-        file = await lock_file(db, upload.user_id, upload.id)
-        if file is None or file.media_ref != upload.media_ref:
-            # Another request restarted the upload while this part arrived.
-            await runtime.providers.media.delete_file(get_media_name(upload))
-            raise _create_offset_error(upload.received_bytes, describe_upload(file).received_bytes)
-        if not is_corrupt:
-            file.received_bytes = max(file.received_bytes, end_offset)
-            file.updated_at = get_current_time()
-            return describe_upload(file)
+        file = await db.scalar(
+            select(EvidenceFile).where(EvidenceFile.media_ref == upload.media_ref).with_for_update()
+        )
+        if file is None:
+            await _abandon_superseded_part(runtime, upload)
         await remove_file(runtime, db, file)
     raise ApiError(
         HTTPStatus.UNPROCESSABLE_ENTITY,
         "hash_mismatch",
         "the file does not match sha256; upload it again from offset=0",
+    )
+
+
+async def _record_part(runtime: Runtime, upload: EvidenceFile, end_offset: int) -> UploadStatus:
+    async with runtime.sessions.begin() as db:
+        file = await db.scalar(
+            update(EvidenceFile)
+            .where(EvidenceFile.media_ref == upload.media_ref)
+            .values(
+                received_bytes=func.greatest(EvidenceFile.received_bytes, end_offset),
+                updated_at=get_current_time(),
+            )
+            .returning(EvidenceFile)
+        )
+    if file is None:
+        await _abandon_superseded_part(runtime, upload)
+    return describe_upload(file)
+
+
+async def _abandon_superseded_part(runtime: Runtime, upload: EvidenceFile) -> NoReturn:
+    await runtime.providers.media.delete_file(get_media_name(upload))
+    raise ApiError(
+        HTTPStatus.CONFLICT, "offset_mismatch", "another request restarted the upload while this part arrived"
     )
