@@ -227,3 +227,17 @@ test('a lost connection is announced and the console catches up without a reload
   await expect(page.getByTestId('audio-status')).toContainText('2 of 20 s');
   await expect(page.getByTestId('connection-lost-banner')).toBeHidden();
 });
+
+test('a failed action says so and keeps the input', async ({ page, servers }) => {
+  await raiseAlert(servers, { name: 'Thandi' });
+  await signInToConsole(page, servers.apiUrl);
+  await page.route('**/resolve', (route) => route.abort());
+  await page.getByTestId('resolve-button').click();
+  await page.getByTestId('outcome-safe').check();
+  await page.getByTestId('resolve-note-input').fill('With a neighbour');
+
+  await page.getByTestId('dialog-submit-button').click();
+
+  await expect(page.getByRole('dialog')).toContainText('The server did not answer');
+  await expect(page.getByTestId('resolve-note-input')).toHaveValue('With a neighbour');
+});

@@ -102,3 +102,14 @@ test('the page is one request of at most 30 KB', async ({ page, servers }) => {
   expect(requestUrls).toEqual([page.url()]);
   expect((await response!.request().sizes()).responseBodySize).toBeLessThanOrEqual(30_000);
 });
+
+test('nothing overflows a 320 px screen in isiZulu at 200% text', async ({ page, servers }) => {
+  const phone = await raiseAlert(servers, { name: 'Nomthandazo', language: 'zu' });
+  await page.setViewportSize({ width: 320, height: 568 });
+  await page.goto(await phone.getTrackingUrl());
+  await expect(page.getByTestId('tracking-coordinates')).toBeVisible();
+
+  await page.evaluate(() => (document.documentElement.style.fontSize = '200%'));
+
+  expect(await page.evaluate(() => document.documentElement.scrollWidth)).toBe(320);
+});

@@ -1,3 +1,6 @@
+import '@fontsource/figtree/400.css';
+import '@fontsource/figtree/600.css';
+import '@fontsource/work-sans/600.css';
 import './styles/base.css';
 import './styles/components.css';
 import './styles/shell.css';

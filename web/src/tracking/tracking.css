@@ -48,7 +48,8 @@ header strong {
   font-size: 1.125rem;
 }
 select {
-  height: 48px;
+  max-width: 55%;
+  min-height: 48px;
   padding: 0 12px;
   border: 1px solid #7d9183;
   border-radius: 12px;

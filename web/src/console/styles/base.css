@@ -1,7 +1,3 @@
-@import '@fontsource/figtree/400.css';
-@import '@fontsource/figtree/600.css';
-@import '@fontsource/work-sans/600.css';
-
 :root {
   --primary: #1b5e35;
   --primary-pressed: #113d22;
