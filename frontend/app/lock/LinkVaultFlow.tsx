@@ -44,7 +44,7 @@ export function LinkVaultFlow({
 
   const link = async (linkVault: () => Promise<AccountLink>): Promise<void> => {
     const { result } = await switchAccount(runtime, linkVault, phone);
-    const { isRestorePending, isRecoveryCodeConfirmed } = vault.state.getValue();
+    const { isRestorePending, isRecoveryCodeConfirmed } = vault.state.get();
     if (isRestorePending) setStep({ name: 'records', result });
     else if (isRecoveryCodeConfirmed) onComplete(result);
     else setStep({ name: 'code', result });

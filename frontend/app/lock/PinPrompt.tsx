@@ -31,7 +31,7 @@ export function PinPrompt({ title, subtitle, icon = Lock, mode, onAccepted }: Pi
   const getErrorMessage = useVaultErrorMessage();
   const remainingMs = useSyncExternalStore(
     vault.lockout.remainingMs.subscribe,
-    vault.lockout.remainingMs.getValue,
+    vault.lockout.remainingMs.get,
   );
   const [value, setValue] = useState('');
   const check = useMutation({

@@ -19,7 +19,7 @@ export function useVault(): Vault {
 
 export function useVaultState(): VaultState {
   const { state } = useVault();
-  return useSyncExternalStore(state.subscribe, state.getValue);
+  return useSyncExternalStore(state.subscribe, state.get);
 }
 
 /** `records` is empty unless `status` is `ready`. After `error`, call `vault.records.reload()`. */

@@ -13,7 +13,7 @@ import { AutoLock } from './lock/auto-lock';
 import { Lockout } from './lock/lockout';
 import { VaultLock, type PinResult, type VaultSession } from './lock/vault-lock';
 import { Mutex } from './mutex';
-import { Observable } from './observable';
+import { ObservableValue } from '../runtime/observable-value';
 import { importAlerts } from './panic/alert-import';
 import { PanicRecordings } from './panic/panic-recordings';
 import { RecordStore } from './records/record-store';
@@ -24,7 +24,7 @@ import { buildVaultState, type VaultState } from './vault-state';
 
 /** The vault engine: it composes the parts and runs their background work. */
 export class Vault {
-  readonly state: Observable<VaultState>;
+  readonly state: ObservableValue<VaultState>;
   readonly lockout: Lockout;
   readonly autoLock: AutoLock;
   readonly credentials: Credentials;
@@ -61,11 +61,10 @@ export class Vault {
     this.account = new VaultAccount(environment, keyring, storages, lock, this.pendingRequests);
     this.restore = new VaultRestore(environment, keyring, lock, records);
 
-    const getState = (): VaultState =>
-      buildVaultState(storages.status.getValue(), keyring, lock.session.getValue());
-    this.state = new Observable(getState());
+    const getState = (): VaultState => buildVaultState(storages.status.get(), keyring, lock.session.get());
+    this.state = new ObservableValue(getState());
     for (const { subscribe } of [storages.status, keyring.changes, lock.session]) {
-      subscribe(() => this.state.setValue(getState()));
+      subscribe(() => this.state.set(getState()));
     }
   }
 
@@ -112,7 +111,7 @@ export class Vault {
 
   /** For services that must leave real data alone. No screen may show it. */
   isDecoyOpen(): boolean {
-    return this.vaultLock.session.getValue()?.isDecoy ?? false;
+    return this.vaultLock.session.get()?.isDecoy ?? false;
   }
 
   /** `listener` runs when the duress PIN unlocks and she chose a silent alert for that. */
@@ -122,14 +121,14 @@ export class Vault {
 
   /** Counts the open vault's records and queued jobs that failed to decrypt or parse. */
   getUnreadableCount(): number {
-    const unreadableJobCount = this.vaultLock.session.getValue()?.storage.queue.unreadableCount ?? 0;
+    const unreadableJobCount = this.vaultLock.session.get()?.storage.queue.unreadableCount ?? 0;
     return this.records.getUnreadableIds().size + unreadableJobCount;
   }
 
   /** Adds interrupted panic recordings and ended alerts to the open vault. Every unlock does this. */
   importPanicEvidence(): void {
     this.runMaintenance('importPanicEvidence', async () => {
-      if (this.state.getValue().status !== 'unlocked') return;
+      if (this.state.get().status !== 'unlocked') return;
       const session = await this.records.waitUntilReady();
       const { environment, evidence, panicRecordings } = this;
       await panicRecordings.recoverRecordings(session);

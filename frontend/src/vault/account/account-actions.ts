@@ -57,7 +57,7 @@ export async function switchAccount(
 /** In the decoy or an earlier vault, the current account and any open alert stay as they are. */
 async function leaveAccount(runtime: Runtime, leaveVault: () => Promise<void>): Promise<void> {
   const vault = getVault(runtime);
-  const isCurrentAccount = !vault.isDecoyOpen() && !vault.state.getValue().isEarlierVault;
+  const isCurrentAccount = !vault.isDecoyOpen() && !vault.state.get().isEarlierVault;
   await leaveVault();
   if (isCurrentAccount) return resetAccount(runtime);
   runtime.store.dispatch(stepChanged('language'));

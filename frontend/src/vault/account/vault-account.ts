@@ -5,7 +5,7 @@ import type { VaultEnvironment } from '../environment';
 import { VaultError } from '../errors';
 import { computePinHash, derivePinSecrets, unwrapPrivateKey } from '../keys/key-derivation';
 import type { Keyring, VaultEntry } from '../keys/keyring';
-import { buildEntry, findEntriesByPin, generateEntry, type UnwrappedEntry } from '../keys/vault-entry';
+import { buildEntry, findEntriesByPin, generateEntry } from '../keys/vault-entry';
 import type { VaultLock } from '../lock/vault-lock';
 import type { StorageRegistry } from '../storage/storage-registry';
 import type { PendingRequests } from './pending-requests';
@@ -33,15 +33,17 @@ export class VaultAccount {
    */
   async createVault({ pin, sessionToken }: { pin: string; sessionToken: string }): Promise<AccountLink> {
     const { crypto } = this.environment;
+    const openEntry = this.lock.prepareUnlock();
     await this.storages.waitUntilLoaded();
     const [match] = await findEntriesByPin(crypto, this.keyring.getEntries(), pin);
     if (match) {
-      this.lock.acceptEntry(match);
+      openEntry(match);
       return this.linkOpenVault(sessionToken);
     }
     const created = await generateEntry(crypto, pin);
     const pendingPinHash = computePinHash(crypto, created.credentials);
-    await this.addVault({ ...created, entry: { ...created.entry, sessionToken, pendingPinHash } });
+    await this.putEntry({ ...created.entry, sessionToken, pendingPinHash });
+    openEntry(created);
     return { sessionToken, result: 'created' };
   }
 
@@ -56,6 +58,7 @@ export class VaultAccount {
     sessionToken: string;
   }): Promise<AccountLink> {
     const { crypto, server } = this.environment;
+    const openEntry = this.lock.prepareUnlock();
     await this.storages.waitUntilLoaded();
     const secrets = await derivePinSecrets(crypto, pin, recoveryCode);
     const { token, wrappedKey, displayName, contacts } = await server.restoreAccount(
@@ -73,8 +76,8 @@ export class VaultAccount {
       isRegistered: true,
       isRestorePending: true,
     };
-    this.lock.lock();
-    await this.addVault({ ...restored, entry });
+    await this.putEntry(entry);
+    openEntry(restored);
     return { sessionToken: token, result: 'restored', profile: { displayName, contacts } };
   }
 
@@ -144,10 +147,5 @@ export class VaultAccount {
   private async putEntry(entry: VaultEntry): Promise<void> {
     await this.keyring.putEntry(entry);
     await this.storages.createDirectory(entry.id);
-  }
-
-  private async addVault(unwrapped: UnwrappedEntry): Promise<void> {
-    await this.putEntry(unwrapped.entry);
-    this.lock.acceptEntry(unwrapped);
   }
 }

@@ -6,7 +6,7 @@ import { getBackupRecordId } from '../evidence/backup-record';
 import { EVIDENCE_BACKUP_RECORD } from '../evidence/types';
 import type { Keyring } from '../keys/keyring';
 import type { VaultLock } from '../lock/vault-lock';
-import { Emitter } from '../observable';
+import { Emitter } from '../emitter';
 import type { RecordStore } from '../records/record-store';
 import type { StorageRegistry } from '../storage/storage-registry';
 import { disconnectIfRefused } from './disconnect';
@@ -143,7 +143,7 @@ export class BackupEngine {
   }
 
   private findCurrentVaultId(): string | undefined {
-    return this.lock.session.getValue()?.vaultId ?? this.keyring.findPrimaryEntry()?.id;
+    return this.lock.session.get()?.vaultId ?? this.keyring.findPrimaryEntry()?.id;
   }
 
   private createBackup(vaultId: string): VaultBackup {

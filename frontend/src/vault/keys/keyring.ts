@@ -1,7 +1,7 @@
 import type { SecureStorage } from '../../adapters/platform';
 import { VaultError } from '../errors';
 import { Mutex } from '../mutex';
-import { Emitter } from '../observable';
+import { Emitter } from '../emitter';
 import { readSecureValue, writeSecureValue } from '../storage/versioned-json';
 import type { ServerCredentials } from './key-derivation';
 

@@ -64,7 +64,7 @@ export class AutoLock {
   private scheduleLock(delayMs: number): void {
     clearTimeout(this.timer);
     this.deadlineWallTimeMs = Infinity;
-    if (this.vaultLock.session.getValue() === null) return;
+    if (this.vaultLock.session.get() === null) return;
     this.deadlineWallTimeMs = this.environment.clock.getWallTimeMs() + delayMs;
     this.timer = setTimeout(() => this.vaultLock.lock(), delayMs);
   }

@@ -1,7 +1,7 @@
 import { logError } from '../../runtime/log-error';
 import type { VaultEnvironment } from '../environment';
 import { Mutex } from '../mutex';
-import { Observable } from '../observable';
+import { ObservableValue } from '../../runtime/observable-value';
 import { readSecureValue, writeSecureValue } from '../storage/versioned-json';
 import {
   countElapsedTime,
@@ -25,7 +25,7 @@ type Counters = Record<string, AttemptCounter>;
  * A lockout runs down on the monotonic clock and therefore only while the process is alive.
  */
 export class Lockout {
-  readonly remainingMs = new Observable(0);
+  readonly remainingMs = new ObservableValue(0);
   private readonly mutex = new Mutex();
   private counters: Counters = {};
   private updatedAtMs = 0;
@@ -76,7 +76,7 @@ export class Lockout {
   private setCounters(counters: Counters): void {
     this.counters = counters;
     this.updatedAtMs = this.environment.clock.getMonotonicTimeMs();
-    this.remainingMs.setValue(counters[PROMPT_COUNTER_ID]?.remainingLockoutMs ?? 0);
+    this.remainingMs.set(counters[PROMPT_COUNTER_ID]?.remainingLockoutMs ?? 0);
     clearTimeout(this.timer);
     if (Object.values(counters).some(({ remainingLockoutMs }) => remainingLockoutMs > 0)) {
       this.timer = setTimeout(() => {

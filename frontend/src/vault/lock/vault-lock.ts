@@ -6,7 +6,8 @@ import type { ServerCredentials } from '../keys/key-derivation';
 import type { Keyring } from '../keys/keyring';
 import { findEntriesByPin, type UnwrappedEntry } from '../keys/vault-entry';
 import { Mutex } from '../mutex';
-import { Emitter, Observable } from '../observable';
+import { ObservableValue } from '../../runtime/observable-value';
+import { Emitter } from '../emitter';
 import type { StorageRegistry } from '../storage/storage-registry';
 import type { VaultStorage } from '../storage/vault-storage';
 import type { Lockout } from './lockout';
@@ -27,7 +28,7 @@ export interface VaultSession {
 }
 
 export class VaultLock {
-  readonly session = new Observable<VaultSession | null>(null);
+  readonly session = new ObservableValue<VaultSession | null>(null);
   readonly silentAlerts = new Emitter();
   private readonly mutex = new Mutex();
   private lockCount = 0;
@@ -41,7 +42,7 @@ export class VaultLock {
 
   /** Throws unless a vault is open, or, if `vaultId` is given, unless that vault is open. */
   getSession(vaultId?: string): VaultSession {
-    const session = this.session.getValue();
+    const session = this.session.get();
     if (!session || (vaultId !== undefined && session.vaultId !== vaultId)) {
       throw new VaultError('vault_locked', 'the vault is locked');
     }
@@ -51,7 +52,7 @@ export class VaultLock {
   /** Returns where a new item goes: the open vault, or the primary vault while locked. */
   async getWritableStorage(): Promise<VaultStorage> {
     // The session is read before the first await, so that a lock cannot redirect a decoy's item.
-    const storage = this.session.getValue()?.storage ?? (await this.storages.loadPrimaryStorage());
+    const storage = this.session.get()?.storage ?? (await this.storages.loadPrimaryStorage());
     await storage.waitUntilLoaded();
     return storage;
   }
@@ -63,40 +64,24 @@ export class VaultLock {
   }
 
   async unlock(pin: string): Promise<PinResult> {
-    const lockCount = this.lockCount;
+    const openEntry = this.prepareUnlock();
     const { result, match } = await this.checkPin(pin);
-    // A quick exit during key derivation takes precedence over the unlock.
-    if (match) this.acceptEntry(match, { shouldOpen: lockCount === this.lockCount });
+    if (match) openEntry(match);
     return result;
   }
 
-  /** Opens a vault whose PIN the caller has checked, and raises the silent alert of a duress PIN. */
-  acceptEntry(
-    { entry, privateKey, credentials }: UnwrappedEntry,
-    { shouldOpen } = { shouldOpen: true },
-  ): void {
-    if (shouldOpen && this.session.getValue()?.vaultId !== entry.id) {
-      const storage = this.storages.getStorage(entry.id);
-      this.replaceSession({
-        vaultId: entry.id,
-        isDecoy: entry.realVaultId !== null,
-        storage,
-        privateKey,
-        decryptionKey: {
-          publicKey: storage.publicKey,
-          agreeKey: this.environment.crypto.createKeyAgreement(privateKey),
-        },
-        credentials,
-      });
-    } else {
-      privateKey.fill(0);
-    }
-    if (
-      entry.realVaultId !== null &&
-      this.keyring.findEntry(entry.realVaultId)?.duressSettings?.raisesSilentAlert
-    ) {
-      this.silentAlerts.emit();
-    }
+  /**
+   * Returns the function that opens an entry whose PIN the caller has checked. A `lock` in between,
+   * such as a quick exit during key derivation, takes precedence; a silent alert is raised anyway.
+   */
+  prepareUnlock(): (unwrapped: UnwrappedEntry) => void {
+    const lockCount = this.lockCount;
+    return (unwrapped) => {
+      if (lockCount === this.lockCount) this.openSession(unwrapped);
+      const { realVaultId } = unwrapped.entry;
+      const realEntry = realVaultId === null ? undefined : this.keyring.findEntry(realVaultId);
+      if (realEntry?.duressSettings?.raisesSilentAlert) this.silentAlerts.emit();
+    };
   }
 
   lock(): void {
@@ -104,9 +89,28 @@ export class VaultLock {
     this.replaceSession(null);
   }
 
+  private openSession({ entry, privateKey, credentials }: UnwrappedEntry): void {
+    const currentSession = this.session.get();
+    if (currentSession?.vaultId === entry.id) {
+      currentSession.credentials = credentials;
+      privateKey.fill(0);
+      return;
+    }
+    const storage = this.storages.getStorage(entry.id);
+    const agreeKey = this.environment.crypto.createKeyAgreement(privateKey);
+    this.replaceSession({
+      vaultId: entry.id,
+      isDecoy: entry.realVaultId !== null,
+      storage,
+      privateKey,
+      decryptionKey: { publicKey: storage.publicKey, agreeKey },
+      credentials,
+    });
+  }
+
   private replaceSession(session: VaultSession | null): void {
-    this.session.getValue()?.privateKey.fill(0);
-    this.session.setValue(session);
+    this.session.get()?.privateKey.fill(0);
+    this.session.set(session);
   }
 
   private checkPin(pin: string): Promise<{ result: PinResult; match?: UnwrappedEntry }> {

@@ -2,7 +2,7 @@ import type { Unsubscribe } from '../../adapters/platform';
 import { logError } from '../../runtime/log-error';
 import { VaultError } from '../errors';
 import type { VaultLock, VaultSession } from '../lock/vault-lock';
-import { Emitter } from '../observable';
+import { Emitter } from '../emitter';
 import type { RecordKind, RecordValue, StoredRecord } from './record-kind';
 
 const CONCURRENT_READ_COUNT = 16;
@@ -39,7 +39,7 @@ export class RecordStore {
 
   /** Decrypts the open vault's records again, or drops them if it is locked. */
   reload(): void {
-    const session = this.lock.session.getValue();
+    const session = this.lock.session.get();
     const cache = createCache(session ? 'loading' : 'locked');
     this.cache = cache;
     this.unsubscribeFromStorage?.();

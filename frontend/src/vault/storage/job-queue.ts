@@ -3,7 +3,7 @@ import { decryptBytes, encryptBytes } from '../../crypto/aes-gcm';
 import { decodeUtf8, encodeUtf8 } from '../../crypto/bytes';
 import { logError } from '../../runtime/log-error';
 import { Mutex } from '../mutex';
-import { Emitter } from '../observable';
+import { Emitter } from '../emitter';
 import { readFile, recoverDirectory, writeFileAtomically } from './file-io';
 import { JOB_SUBJECTS, type Job, type JobSubject } from './jobs';
 import { parseVersioned, serializeVersioned } from './versioned-json';

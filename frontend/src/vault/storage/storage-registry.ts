@@ -4,7 +4,7 @@ import type { VaultEnvironment } from '../environment';
 import { VaultError } from '../errors';
 import type { Keyring } from '../keys/keyring';
 import type { Lockout } from '../lock/lockout';
-import { Observable } from '../observable';
+import { ObservableValue } from '../../runtime/observable-value';
 import { getVaultsDirectory, VaultStorage } from './vault-storage';
 
 /** `keys-missing` means that vault directories exist and the keyring is empty. */
@@ -12,7 +12,7 @@ export type LoadStatus = 'starting' | 'error' | 'keys-missing' | 'loaded';
 
 /** Loads the keyring and pairs each of its entries with a directory. */
 export class StorageRegistry {
-  readonly status = new Observable<LoadStatus>('starting');
+  readonly status = new ObservableValue<LoadStatus>('starting');
   private readonly storages = new Map<string, VaultStorage>();
   private loading: Promise<void> | undefined;
 
@@ -26,7 +26,7 @@ export class StorageRegistry {
   waitUntilLoaded(): Promise<void> {
     this.loading ??= this.load().catch((error: unknown) => {
       this.loading = undefined;
-      this.status.setValue('error');
+      this.status.set('error');
       throw error;
     });
     return this.loading;
@@ -50,7 +50,7 @@ export class StorageRegistry {
 
   async createDirectory(vaultId: string): Promise<void> {
     await this.getStorage(vaultId).createDirectory();
-    this.status.setValue('loaded');
+    this.status.set('loaded');
   }
 
   /** Erases a vault's files. A later `getStorage` starts from an empty directory. */
@@ -83,6 +83,6 @@ export class StorageRegistry {
       await this.keyring.updateEntry(primary.id, () => ({ isRestorePending: primary.isRegistered }));
       await this.keyring.setMode('signed-out');
     }
-    this.status.setValue(!primary && directoryNames.length > 0 ? 'keys-missing' : 'loaded');
+    this.status.set(!primary && directoryNames.length > 0 ? 'keys-missing' : 'loaded');
   }
 }

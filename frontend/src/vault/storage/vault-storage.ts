@@ -13,7 +13,7 @@ import {
 } from '../../crypto/envelope';
 import { VaultError } from '../errors';
 import { deriveQueueKey, deriveVaultId } from '../keys/key-derivation';
-import { Emitter } from '../observable';
+import { Emitter } from '../emitter';
 import type { StoredRecord } from '../records/record-kind';
 import { readFile, recoverDirectory, writeFileAtomically } from './file-io';
 import { JobQueue } from './job-queue';

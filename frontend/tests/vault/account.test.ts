@@ -1,0 +1,98 @@
+import {
+  createBytes,
+  createPhone,
+  flushMicrotasks,
+  OTHER_PIN,
+  PIN,
+  TestPhone,
+  waitUntil,
+} from './test-phone';
+
+it('brings everything back after a sign-out with a new session and the PIN', async () => {
+  const phone = await createPhone();
+  phone.platform.network.setOnline(false);
+  const id = await phone.saveFile(createBytes(10));
+  await phone.vault.credentials.changePin(OTHER_PIN);
+  await phone.vault.account.signOut();
+  phone.platform.network.setOnline(true);
+  await phone.start();
+  expect(phone.vault.state.get().status).toBe('signed-out');
+  expect(phone.server.calls).toContain('signOut');
+
+  await phone.unlock(OTHER_PIN);
+  await phone.vault.account.linkOpenVault(phone.server.signIn());
+  await phone.waitUntilSynced(id);
+  expect(phone.account.files.has(id)).toBe(true);
+});
+
+it('keeps only the deletion request after an offline deletion, and delivers it later', async () => {
+  const phone = await createPhone();
+  await phone.saveFile(createBytes(10));
+  phone.platform.network.setOnline(false);
+  await phone.vault.account.deleteAccount();
+  await phone.start();
+  expect(phone.vault.state.get().status).toBe('absent');
+  expect([...phone.files.contents.keys(), ...phone.platform.secureStorage.items.keys()]).toEqual([
+    'vault.pending-requests',
+  ]);
+
+  phone.platform.network.setOnline(true);
+  await waitUntil(() => phone.dumpStorage() === '');
+  expect(phone.account.isDeleted).toBe(true);
+});
+
+it('undoes a forced deletion with the recovery code', async () => {
+  const phone = await createPhone();
+  await phone.saveNote('case');
+  await flushMicrotasks();
+  const code = phone.vault.credentials.getRecoveryCode();
+  await phone.vault.account.deleteAccount();
+  await waitUntil(() => phone.account.isDeleted);
+  const newPhone = await new TestPhone(phone.server).start();
+  await newPhone.restore(code);
+  expect(await newPhone.listNotes()).toEqual(['case']);
+});
+
+describe('a new vault', () => {
+  async function createPhoneWithTwoVaults() {
+    const phone = await createPhone();
+    await phone.saveNote('old');
+    phone.vault.lock();
+    const oldAccount = phone.account;
+    await phone.createVault(OTHER_PIN);
+    return { phone, oldAccount };
+  }
+
+  it('starts empty, and the old PIN still opens the old vault', async () => {
+    const { phone } = await createPhoneWithTwoVaults();
+    expect(await phone.listNotes()).toEqual([]);
+    await phone.start();
+    await phone.unlock(PIN);
+    expect(await phone.listNotes()).toEqual(['old']);
+  });
+
+  it("keeps the old vault's backup in the old account", async () => {
+    const { phone, oldAccount } = await createPhoneWithTwoVaults();
+    await phone.unlock(PIN);
+    await phone.saveNote('later');
+    await flushMicrotasks();
+    expect([oldAccount.records.size, phone.account.records.size]).toEqual([2, 0]);
+  });
+
+  it('can be left for the old vault again', async () => {
+    const { phone, oldAccount } = await createPhoneWithTwoVaults();
+    await phone.unlock(PIN);
+    const { sessionToken } = await phone.vault.account.makeOpenVaultPrimary();
+    expect(phone.server.getAccount(sessionToken)).toBe(oldAccount);
+    expect(phone.vault.state.get().isEarlierVault).toBe(false);
+  });
+
+  it('cannot be used to delete the old vault', async () => {
+    const { phone, oldAccount } = await createPhoneWithTwoVaults();
+    await phone.vault.account.deleteAccount();
+    await phone.start();
+    await phone.createVault(PIN);
+    expect(await phone.listNotes()).toEqual(['old']);
+    expect(oldAccount.isDeleted).toBe(false);
+  });
+});
