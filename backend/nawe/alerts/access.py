@@ -1,7 +1,6 @@
 """Decides which alerts a phone or a tracking token may reach."""
 
 import secrets
-import string
 from dataclasses import dataclass
 from http import HTTPStatus
 from typing import Annotated
@@ -17,9 +16,7 @@ from nawe.dependencies import CurrentRuntime
 from nawe.errors import ApiError
 from nawe.runtime import Runtime
 
-# Over 128 bits, with no punctuation that a messaging app would cut from the end of a link.
-TRACKING_TOKEN_ALPHABET = string.ascii_letters + string.digits
-TRACKING_TOKEN_LENGTH = 22
+TRACKING_TOKEN_SIZE_BYTES = 16
 MAX_LISTED_ALERT_COUNT = 10
 
 
@@ -75,7 +72,8 @@ async def list_open_alert_ids(runtime: Runtime, phone: PhoneIdentity) -> list[UU
 
 
 def generate_tracking_token() -> str:
-    return "".join(secrets.choice(TRACKING_TOKEN_ALPHABET) for _ in range(TRACKING_TOKEN_LENGTH))
+    """The last of the 22 characters encodes 2 bits, so it is a letter, which no messaging app cuts off."""
+    return secrets.token_urlsafe(TRACKING_TOKEN_SIZE_BYTES)
 
 
 def hash_tracking_token(runtime: Runtime, token: str) -> bytes:

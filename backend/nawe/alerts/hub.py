@@ -9,6 +9,8 @@ from collections.abc import Collection, Iterable, Iterator, Sequence
 from contextlib import contextmanager, suppress
 from uuid import UUID, uuid4
 
+from sqlalchemy.ext.asyncio import AsyncSession, async_sessionmaker
+
 from nawe.alerts.access import create_not_found_error
 from nawe.alerts.batching import Batcher
 from nawe.alerts.notifications import Notification, publish_notification, receive_notifications
@@ -51,8 +53,9 @@ class Subscription:
 
 
 class AlertHub:
-    def __init__(self, runtime: Runtime) -> None:
+    def __init__(self, runtime: Runtime, sessions: async_sessionmaker[AsyncSession]) -> None:
         self._runtime = runtime
+        self._sessions = sessions
         self._id = uuid4()
         self._cache: Snapshots = {}
         self._subscriptions: defaultdict[UUID, set[Subscription]] = defaultdict(set)
@@ -98,7 +101,7 @@ class AlertHub:
         return snapshots[alert_id]
 
     async def read_queue(self) -> list[AlertSnapshot]:
-        async with self._runtime.sessions() as db:
+        async with self._sessions() as db:
             alert_ids = await list_queued_alert_ids(db)
         snapshots = await self._reads.submit(alert_ids)
         return [snapshot for snapshot in snapshots.values() if snapshot.alert.lifecycle.is_queued]
@@ -114,7 +117,7 @@ class AlertHub:
         """Read everything that a socket shows, which covers every lost notification."""
         queued_ids: list[UUID] = []
         if self._queue_subscriptions:
-            async with self._runtime.sessions() as db:
+            async with self._sessions() as db:
                 queued_ids = await list_queued_alert_ids(db)
         self._cache = {
             alert_id: snapshot
@@ -159,7 +162,7 @@ class AlertHub:
 
     async def _read_batch(self, requests: Sequence[Collection[UUID]]) -> list[Snapshots]:
         alert_ids = {alert_id for request in requests for alert_id in request}
-        async with self._runtime.sessions() as db:
+        async with self._sessions() as db:
             snapshots = await load_snapshots(db, alert_ids, self._cache)
         for alert_id in alert_ids:
             snapshot = snapshots.get(alert_id)

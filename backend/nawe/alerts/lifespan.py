@@ -6,19 +6,25 @@ from contextlib import asynccontextmanager
 from functools import partial
 
 from fastapi import FastAPI
+from sqlalchemy.ext.asyncio import async_sessionmaker
 
 from nawe.alerts.escalation import escalate_unattended_alerts
 from nawe.alerts.pipeline import AlertPipeline
 from nawe.background import run_periodically
 from nawe.check_ins.service import expire_check_ins
+from nawe.database import create_database_engine
 from nawe.runtime import Runtime
 
 POLL_INTERVAL_SECONDS = 1
+# One each for starts, media and reads, in a pool of their own that no other request can drain.
+PIPELINE_CONNECTION_COUNT = 3
 
 
 @asynccontextmanager
 async def lifespan(app: FastAPI, runtime: Runtime) -> AsyncIterator[None]:
-    pipeline = app.state.alert_pipeline = AlertPipeline(runtime)
+    engine = create_database_engine(runtime.settings.database_url, PIPELINE_CONNECTION_COUNT)
+    pipeline = AlertPipeline(runtime, async_sessionmaker(engine, expire_on_commit=False))
+    app.state.alert_pipeline = pipeline
     pipeline_task = asyncio.create_task(pipeline.run())
     try:
         async with (
@@ -30,3 +36,4 @@ async def lifespan(app: FastAPI, runtime: Runtime) -> AsyncIterator[None]:
     finally:
         pipeline_task.cancel()
         await asyncio.wait([pipeline_task])
+        await engine.dispose()

@@ -5,6 +5,7 @@ from collections.abc import Sequence
 from typing import Annotated
 
 from fastapi import Depends
+from sqlalchemy.ext.asyncio import AsyncSession, async_sessionmaker
 from starlette.requests import HTTPConnection
 
 from nawe.alerts.access import PhoneIdentity
@@ -22,11 +23,12 @@ from nawe.runtime import Runtime
 class AlertPipeline:
     """Each method returns only after the commit. Starts have their own queue, so audio never delays one."""
 
-    def __init__(self, runtime: Runtime) -> None:
+    def __init__(self, runtime: Runtime, sessions: async_sessionmaker[AsyncSession]) -> None:
         self.runtime = runtime
-        self.hub = AlertHub(runtime)
+        self.hub = AlertHub(runtime, sessions)
+        self._sessions = sessions
         self._starts: Batcher[AlertStart, None] = Batcher(self._commit_starts)
-        self._media: Batcher[MediaItem, None] = Batcher(self.commit_media)
+        self._media: Batcher[MediaItem, None] = Batcher(self._commit_media)
 
     async def run(self) -> None:
         async with asyncio.TaskGroup() as tasks:
@@ -40,8 +42,8 @@ class AlertPipeline:
     async def add_media(self, item: MediaItem) -> None:
         await self._media.submit(item)
 
-    async def commit_media(self, items: Sequence[MediaItem]) -> list[ApiError | None]:
-        async with self.runtime.sessions.begin() as db:
+    async def _commit_media(self, items: Sequence[MediaItem]) -> list[ApiError | None]:
+        async with self._sessions.begin() as db:
             results = await store_media(db, items)
         self.hub.announce_media(
             ping_alert_ids={item.alert_id for item in items if not isinstance(item.content, AudioChunk)},
@@ -50,7 +52,7 @@ class AlertPipeline:
         return results
 
     async def _commit_starts(self, starts: Sequence[AlertStart]) -> list[ApiError | None]:
-        async with self.runtime.sessions.begin() as db:
+        async with self._sessions.begin() as db:
             return await start_alerts(self.runtime, db, starts)
 
 
