@@ -55,7 +55,7 @@ def build_helpline_rows() -> list[dict[str, object]]:
             "location_precision": LocationPrecision.NATIONAL.value,
             "phone": helpline.number,
             "hours": HOURS_ALWAYS_OPEN if helpline.is_open_24_hours else None,
-            "source": "Published national helplines",
+            "source": "Published helplines",
             "source_date": _load_file().source_date,
             "verification": Verification.REGISTER.value,
         }

@@ -17,7 +17,7 @@ ORDINARY_WORDS = frozenset(
     {"the", "die", "danger", "hope", "love", "pain", "court", "hospital", "church", "school",
      "town", "city", "village", "home", "huis", "dorp", "kerk", "hof", "nood", "vrede", "khaya",
      "ekhaya", "mpilo", "thuso", "kapa", "goli", "natal", "springs", "case", "general", "time",
-     "retreat", "nkantolo", "nkundla", "enkantolo", "enkundleni", "endlini", "edolobheni", "ecaweni"}
+     "retreat", "march", "may", "june", "april", "august", "nkantolo", "nkundla", "enkantolo", "enkundleni", "endlini", "edolobheni", "ecaweni"}
 )  # fmt: skip
 
 

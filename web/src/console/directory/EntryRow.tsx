@@ -25,7 +25,9 @@ function EntryStatus({ entry }: { entry: DirectoryEntry }): ReactElement {
   return (
     <div className="directory-badges">
       {entry.confirmedOn && <Badge tone="success">Confirmed {formatDate(entry.confirmedOn)}</Badge>}
-      {entry.verification === 'register' && <Badge tone="neutral">Official register</Badge>}
+      {entry.verification === 'register' && (
+        <Badge tone="neutral">{entry.kind === 'helpline' ? 'In two sources' : 'Official register'}</Badge>
+      )}
       {!entry.verified && <Badge tone="warning">Not verified</Badge>}
       {entry.wrongNumberFlagCount > 0 && (
         <Badge tone="error">Wrong number · {entry.wrongNumberFlagCount}</Badge>
