@@ -20,10 +20,11 @@ writeFileSync(
   OPENAPI_PATH,
   execFileSync('poetry', ['-C', 'backend', 'run', 'python', '-m', 'nawe.openapi'], { maxBuffer: 2 ** 24 }),
 );
-for (const output of CLIENT_DIRECTORIES) {
+for (const path of CLIENT_DIRECTORIES) {
   await createClient({
     input: `./${OPENAPI_PATH}`,
-    output,
+    // A running Metro loses track of a directory that is deleted and created again.
+    output: { path, clean: false },
     logs: { file: false, level: 'silent' },
     plugins: [
       { name: '@hey-api/client-axios', throwOnError: true },

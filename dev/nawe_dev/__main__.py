@@ -3,6 +3,8 @@
 import asyncio
 import os
 import sys
+from dataclasses import replace
+from typing import Annotated
 
 import psycopg
 import redis
@@ -13,10 +15,13 @@ from fastapi.middleware.cors import CORSMiddleware
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from nawe.cli import cli as production_cli
-from nawe.main import create_production_app, serve_app
+from nawe.logs import configure_logging
+from nawe.main import create_app, serve_app
 from nawe.migrations import migrate_database
+from nawe.providers.container import create_providers
 from nawe.runtime import Runtime, run_command
 from nawe.settings import Settings, load_settings
+from nawe_dev.fake_assistant import FakeAssistant, FakeAssistantMode
 from nawe_dev.inbox import create_inbox_app
 from nawe_dev.instance import Instance
 from nawe_dev.mail_stand_in import MailStandIn
@@ -72,9 +77,18 @@ def delete_instance(context: typer.Context) -> None:
 
 
 @cli.command("api")
-def serve_api(context: typer.Context, host: str = "127.0.0.1") -> None:
+def serve_api(
+    context: typer.Context,
+    host: str = "127.0.0.1",
+    fake_assistant: Annotated[FakeAssistantMode | None, typer.Option(envvar="FAKE_ASSISTANT")] = None,
+) -> None:
     """Run the API, accepting requests from the browser preview's origin."""
-    app = create_production_app()
+    settings = load_settings(Settings)
+    configure_logging(settings.log_level)
+    providers = create_providers(settings)
+    if fake_assistant is not None:
+        providers = replace(providers, assistant=FakeAssistant(fake_assistant))
+    app = create_app(settings, providers)
     app.add_middleware(
         CORSMiddleware,
         allow_origin_regex=PREVIEW_ORIGIN_PATTERN,

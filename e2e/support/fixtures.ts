@@ -27,13 +27,6 @@ interface WorkerFixtures {
 
 const SERVER_TIMEOUT_MS = 240_000;
 
-/** Scales font sizes and line heights and nothing else, as a phone's text size setting does. */
-function scaleText(scale: number) {
-  addEventListener('DOMContentLoaded', () => {
-    document.documentElement.style.setProperty('text-size-adjust', `${scale * 100}%`);
-  });
-}
-
 export const test = base.extend<TestOptions & TestFixtures, WorkerFixtures>({
   language: ['en', { option: true }],
   phoneViewport: [{ width: 390, height: 844 }, { option: true }],
@@ -49,12 +42,13 @@ export const test = base.extend<TestOptions & TestFixtures, WorkerFixtures>({
     await use(async (options) => {
       const context = await browser.newContext({ viewport: phoneViewport, isMobile: true, ...options });
       contexts.push(context);
-      await context.addInitScript(scaleText, textScale);
       // With PREVIEW_URL set to Metro, a saved file would reload the app during a test.
       await context.routeWebSocket(/\/(hot|message)$/, () => undefined);
       const page = await context.newPage();
       page.on('pageerror', (error) => console.error('Uncaught error in the app:', error));
-      await page.goto(`${process.env.PREVIEW_URL}/?api=${servers.apiUrl}`, { timeout: SERVER_TIMEOUT_MS });
+      await page.goto(`${process.env.PREVIEW_URL}/?api=${servers.apiUrl}&fontScale=${textScale}`, {
+        timeout: SERVER_TIMEOUT_MS,
+      });
       return page;
     });
     await Promise.all(contexts.map((context) => context.close()));
