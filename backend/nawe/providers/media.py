@@ -2,7 +2,6 @@
 
 import asyncio
 import errno
-import hashlib
 import os
 import shutil
 from collections.abc import AsyncIterator, Iterator
@@ -15,6 +14,7 @@ import structlog
 from aiofiles.threadpool.binary import AsyncBufferedReader
 
 from nawe.errors import ApiError
+from nawe.providers.file_hashes import FileHashes
 
 _DIRECTORY_MODE = 0o700
 _FILE_MODE = 0o600
@@ -60,17 +60,13 @@ def _create_file(path: Path) -> None:
     _sync_directory(path.parent)
 
 
-def _hash_file(path: Path) -> bytes:
-    with path.open("rb") as file:
-        return hashlib.file_digest(file, "sha256").digest()
-
-
 class MediaStore:
     """Methods take a path relative to the media directory. It must not contain text from a client."""
 
     def __init__(self, directory: Path, reserved_bytes: int) -> None:
         self._directory = directory
         self._reserved_bytes = reserved_bytes
+        self._hashes = FileHashes()
 
     def get_path(self, name: str) -> Path:
         return self._directory / name
@@ -103,11 +99,15 @@ class MediaStore:
         except FileNotFoundError:
             return 0
 
+    async def precompute_sha256(self, name: str, size_bytes: int) -> None:
+        """Hash the first `size_bytes`, which are final, so that `matches_sha256` reads only the rest."""
+        await self._hashes.hash_prefix(self.get_path(name), size_bytes)
+
     async def matches_sha256(self, name: str, expected_sha256: bytes) -> bool:
-        try:
-            return await asyncio.to_thread(_hash_file, self.get_path(name)) == expected_sha256
-        except FileNotFoundError:
-            return False
+        path = self.get_path(name)
+        sha256 = await self._hashes.hash_prefix(path, await self.get_size(name))
+        self._hashes.forget_file(path)
+        return sha256 == expected_sha256
 
     async def delete_file(self, name: str) -> None:
         await asyncio.to_thread(self.get_path(name).unlink, missing_ok=True)

@@ -1,6 +1,7 @@
 """Resumable uploads. No database connection is held while a part arrives over a slow link."""
 
 from collections.abc import AsyncIterator
+from functools import partial
 from http import HTTPStatus
 from typing import NoReturn
 from uuid import UUID, uuid4
@@ -29,7 +30,7 @@ async def receive_part(
     runtime: Runtime, token: str, evidence_id: UUID, content_type: str, body: AsyncIterator[bytes]
 ) -> UploadStatus:
     """Authenticate `token`, and only then read `body`."""
-    async with runtime.sessions() as db:
+    async with _open_autocommit_session(runtime) as db:
         caller = await identify_token(runtime, db, token)
         require_active_session(caller)
         file = await db.get(EvidenceFile, (caller.user.id, evidence_id))
@@ -46,7 +47,16 @@ async def receive_part(
     end_offset = await _write_part(runtime, file, reader.read_file_chunks())
     if end_offset == file.size_bytes:
         await _verify_hash(runtime, file)
+    else:
+        runtime.background_calls.start_call(
+            partial(runtime.providers.media.precompute_sha256, get_media_name(file), end_offset)
+        )
     return await _record_part(runtime, file, end_offset)
+
+
+def _open_autocommit_session(runtime: Runtime) -> AsyncSession:
+    """Saves the BEGIN and COMMIT round trips of statements that run for every part."""
+    return runtime.sessions(bind=runtime.engine.execution_options(isolation_level="AUTOCOMMIT"))
 
 
 def _has_same_content(file: EvidenceFile, fields: UploadFields) -> bool:
@@ -152,7 +162,7 @@ async def _verify_hash(runtime: Runtime, upload: EvidenceFile) -> None:
 
 
 async def _record_part(runtime: Runtime, upload: EvidenceFile, end_offset: int) -> UploadStatus:
-    async with runtime.sessions.begin() as db:
+    async with _open_autocommit_session(runtime) as db:
         file = await db.scalar(
             update(EvidenceFile)
             .where(EvidenceFile.media_ref == upload.media_ref)

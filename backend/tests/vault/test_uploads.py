@@ -2,6 +2,7 @@ import asyncio
 import errno
 import os
 import random
+from contextlib import AsyncExitStack
 from uuid import uuid4
 
 import httpx
@@ -215,3 +216,18 @@ class TestQuota:
         assert (
             await client.put("/vault/records", json=[create_record()], headers=user.headers)
         ).status_code == 200
+
+
+async def test_an_upload_returns_its_connections_in_transactional_mode(client, runtime, user):
+    await upload_file(client, user, CONTENT)
+    async with AsyncExitStack() as stack:
+        connections = [
+            await stack.enter_async_context(runtime.engine.connect())
+            for _ in range(runtime.engine.pool.size())
+        ]
+        assert not any([(await connection.get_raw_connection()).autocommit for connection in connections])
+
+
+async def test_a_corrupt_early_part_fails_the_hash(client, user):
+    await put_part(client, user, EVIDENCE_ID, OTHER_CONTENT, 0, 1000, **create_upload_fields(CONTENT))
+    assert get_error(await put_part(client, user, EVIDENCE_ID, CONTENT, 1000)) == (422, "hash_mismatch")
