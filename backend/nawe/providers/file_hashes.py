@@ -5,7 +5,7 @@ import hashlib
 from pathlib import Path
 
 _MAX_TRACKED_FILE_COUNT = 1000
-_READ_SIZE_BYTES = 1024 * 1024
+_READ_SIZE_BYTES = 256 * 1024
 
 
 class _PrefixHash:
