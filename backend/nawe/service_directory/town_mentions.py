@@ -13,12 +13,13 @@ PREPOSITIONS = frozenset(
 )
 LOCATIVE_PREFIXES = ("e", "kwa", "se", "ngise", "ndise", "sise", "ngase", "ase")
 MIN_CITY_POPULATION = 300_000
-ORDINARY_WORDS = frozenset(
-    {"the", "die", "danger", "hope", "love", "pain", "court", "hospital", "church", "school",
-     "town", "city", "village", "home", "huis", "dorp", "kerk", "hof", "nood", "vrede", "khaya",
-     "ekhaya", "mpilo", "thuso", "kapa", "goli", "natal", "springs", "case", "general", "time",
-     "retreat", "march", "may", "june", "april", "august", "nkantolo", "nkundla", "enkantolo", "enkundleni", "endlini", "edolobheni", "ecaweni"}
-)  # fmt: skip
+ORDINARY_WORDS = frozenset({
+    "april", "august", "case", "church", "city", "court", "danger", "die", "dorp", "ecaweni",
+    "edolobheni", "ekhaya", "endlini", "enkantolo", "enkundleni", "general", "goli", "hof", "home",
+    "hope", "hospital", "huis", "june", "kapa", "kerk", "khaya", "love", "march", "may", "mpilo",
+    "natal", "nkantolo", "nkundla", "nood", "pain", "retreat", "school", "springs", "the", "thuso",
+    "time", "town", "village", "vrede",
+})  # fmt: skip
 
 
 def find_mentioned_town(index: LocalityIndex, text: str) -> Locality | None:

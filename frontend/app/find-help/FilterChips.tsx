@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Chip } from '../../src/components/Chip';
 import { ChipRow } from '../../src/components/ChipRow';
+import { SERVICE_ICONS } from '../../src/find-help/components/service-icons';
 import { SERVICE_FILTERS, type ServiceFilter } from '../../src/find-help/services';
 
 interface FilterChipsProps {
@@ -24,6 +25,7 @@ export function FilterChips({ filter, onChange }: FilterChipsProps): ReactElemen
           key={option}
           testID={`service-filter-${option.replace('_', '-')}`}
           label={t(`filters.${option}`)}
+          icon={option === 'all' ? undefined : SERVICE_ICONS[option]}
           isSelected={option === filter}
           onPress={() => {
             setSelection({ pressed: option, leading });

@@ -44,7 +44,7 @@ export function FindHelpScreen(): ReactElement {
     device.locate();
   };
 
-  const header = placeSearch.isChoosing ? (
+  const controls = placeSearch.isChoosing ? (
     <PlaceSuggestions search={placeSearch} />
   ) : (
     <View style={styles.section}>
@@ -55,21 +55,9 @@ export function FindHelpScreen(): ReactElement {
       )}
     </View>
   );
-  const footer = (
-    <View style={styles.section}>
-      <SectionLabel>{t('helplines.section')}</SectionLabel>
-      <HelplineList helplines={getHelplinesForFilter(filter)} />
-      <Button
-        testID="all-helplines"
-        variant="text"
-        label={t('helplines.all')}
-        onPress={() => navigation.navigate('Helplines')}
-      />
-    </View>
-  );
-
-  return (
-    <Screen testID="find-help-screen" title={t('title')} isScrollable={false} isPadded={false}>
+  // The search field scrolls with the list, which needs the whole height of a small screen.
+  const header = (
+    <View style={styles.header}>
       <View style={styles.searchRow}>
         <PlaceField
           search={placeSearch}
@@ -87,6 +75,24 @@ export function FindHelpScreen(): ReactElement {
           />
         )}
       </View>
+      {controls}
+    </View>
+  );
+  const footer = (
+    <View style={styles.section}>
+      <SectionLabel>{t('helplines.section')}</SectionLabel>
+      <HelplineList helplines={getHelplinesForFilter(filter)} />
+      <Button
+        testID="all-helplines"
+        variant="text"
+        label={t('helplines.all')}
+        onPress={() => navigation.navigate('Helplines')}
+      />
+    </View>
+  );
+
+  return (
+    <Screen testID="find-help-screen" title={t('title')} isScrollable={false} isPadded={false}>
       <FlatList
         testID="service-list"
         data={placeSearch.isChoosing ? [] : nearby.services}
@@ -111,13 +117,8 @@ export function FindHelpScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  searchRow: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.xl,
-    marginBottom: -spacing.xs,
-  },
+  header: { gap: spacing.md, paddingTop: 2 },
+  searchRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   list: { gap: spacing.md, paddingHorizontal: spacing.xl, paddingBottom: spacing.xl },
   section: { gap: spacing.sm },
 });

@@ -7,6 +7,7 @@ import { Banner } from '../../components/Banner';
 import { IconBadge } from '../../components/IconBadge';
 import { ListRow } from '../../components/ListRow';
 import { Text } from '../../components/Text';
+import { useScreenSize } from '../../components/use-screen-size';
 import { useAdapters } from '../../runtime/hooks';
 import { logError } from '../../runtime/log-error';
 import { useAppSelector } from '../../store/hooks';
@@ -18,6 +19,7 @@ export function HelplineRow({ helpline }: { helpline: Helpline }): ReactElement 
   const language = useAppSelector((state) => state.account.language);
   const { clipboard } = useAdapters().platform;
   const { failureMessage, dialNumber } = useOpenLink();
+  const { isNarrow, hasLargeText } = useScreenSize();
   const [isCopied, setIsCopied] = useState(false);
   // Some phones refuse `*` and `#` in a tel: link.
   const isUssdCode = helpline.number.startsWith('*');
@@ -36,7 +38,11 @@ export function HelplineRow({ helpline }: { helpline: Helpline }): ReactElement 
       testID={`helpline-${helpline.id}`}
       title={helpline.name[language]}
       subtitle={helpline.purpose[language]}
-      trailing={<IconBadge icon={isUssdCode ? Copy : Phone} tone={isEmergency ? 'danger' : 'primary'} />}
+      trailing={
+        !(isNarrow && hasLargeText) && (
+          <IconBadge icon={isUssdCode ? Copy : Phone} tone={isEmergency ? 'danger' : 'primary'} />
+        )
+      }
       onPress={isUssdCode ? copyCode : () => dialNumber(helpline.number)}
     >
       <Text variant="captionStrong" color={isEmergency ? 'error' : 'primary'}>

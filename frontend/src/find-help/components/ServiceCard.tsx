@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
@@ -24,14 +24,16 @@ export function ServiceCard({
         title={service.name}
         subtitle={`${summary}\n${hours}`}
         onPress={onOpen}
-      >
+      />
+      <View style={styles.pills}>
         <ServicePills service={service} />
-      </ListRow>
+      </View>
       <ServiceActions service={service} />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { paddingTop: spacing.xs, gap: spacing.xs },
+  card: { paddingTop: spacing.xs, gap: spacing.sm },
+  pills: { marginTop: -spacing.md, marginBottom: spacing.xs },
 });
