@@ -27,7 +27,7 @@ export async function createUnusedCode(apiUrl: string, username: StaffUsername) 
 }
 
 /** Returns a `name=value` cookie. Tests share one session per server and username. */
-async function getStaffCookie(apiUrl: string, username: StaffUsername) {
+export async function getStaffCookie(apiUrl: string, username: StaffUsername) {
   const key = `${apiUrl} ${username}`;
   const cachedCookie = sessionCookies.get(key);
   if (cachedCookie && (await fetch(`${apiUrl}/staff/session`, { headers: { Cookie: cachedCookie } })).ok) {

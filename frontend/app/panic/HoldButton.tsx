@@ -69,6 +69,7 @@ export function RoundButton({
 
 interface HoldButtonProps extends Pick<RoundButtonProps, 'palette' | 'symbol'> {
   testID: string;
+  /** Names the accessibility action. */
   label: string;
   hold: Hold;
 }
@@ -92,7 +93,6 @@ export function HoldButton({ label, hold, ...buttonProps }: HoldButtonProps): Re
       {...buttonProps}
       ring={isHolding ? 'filling' : 'empty'}
       caption={isHolding ? t('button.keepHolding', { seconds: remainingSeconds }) : t('button.hold')}
-      aria-label={label}
       accessibilityHint={t('button.hint')}
       accessibilityActions={[{ name: 'activate', label }]}
       onAccessibilityAction={toggleCountdown}

@@ -29,7 +29,14 @@ export function PracticeIntroScreen(): ReactElement {
         testID="practice-button"
         palette="practice"
         label={t('practice.buttonLabel')}
-        symbol={<GraduationCap size={56} color={colors.textInverse} />}
+        symbol={
+          <>
+            <GraduationCap size={40} color={colors.textInverse} />
+            <Text variant="bodyStrong" color="textInverse" maxFontSizeMultiplier={1}>
+              {t('practice.label')}
+            </Text>
+          </>
+        }
         hold={hold}
       />
       <Text variant="caption" color="textMuted" align="center">

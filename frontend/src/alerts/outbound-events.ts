@@ -1,10 +1,10 @@
 import type { LocationFix } from '../adapters/alerts';
 import { hasServerEnded, needsServer, type LocalAlert } from './state';
 
-export type StartEvent = { type: 'alert.start'; alertId: string };
-export type PingEvent = { type: 'ping'; alertId: string; fix: LocationFix };
-export type AudioEvent = { type: 'audio.chunk'; alertId: string; sequenceNumber: number };
-export type EndingEvent =
+type StartEvent = { type: 'alert.start'; alertId: string };
+type PingEvent = { type: 'ping'; alertId: string; fix: LocationFix };
+type AudioEvent = { type: 'audio.chunk'; alertId: string; sequenceNumber: number };
+type EndingEvent =
   | { type: 'alert.cancel'; alertId: string; elapsedMs: number }
   | { type: 'alert.resolve'; alertId: string; isDuress: boolean };
 export type OutboundEvent = StartEvent | PingEvent | AudioEvent | EndingEvent;

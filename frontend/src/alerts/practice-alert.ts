@@ -49,6 +49,7 @@ export function simulatePracticeAlert(
   return {
     ...createLocalAlert({
       id: 'practice',
+      sessionToken: '',
       startedAtMs: start.wallTimeMs,
       activatedAtMonotonicMs: start.monotonicTimeMs,
       isDuress: false,

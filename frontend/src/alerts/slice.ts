@@ -74,6 +74,12 @@ export const alertsSlice = createSlice({
       }
       dismissEndings(state);
     },
+    /** Keeps only the alerts that are open or that the server has yet to hear of. */
+    accountCleared(state) {
+      dismissEndings(state);
+      const { items, isLinkDown, isLocationSecret } = state;
+      Object.assign(state, initialState, items.length > 0 && { items, isLinkDown, isLocationSecret });
+    },
     alertRaised(state, { payload: origin }: PayloadAction<AlertOrigin>) {
       if (state.items.some(({ id }) => id === origin.id)) return;
       if (!origin.isDuress) dismissEndings(state);

@@ -20,6 +20,11 @@ export const startAlerts: StartFeature = (runtime) => {
     engine.start(),
     getVault(runtime).subscribeToSilentAlerts(() => engine.raiseSilentAlert()),
     startServerRefresh(runtime, 'Refreshing alert readiness', () => refreshReadiness(runtime)),
+    watchStore(
+      runtime.store,
+      (state) => state.account.phone === null,
+      (isSignedOut) => isSignedOut && runtime.store.dispatch(alertActions.accountCleared()),
+    ),
     // An edited contact and a finished alert both change the statuses.
     watchStore(
       runtime.store,

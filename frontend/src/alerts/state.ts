@@ -8,6 +8,8 @@ export type RecordingStatus = 'recording' | 'saved' | 'save-failed' | 'unavailab
 /** An alert as the phone holds it. It is `pending` until `serverAlert` is set. */
 export interface LocalAlert {
   id: string;
+  /** The session that raised the alert. The server accepts it for this alert after a sign-out too. */
+  sessionToken: string;
   startedAtMs: number;
   /** Added to the wall clock, so that this alert's times increase if the clock is set back. */
   clockOffsetMs: number;
@@ -78,12 +80,10 @@ export function getAlertAgeMs(alert: LocalAlert, wallTimeMs: number): number {
   return Math.max(0, getAlertTimeMs(alert, wallTimeMs) - alert.startedAtMs);
 }
 
-export interface AlertOrigin {
-  id: string;
-  startedAtMs: number;
-  activatedAtMonotonicMs: number | null;
-  isDuress: boolean;
-}
+export type AlertOrigin = Pick<
+  LocalAlert,
+  'id' | 'sessionToken' | 'startedAtMs' | 'activatedAtMonotonicMs' | 'isDuress'
+>;
 
 export function createLocalAlert(origin: AlertOrigin): LocalAlert {
   return {

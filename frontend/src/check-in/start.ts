@@ -4,6 +4,7 @@ import type { StartFeature } from '../runtime/runtime';
 import { watchStore } from '../store/watch-store';
 import { syncCheckInReminders } from './reminders';
 import { getCheckInService } from './service';
+import { timerCleared } from './slice';
 
 const DEADLINE_CHECK_INTERVAL_MS = 3_000;
 
@@ -27,6 +28,12 @@ export const startCheckIn: StartFeature = (runtime) => {
     () => clearInterval(deadlineTimer),
     startServerRefresh(runtime, 'Refreshing the check-in timer', () => service.refreshTimer()),
     adapters.alerts.location.subscribe((fix) => service.receiveTrackedFix(fix).catch(logFailure)),
+    // The timer keeps running on the server, and a sign-in to the same account shows it again.
+    watchStore(
+      store,
+      (state) => state.account.phone === null,
+      (isSignedOut) => isSignedOut && store.dispatch(timerCleared()),
+    ),
     watchStore(
       store,
       (state) => state.checkIn.timer,

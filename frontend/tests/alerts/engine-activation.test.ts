@@ -1,3 +1,5 @@
+import { resetAccount } from '../../src/account/reset-account';
+import { alertsSlice } from '../../src/alerts/slice';
 import { contactRemoved } from '../../src/contacts/slice';
 import {
   LERATO,
@@ -177,5 +179,45 @@ describe('duress', () => {
     engine.raiseSilentAlert();
     await holdAndRaise();
     expect(getAlert()).toMatchObject({ isDuress: false, serverAlert: { state: 'active' } });
+  });
+});
+
+describe('sign-out', () => {
+  it('leaves an open alert running on the session that raised it', async () => {
+    const { holdAndRaise, runtime, server } = await startEngine();
+    await holdAndRaise();
+    await resetAccount(runtime);
+    server.receivedEvents.length = 0;
+    await restartEngine(runtime);
+    await jest.advanceTimersByTimeAsync(10_000);
+    expect(server.receivedEvents[0]).toEqual({ type: 'auth', token: 'test-token' });
+    expect(server.getReceivedEvents('ping')).not.toEqual([]);
+  });
+
+  it('erases an ended alert with its coordinates', async () => {
+    const { holdAndRaise, runtime, engine, getState } = await startEngine();
+    engine.cancelAlert(await holdAndRaise());
+    await jest.advanceTimersByTimeAsync(0);
+    await resetAccount(runtime);
+    expect(getState()).toMatchObject(alertsSlice.getInitialState());
+  });
+
+  it("does not make a new account's alert wait for the old account's", async () => {
+    const { holdAndRaise, runtime, api, server } = await startEngine();
+    const oldAlertId = await holdAndRaise();
+    await runtime.session.setToken('new-token');
+    const newAlertId = await holdAndRaise();
+    expect(server.getReceivedEvents('auth').at(-1)?.token).toBe('new-token');
+    expect(server.getLatestAlert().id).toBe(newAlertId);
+    expect(api.requests.find(({ path }) => path.includes(oldAlertId))?.headers.authorization).toBe(
+      'Bearer test-token',
+    );
+  });
+
+  it('raises no alert afterwards', async () => {
+    const { runtime, engine, getState } = await startEngine();
+    await resetAccount(runtime);
+    engine.raiseAlert();
+    expect(getState().items).toEqual([]);
   });
 });

@@ -33,6 +33,7 @@ const actionSequence = fc.array(
       .record({
         id: alertId,
         startedAtMs: timeMs,
+        sessionToken: fc.constant('token'),
         activatedAtMonotonicMs: fc.constant(0),
         isDuress: fc.boolean(),
       })
@@ -154,7 +155,13 @@ describe('for any sequence of actions', () => {
 it('drops the oldest pings when the queue is full', () => {
   let state = reducer(
     undefined,
-    alertActions.alertRaised({ id: 'a', startedAtMs: 0, activatedAtMonotonicMs: 0, isDuress: false }),
+    alertActions.alertRaised({
+      id: 'a',
+      startedAtMs: 0,
+      sessionToken: 'token',
+      activatedAtMonotonicMs: 0,
+      isDuress: false,
+    }),
   );
   for (let index = 0; index <= MAX_PENDING_PING_COUNT; index++) {
     const timestampMs = index * 10_000;

@@ -20,6 +20,7 @@ function createAlert(fixAgeMs: number | null = 0) {
   const alert = createLocalAlert({
     id: ALERT_ID,
     startedAtMs: Date.now(),
+    sessionToken: 'token',
     activatedAtMonotonicMs: 0,
     isDuress: false,
   });

@@ -114,10 +114,13 @@ export class AlertEngine {
 
   private createOrigin(id = this.dependencies.createAlertId()): AlertOrigin {
     const startedAtMs = this.dependencies.clock.getWallTimeMs();
-    return { id, startedAtMs, activatedAtMonotonicMs: null, isDuress: false };
+    const sessionToken = this.dependencies.getSessionToken() ?? '';
+    return { id, sessionToken, startedAtMs, activatedAtMonotonicMs: null, isDuress: false };
   }
 
   private openAlert(origin: AlertOrigin, { shouldRecord }: { shouldRecord: boolean }): void {
+    // Without an account there is no control room or contact to alert, and no PIN to end it.
+    if (origin.sessionToken === '') return this.cancelPreparation();
     if (this.getState().items.some(({ id }) => id === origin.id)) return;
     this.runBatch(() => {
       if (!this.isPreparing) this.requestDeviceState();

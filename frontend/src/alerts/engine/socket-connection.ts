@@ -36,6 +36,7 @@ export class SocketConnection {
 
   constructor(
     private readonly dependencies: AlertEngineDependencies,
+    readonly sessionToken: string,
     private readonly handlers: SocketConnectionHandlers,
   ) {
     this.replyMonitor = new LinkMonitor(dependencies.clock);
@@ -58,7 +59,8 @@ export class SocketConnection {
     if (this.replyMonitor.getUnansweredMs() >= REPLY_TIMEOUT_MS) this.fail();
     if (this.status !== 'open' && this.status !== 'authenticated') return;
 
-    const queues = getOutboundQueues(this.dependencies.store.getState().alerts.items);
+    const { items } = this.dependencies.store.getState().alerts;
+    const queues = getOutboundQueues(items.filter((alert) => alert.sessionToken === this.sessionToken));
     this.sendEvents(queues.urgent, Infinity);
     if (!isBulkPaused) {
       this.sendEvents(queues.audio, MAX_CHUNKS_IN_FLIGHT - this.countInFlight('audio.chunk'));
@@ -85,8 +87,7 @@ export class SocketConnection {
   private authenticate(): void {
     this.status = 'open';
     this.replyMonitor.recordAnswer();
-    const token = this.dependencies.getSessionToken() ?? '';
-    this.sendFrame(encodeJsonFrame({ type: 'auth', token }));
+    this.sendFrame(encodeJsonFrame({ type: 'auth', token: this.sessionToken }));
     // The server handles frames in order, so events need not wait for the acknowledgement.
     this.handlers.onReady();
   }

@@ -1,8 +1,9 @@
 import { logError } from '../../runtime/log-error';
 import type { OutboundEvent } from '../outbound-events';
+import { alertActions } from '../slice';
 import { needsServer, type LocalAlert } from '../state';
 import type { AlertEngineDependencies } from './dependencies';
-import { hasHttpEvents, sendNextRequest } from './http-delivery';
+import { hasHttpEvents, isPermanentRefusal, sendNextRequest } from './http-delivery';
 import { LinkMonitor } from './link-monitor';
 import {
   createPing,
@@ -54,12 +55,16 @@ export class Uplink {
   /** With `isPreparing`, the socket is kept open and idle for an alert that may follow. */
   update({ isPreparing }: { isPreparing: boolean }): void {
     const alerts = this.dependencies.store.getState().alerts.items.filter(needsServer);
-    if (alerts.length === 0 && !isPreparing) return this.disconnect();
+    const sessionToken = isPreparing ? this.dependencies.getSessionToken() : alerts[0]?.sessionToken;
+    if (typeof sessionToken !== 'string') return this.disconnect();
 
-    if (!this.connection && this.getNowMs() >= this.reconnectAtMs) this.connect();
+    // The socket serves the newest alert's session. An alert of an earlier session uses HTTP.
+    if (this.connection?.sessionToken !== sessionToken) this.closeConnection();
+    if (!this.connection && this.getNowMs() >= this.reconnectAtMs) this.connect(sessionToken);
     this.connection?.sendPendingEvents({ isBulkPaused: isPreparing });
-    if (!this.connection?.isResponsive(SOCKET_DELAY_LIMIT_MS)) {
-      alerts.forEach((alert) => this.deliverOverHttp(alert));
+    const isSocketResponsive = this.connection?.isResponsive(SOCKET_DELAY_LIMIT_MS) ?? false;
+    for (const alert of alerts) {
+      if (!isSocketResponsive || alert.sessionToken !== sessionToken) this.deliverOverHttp(alert);
     }
   }
 
@@ -76,8 +81,7 @@ export class Uplink {
   }
 
   disconnect(): void {
-    this.connection?.close();
-    this.connection = null;
+    this.closeConnection();
     this.httpDeliveries.clear();
     this.linkMonitor.recordAnswer();
     this.retryNow();
@@ -87,9 +91,14 @@ export class Uplink {
     return this.dependencies.clock.getMonotonicTimeMs();
   }
 
-  private connect(): void {
+  private closeConnection(): void {
+    this.connection?.close();
+    this.connection = null;
+  }
+
+  private connect(sessionToken: string): void {
     this.linkMonitor.recordAttempt();
-    this.connection = new SocketConnection(this.dependencies, {
+    this.connection = new SocketConnection(this.dependencies, sessionToken, {
       encodeEvent: (event) => this.encodeEvent(event),
       onAttempt: () => this.linkMonitor.recordAttempt(),
       onAnswer: () => {
@@ -129,6 +138,11 @@ export class Uplink {
     } catch (error) {
       delivery.hasFailed = true;
       logError('Delivering an alert over HTTP', error);
+      if (isPermanentRefusal(error)) {
+        this.dependencies.store.dispatch(
+          alertActions.eventRefused({ type: 'alert.start', alertId: alert.id }),
+        );
+      }
     }
     delivery.request = null;
     delivery.finishedAtMs = this.getNowMs();
