@@ -36,7 +36,7 @@ async def _find_local_services(db: AsyncSession, point: Point, guide: GuideMetad
     return await _find_nearest(db, point, guide.service_filter)
 
 
-async def _find_helplines(db: AsyncSession, helpline_ids: Sequence[str]) -> list[ServicePoint]:
+async def find_helplines(db: AsyncSession, helpline_ids: Sequence[str]) -> list[ServicePoint]:
     services = await get_services(db, helpline_ids)
     return [service for service in services if service.verified][:MAX_REFERRAL_COUNT]
 
@@ -46,8 +46,8 @@ async def choose_referrals(
 ) -> list[ServicePoint]:
     """Return services near `point`, else near the last town in `user_text`, else national helplines."""
     if guide is None:
-        return await _find_helplines(db, [GENERAL_HELPLINE_ID])
+        return await find_helplines(db, [GENERAL_HELPLINE_ID])
     if point is None and (town := await find_town_in_text(db, user_text)):
         point = town.point
     local_services = await _find_local_services(db, point, guide) if point else []
-    return local_services or await _find_helplines(db, [*guide.helpline_ids, GENERAL_HELPLINE_ID])
+    return local_services or await find_helplines(db, [*guide.helpline_ids, GENERAL_HELPLINE_ID])

@@ -6,11 +6,11 @@ from http import HTTPStatus
 import structlog
 from sqlalchemy.exc import SQLAlchemyError
 
-from nawe.chat.analysis import Analysis, analyze_message, mentions_crisis
+from nawe.chat.analysis import SELF_HARM_GUIDE_ID, Analysis, analyze_message, mentions_crisis
 from nawe.chat.content import load_guide_metadata, load_guide_texts
 from nawe.chat.guide_assistant import compose_guide_reply
 from nawe.chat.masking import mask_identifiers
-from nawe.chat.referrals import choose_referrals
+from nawe.chat.referrals import choose_referrals, find_helplines
 from nawe.chat.reply_validation import find_reply_defect
 from nawe.chat.schemas import MAX_MESSAGE_LENGTH, ChatRequest, ChatResponse
 from nawe.errors import ApiError
@@ -47,6 +47,9 @@ async def _find_referrals(
     point = None if chat.lat is None or chat.lng is None else Point(chat.lat, chat.lng)
     try:
         async with asyncio.timeout(REFERRAL_TIMEOUT_SECONDS), runtime.sessions() as db:
+            if guide and analysis.guide_ids[0] == SELF_HARM_GUIDE_ID:
+                # A line answers at once, day or night; an office nearby does not.
+                return await find_helplines(db, guide.helpline_ids)
             return await choose_referrals(db, guide, point, user_text)
     except (SQLAlchemyError, TimeoutError) as error:
         # The answer and the crisis flag need no database, so they are still returned.

@@ -1,0 +1,123 @@
+import { useSyncExternalStore, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, Keyboard, StyleSheet, View } from 'react-native';
+
+import { getChatSession } from '../../src/chat/chat-session';
+import { classifyCrisis, findLatestCrisisMessage, type ChatMessage } from '../../src/chat/conversation';
+import { Banner } from '../../src/components/Banner';
+import { OfflineBanner } from '../../src/components/OfflineBanner';
+import { Screen } from '../../src/components/Screen';
+import { useScreenSize } from '../../src/components/use-screen-size';
+import { useDeviceOrigin } from '../../src/find-help/use-device-origin';
+import { useService } from '../../src/runtime/hooks';
+import { spacing } from '../../src/theme';
+import { SendFailure, Suggestions } from './ChatFooter';
+import { ChatIntro } from './ChatIntro';
+import { ChatMenu } from './ChatMenu';
+import { Composer } from './Composer';
+import { CrisisBanner, ExpandedCrisisBanner } from './CrisisBanner';
+import { PendingBubble, ReplyBubble, UserBubble } from './MessageBubble';
+import { Referrals } from './Referrals';
+import { useConversationScroll } from './use-conversation-scroll';
+
+export function ChatScreen(): ReactElement {
+  const { t } = useTranslation('chat');
+  const session = useService(getChatSession);
+  const { conversation, pendingMessage, failure, hasStorageFailed } = useSyncExternalStore(
+    session.state.subscribe,
+    session.state.get,
+  );
+  const { origin } = useDeviceOrigin();
+  const { isShort, hasLargeText } = useScreenSize();
+  const { messages, draft } = conversation;
+  const crisisMessage = findLatestCrisisMessage(messages);
+  // A pinned banner would leave a small screen no room for the conversation, so there it scrolls.
+  const isBannerPinned = !hasLargeText;
+  const isExpansionPinned = isBannerPinned && !isShort;
+  const lastQuestionIndex = messages.length > 0 ? messages.length - 2 : null;
+  const scrollProps = useConversationScroll(pendingMessage || failure ? 'end' : lastQuestionIndex);
+
+  const sendMessage = (text: string): void => {
+    Keyboard.dismiss();
+    void session.sendMessage(text, origin);
+  };
+  const renderMessage = (message: ChatMessage): ReactElement =>
+    message.role === 'user' ? (
+      <UserBubble text={message.text} />
+    ) : (
+      <View style={styles.section}>
+        {message === crisisMessage && !isExpansionPinned && (
+          <ExpandedCrisisBanner crisis={classifyCrisis(message)} />
+        )}
+        <ReplyBubble message={message} />
+        <Referrals referralIds={message.referralIds} origin={origin} />
+      </View>
+    );
+  const renderNextStep = (): ReactElement => {
+    if (pendingMessage) return <PendingBubble />;
+    if (failure) return <SendFailure error={failure.error} onRetry={() => sendMessage(failure.text)} />;
+    return (
+      <>
+        <OfflineBanner message={t('offline')} />
+        <Suggestions messages={messages} onChoose={sendMessage} />
+      </>
+    );
+  };
+
+  return (
+    <Screen
+      testID="chat-screen"
+      title={t('title')}
+      headerRight={<ChatMenu conversation={conversation} />}
+      isScrollable={false}
+      isPadded={false}
+      footer={
+        <Composer
+          draft={draft}
+          isSending={pendingMessage !== null}
+          onChange={(text) => session.changeDraft(text)}
+          onSend={() => sendMessage(draft)}
+        />
+      }
+    >
+      {isBannerPinned && (
+        <View style={styles.pinnedBanner}>
+          {crisisMessage && isExpansionPinned ? (
+            <ExpandedCrisisBanner crisis={classifyCrisis(crisisMessage)} />
+          ) : (
+            <CrisisBanner />
+          )}
+        </View>
+      )}
+      <FlatList
+        key={conversation.id}
+        testID="chat-messages"
+        {...scrollProps}
+        data={pendingMessage ? [...messages, pendingMessage] : messages}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <View style={styles.item}>{renderMessage(item)}</View>}
+        ListHeaderComponent={
+          <View style={[styles.section, styles.item]}>
+            {!isBannerPinned && <CrisisBanner />}
+            <ChatIntro />
+          </View>
+        }
+        ListFooterComponent={
+          <View style={styles.section}>
+            {hasStorageFailed && <Banner testID="chat-not-saved" tone="warning" message={t('notSaved')} />}
+            {renderNextStep()}
+          </View>
+        }
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.list}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  pinnedBanner: { paddingHorizontal: spacing.xl, marginBottom: -spacing.xs },
+  list: { paddingHorizontal: spacing.xl, paddingBottom: spacing.sm },
+  item: { paddingBottom: spacing.md },
+  section: { gap: spacing.md },
+});

@@ -1,0 +1,96 @@
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, TextInput, View } from 'react-native';
+
+import { countCharacters, MAX_MESSAGE_LENGTH } from '../../src/chat/conversation';
+import { IconButton } from '../../src/components/IconButton';
+import { Text } from '../../src/components/Text';
+import { colors, fonts, radii, sizes, spacing } from '../../src/theme';
+import { useVault } from '../../src/vault/hooks';
+
+const MAX_INPUT_HEIGHT = 120;
+
+interface ComposerProps {
+  draft: string;
+  isSending: boolean;
+  onChange: (draft: string) => void;
+  onSend: () => void;
+}
+
+export function Composer({ draft, isSending, onChange, onSend }: ComposerProps): ReactElement {
+  const { t } = useTranslation('chat');
+  const vault = useVault();
+  const [isFocused, setIsFocused] = useState(false);
+  const length = countCharacters(draft);
+  const isTooLong = length > MAX_MESSAGE_LENGTH;
+
+  return (
+    <>
+      {isTooLong && (
+        <Text testID="chat-too-long" role="alert" variant="captionStrong" color="error">
+          {t('composer.tooLong', { length, maxLength: MAX_MESSAGE_LENGTH })}
+        </Text>
+      )}
+      <View style={styles.row}>
+        <TextInput
+          testID="chat-input"
+          aria-label={t('composer.label')}
+          placeholder={t('composer.placeholder')}
+          placeholderTextColor={colors.textMuted}
+          value={isSending ? '' : draft}
+          readOnly={isSending}
+          multiline
+          // An empty field is one line high; with text, it grows up to MAX_INPUT_HEIGHT.
+          numberOfLines={draft === '' || isSending ? 1 : undefined}
+          // Autocorrect and autofill would keep typed words where another user of the phone sees them.
+          autoCorrect={false}
+          autoComplete="off"
+          maxFontSizeMultiplier={1.4}
+          cursorColor={colors.primary}
+          onChangeText={(text) => {
+            vault.autoLock.recordActivity();
+            onChange(text);
+          }}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+          style={[styles.input, isFocused && styles.focused, isTooLong && styles.invalid]}
+        />
+        <IconButton
+          testID="chat-send"
+          variant="primary"
+          icon={ArrowUp}
+          label={t('composer.send')}
+          isDisabled={isSending || length === 0 || isTooLong}
+          onPress={onSend}
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: sizes.touchTarget,
+    maxHeight: MAX_INPUT_HEIGHT,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 13,
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.borderStrong,
+    backgroundColor: colors.surface,
+    color: colors.text,
+    fontFamily: fonts.body,
+    fontSize: 16,
+  },
+  focused: {
+    borderColor: colors.primary,
+    outlineColor: colors.primary,
+    outlineStyle: 'solid',
+    outlineWidth: 1,
+  },
+  invalid: { borderColor: colors.error, outlineColor: colors.error },
+});

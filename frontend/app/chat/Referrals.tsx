@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Coordinates } from '../../src/adapters/find-help';
+import { Banner } from '../../src/components/Banner';
+import { Spinner } from '../../src/components/Spinner';
+import { HelplineCard } from '../../src/find-help/components/HelplineCard';
+import { ServiceRow } from '../../src/find-help/components/ServiceRow';
+import { computeDistanceKm } from '../../src/find-help/geo';
+import { findHelpline } from '../../src/find-help/helplines';
+import { useServicesById } from '../../src/find-help/use-services-by-id';
+import { useAppNavigation } from '../navigation/hooks';
+
+interface ReferralsProps {
+  referralIds: string[];
+  origin: Coordinates | null;
+}
+
+export function Referrals({ referralIds, origin }: ReferralsProps): ReactElement {
+  const { t } = useTranslation('chat');
+  const { t: tCommon } = useTranslation();
+  const navigation = useAppNavigation();
+  // Helplines are bundled, so their cards need no request.
+  const helplineIds = referralIds.filter(findHelpline);
+  const services = useServicesById(referralIds.filter((id) => !helplineIds.includes(id)));
+  // A service in an earlier conversation may have lost its verification since.
+  const verifiedServices = services.data?.filter((service) => service.verified) ?? [];
+
+  return (
+    <>
+      {services.isLoading && <Spinner />}
+      {services.isError && (
+        <Banner
+          testID="referrals-failed"
+          tone="warning"
+          message={t('referralsFailed')}
+          action={{
+            testID: 'referrals-retry',
+            label: tCommon('actions.retry'),
+            onPress: () => void services.refetch(),
+          }}
+        />
+      )}
+      {verifiedServices.map((service) => {
+        const { id, lat, lng } = service;
+        const distanceKm =
+          origin && lat !== null && lng !== null ? computeDistanceKm(origin, { lat, lng }) : undefined;
+        return (
+          <ServiceRow
+            key={id}
+            service={service}
+            distanceKm={distanceKm}
+            onOpen={() => navigation.navigate('ServiceDetail', { serviceId: id, distanceKm })}
+          />
+        );
+      })}
+      {helplineIds.map((id) => (
+        <HelplineCard key={id} helplineId={id} />
+      ))}
+    </>
+  );
+}

@@ -1,0 +1,168 @@
+import type { Coordinates } from '../adapters/find-help';
+import { sendChatMessage } from '../api/generated';
+import { createUuid } from '../crypto/bytes';
+import { roundCoordinates } from '../find-help/geo';
+import { logError } from '../runtime/log-error';
+import { ObservableValue } from '../runtime/observable-value';
+import { defineService, type Runtime } from '../runtime/runtime';
+import { getVault } from '../vault/get-vault';
+import { Mutex } from '../vault/mutex';
+
+import {
+  CONVERSATION_RECORD,
+  countCharacters,
+  getRecentTurns,
+  MAX_MESSAGE_LENGTH,
+  type ChatMessage,
+  type Conversation,
+} from './conversation';
+
+/** Longer than the server waits for its assistant. */
+const REPLY_TIMEOUT_MS = 20_000;
+
+interface ChatState {
+  conversation: Conversation;
+  /** The message that is waiting for its reply. */
+  pendingMessage: ChatMessage | null;
+  failure: { error: unknown; text: string } | null;
+  hasStorageFailed: boolean;
+  isReopened: boolean;
+}
+
+/** The conversation on screen. It is held in memory and written to the vault after each reply. */
+class ChatSession {
+  readonly state: ObservableValue<ChatState>;
+  private readonly storageMutex = new Mutex();
+  private request: AbortController | null = null;
+
+  constructor(private readonly runtime: Runtime) {
+    this.state = new ObservableValue(this.createState());
+  }
+
+  changeDraft(draft: string): void {
+    this.updateState({ conversation: { ...this.state.get().conversation, draft }, failure: null });
+  }
+
+  /** Never rejects: a failure is reported in the state and leaves the draft unchanged. */
+  async sendMessage(text: string, origin: Coordinates | null): Promise<void> {
+    const { conversation, pendingMessage } = this.state.get();
+    const length = countCharacters(text);
+    if (pendingMessage || length === 0 || length > MAX_MESSAGE_LENGTH) return;
+
+    const message = this.createMessage({ role: 'user', text: text.trim() });
+    const request = new AbortController();
+    this.request = request;
+    this.updateState({ pendingMessage: message, failure: null });
+    try {
+      const { data } = await sendChatMessage({
+        body: {
+          text: message.text,
+          language: message.language,
+          turns: getRecentTurns(conversation.messages),
+          ...(origin && roundCoordinates(origin)),
+        },
+        timeout: REPLY_TIMEOUT_MS,
+        signal: request.signal,
+      });
+      if (!request.signal.aborted)
+        this.addExchange(message, this.createMessage({ role: 'assistant', ...data }));
+    } catch (error) {
+      if (!request.signal.aborted) this.updateState({ pendingMessage: null, failure: { error, text } });
+    }
+  }
+
+  /** Removes the conversation from the screen. Reading it again needs the PIN. */
+  closeConversation(): void {
+    const { conversation } = this.state.get();
+    if (conversation.draft.trim() !== '') this.saveConversation(conversation);
+    this.resetState();
+  }
+
+  reopenConversation(conversation: Conversation): void {
+    if (conversation.id === this.state.get().conversation.id) return;
+    this.closeConversation();
+    this.updateState({ conversation, isReopened: true });
+  }
+
+  /** Rejects, and keeps the conversation on screen, if its record cannot be erased. */
+  async deleteConversation(id: string): Promise<void> {
+    const vault = getVault(this.runtime);
+    const isOnScreen = (): boolean => id === this.state.get().conversation.id;
+    if (isOnScreen()) {
+      this.request?.abort();
+      this.updateState({ pendingMessage: null });
+    }
+    await this.storageMutex.runExclusive(async () => {
+      const { status } = vault.state.get();
+      if (status === 'unlocked') await vault.records.delete(id);
+      // A locked vault accepts writes but not deletions, so an empty record replaces the text.
+      if (status === 'locked') await vault.records.save(CONVERSATION_RECORD, this.createConversation(id));
+    });
+    if (isOnScreen()) this.resetState();
+  }
+
+  /** Drops the conversation and its draft from memory without saving them. */
+  resetState(): void {
+    this.request?.abort();
+    this.state.set(this.createState());
+  }
+
+  private addExchange(message: ChatMessage, reply: ChatMessage): void {
+    const { id, messages, draft } = this.state.get().conversation;
+    const conversation = {
+      id,
+      updatedAt: reply.at,
+      messages: [...messages, message, reply],
+      // A suggested question leaves what she has typed in place.
+      draft: draft.trim() === message.text ? '' : draft,
+    };
+    this.updateState({ conversation, pendingMessage: null });
+    this.saveConversation(conversation);
+  }
+
+  private saveConversation(conversation: Conversation): void {
+    const reportOutcome = (hasStorageFailed: boolean): void => {
+      if (conversation.id === this.state.get().conversation.id) this.updateState({ hasStorageFailed });
+    };
+    this.storageMutex
+      .runExclusive(() => getVault(this.runtime).records.save(CONVERSATION_RECORD, conversation))
+      .then(
+        () => reportOutcome(false),
+        (error: unknown) => {
+          logError('Saving a conversation', error);
+          reportOutcome(true);
+        },
+      );
+  }
+
+  private updateState(changes: Partial<ChatState>): void {
+    this.state.set({ ...this.state.get(), ...changes });
+  }
+
+  private createState(): ChatState {
+    const conversation = this.createConversation(createUuid(this.runtime.adapters.vault.crypto));
+    return { conversation, pendingMessage: null, failure: null, hasStorageFailed: false, isReopened: false };
+  }
+
+  private createConversation(id: string): Conversation {
+    return { id, updatedAt: this.getCurrentTime(), messages: [], draft: '' };
+  }
+
+  private createMessage(fields: Pick<ChatMessage, 'role' | 'text'> & Partial<ChatMessage>): ChatMessage {
+    return {
+      id: createUuid(this.runtime.adapters.vault.crypto),
+      language: this.runtime.store.getState().account.language,
+      at: this.getCurrentTime(),
+      referralIds: [],
+      guideIds: [],
+      isCrisis: false,
+      ...fields,
+    };
+  }
+
+  private getCurrentTime(): string {
+    return new Date(this.runtime.adapters.platform.clock.getWallTimeMs()).toISOString();
+  }
+}
+
+export const getChatSession = defineService((runtime) => new ChatSession(runtime));

@@ -1,0 +1,137 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { buildReply, QUESTION, renderChat } from './support';
+
+it('says that it is automated and shows the emergency numbers', async () => {
+  await renderChat();
+
+  expect(screen.getByTestId('chat-intro')).toHaveTextContent(/automated assistant/);
+  expect(screen.getByTestId('crisis-banner')).toHaveTextContent(/112 or 10111.*0800\s428\s428/);
+});
+
+it('renders the reply as Markdown and empties the draft', async () => {
+  const { sendMessage } = await renderChat();
+
+  await sendMessage();
+
+  expect(await screen.findByTestId('chat-reply')).toHaveTextContent(/^Applying is free\./);
+  expect(screen.getByTestId('chat-input')).toHaveDisplayValue('');
+});
+
+it('shows an image or link in a reply as text', async () => {
+  const text = '![a](https://tracker.example/a.png) [b](https://tracker.example)';
+  const { sendMessage } = await renderChat({ text, guideIds: [] });
+
+  await sendMessage();
+
+  expect(await screen.findByTestId('chat-reply')).toHaveTextContent(text);
+});
+
+it('sends the recent turns and no token', async () => {
+  const { sendMessage, api } = await renderChat();
+  await sendMessage();
+  await screen.findByTestId('chat-reply');
+
+  await sendMessage('What must I bring?');
+
+  const request = api.getRequests('POST /chat')[1]!;
+  expect(request.headers.authorization).toBeUndefined();
+  expect(request.body.turns).toEqual([
+    { role: 'user', text: QUESTION },
+    { role: 'assistant', text: 'Applying is **free**.' },
+  ]);
+});
+
+it('sends a suggested question and keeps the draft', async () => {
+  const { user } = await renderChat();
+  await fireEvent.changeText(screen.getByTestId('chat-input'), 'unfinished');
+
+  await user.press(screen.getByTestId('chat-suggestion-1'));
+
+  await screen.findByTestId('chat-reply');
+  expect(screen.getByTestId('chat-user-message')).toHaveTextContent('How do I get a protection order?');
+  expect(screen.getByTestId('chat-input')).toHaveDisplayValue('unfinished');
+});
+
+it('opens a referral in Find Help', async () => {
+  const { sendMessage, user } = await renderChat({ referralIds: ['office'] });
+  await sendMessage();
+
+  await user.press(await screen.findByTestId('service-open-office'));
+
+  expect(await screen.findByTestId('service-detail-screen')).toBeOnTheScreen();
+});
+
+it('omits a referral that is no longer verified', async () => {
+  const { sendMessage } = await renderChat({ referralIds: ['office', 'lapsed'] });
+
+  await sendMessage();
+
+  await screen.findByTestId('service-open-office');
+  expect(screen.queryByTestId('service-open-lapsed')).toBeNull();
+});
+
+it('opens a linked guide and ignores an unknown one', async () => {
+  const { sendMessage, user } = await renderChat({ guideIds: ['newer-guide', 'shelters'] });
+  await sendMessage();
+
+  await user.press(await screen.findByTestId(/^chat-guide-/));
+
+  expect(screen.getByTestId('guide-title')).toHaveTextContent('Find a shelter');
+});
+
+it.each([
+  ['safety-planning', 'tel:0800428428'],
+  ['suicidal-thoughts', 'tel:0800567567'],
+])('expands the banner with the helpline for a crisis about %s', async (guideId, expectedUrl) => {
+  const { sendMessage, user, adapters } = await renderChat({ isCrisis: true, guideIds: [guideId] });
+  await sendMessage();
+
+  await user.press(await screen.findByTestId('crisis-call-helpline'));
+
+  expect(adapters.platform.linking.openedUrls).toEqual([expectedUrl]);
+});
+
+it('reaches the panic button from the expanded banner', async () => {
+  const { sendMessage, user } = await renderChat({ isCrisis: true });
+  await sendMessage();
+
+  await user.press(await screen.findByTestId('crisis-panic'));
+
+  expect(screen.getByTestId('panic-button')).toBeOnTheScreen();
+});
+
+it.each([
+  ['no connection', 'network-error'],
+  ['a timeout', 'timeout'],
+  ['a refusal', { status: 503, body: { code: 'assistant_unavailable' } }],
+] as const)('keeps the draft after %s and sends it again with "Try again"', async (_name, response) => {
+  const { sendMessage, user, api } = await renderChat();
+  api.on('POST /chat', () => response);
+  await sendMessage();
+  const retryButton = await screen.findByTestId('chat-retry');
+  expect(screen.getByTestId('chat-input')).toHaveDisplayValue(QUESTION);
+
+  api.on('POST /chat', () => buildReply());
+  await user.press(retryButton);
+
+  await screen.findByTestId('chat-reply');
+  expect(screen.getByTestId('chat-user-message')).toHaveTextContent(QUESTION);
+});
+
+it('does not send an empty message', async () => {
+  const { sendMessage, api } = await renderChat();
+
+  await sendMessage('  \n');
+
+  expect(api.getRequests('POST /chat')).toEqual([]);
+});
+
+it('explains that a message is too long and does not send it', async () => {
+  const { sendMessage, api } = await renderChat();
+
+  await sendMessage('a'.repeat(2001));
+
+  expect(screen.getByTestId('chat-too-long')).toHaveTextContent(/2001.*2000/);
+  expect(api.getRequests('POST /chat')).toEqual([]);
+});
