@@ -1,13 +1,29 @@
-import { Dimensions } from 'react-native';
+import { Dimensions, type TextProps } from 'react-native';
 
 const SCALED_PROPERTIES = ['font-size', 'line-height'];
 
-/** The limits that the app's Text passes as maxFontSizeMultiplier, which the DOM does not keep. */
-function getMaxFontScale(element: HTMLElement, fontSizePx: number): number {
-  if (element.closest('[role="tab"]')) return 1.2;
-  if (fontSizePx >= 28) return 1.25;
-  if (fontSizePx >= 24) return 1.35;
-  return fontSizePx >= 18 ? 1.7 : 2;
+interface Fiber {
+  memoizedProps: TextProps | null;
+  return: Fiber | null;
+}
+
+/** react-native-web drops the font scaling props, so they are read from the element's component. */
+function getMaxFontScale(element: HTMLElement): number {
+  const entry = Object.entries(element).find(([key]) => key.startsWith('__reactFiber$'));
+  for (let fiber = (entry?.[1] ?? null) as Fiber | null; fiber; fiber = fiber.return) {
+    if (fiber.memoizedProps?.allowFontScaling === false) return 1;
+    if (fiber.memoizedProps?.maxFontSizeMultiplier) return fiber.memoizedProps.maxFontSizeMultiplier;
+  }
+  return Infinity;
+}
+
+function scaleElement(element: HTMLElement, fontScale: number): void {
+  const style = getComputedStyle(element);
+  const scale = Math.min(fontScale, getMaxFontScale(element));
+  const sizesPx = SCALED_PROPERTIES.map((property) => parseFloat(style.getPropertyValue(property)));
+  SCALED_PROPERTIES.forEach((property, index) =>
+    element.style.setProperty(property, `${(sizesPx[index] ?? 0) * scale}px`),
+  );
 }
 
 /** Approximates the phone's text size setting, which browsers do not expose to React Native. */
@@ -18,13 +34,8 @@ export function emulateFontScale(fontScale: number): void {
   const scaledElements = new WeakSet<HTMLElement>();
   new MutationObserver(() => {
     for (const element of document.querySelectorAll<HTMLElement>('[dir="auto"]')) {
-      if (scaledElements.has(element)) continue;
+      if (!scaledElements.has(element)) scaleElement(element, fontScale);
       scaledElements.add(element);
-      const style = getComputedStyle(element);
-      const scale = Math.min(fontScale, getMaxFontScale(element, parseFloat(style.fontSize)));
-      for (const property of SCALED_PROPERTIES) {
-        element.style.setProperty(property, `${parseFloat(style.getPropertyValue(property)) * scale}px`);
-      }
     }
   }).observe(document.body, { childList: true, subtree: true });
 }

@@ -52,7 +52,7 @@ interface CalculatorProps {
   /** Called when `=` follows exactly six typed digits. */
   onPinEntered: (pin: string) => void;
   onDisplayHeld: () => void;
-  onEqualsPressIn: () => void;
+  onEqualsPressIn?: () => void;
   onEqualsPressOut: () => void;
 }
 
@@ -148,7 +148,7 @@ const styles = StyleSheet.create({
   value: { color: calculatorColors.text, fontWeight: '300', textAlign: 'right' },
   keys: { flex: 3, gap: 10 },
   row: { flex: 1, flexDirection: 'row', gap: 10 },
-  key: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },
+  key: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radii.card },
   pressedKey: { opacity: 0.6 },
   keyLabel: { color: calculatorColors.text, fontSize: 28 },
 });

@@ -2,9 +2,9 @@ import { useLayoutEffect, type ReactElement } from 'react';
 
 import { usePanicHold } from '../../src/alerts/use-panic-hold';
 import { calculatorDismissed } from '../../src/quick-exit/slice';
-import { useService } from '../../src/runtime/hooks';
+import { useRuntime, useService } from '../../src/runtime/hooks';
 import { logError } from '../../src/runtime/log-error';
-import { useAppDispatch } from '../../src/store/hooks';
+import { useAppDispatch, useAppSelector } from '../../src/store/hooks';
 import { getVault } from '../../src/vault/get-vault';
 import { Calculator } from './Calculator';
 
@@ -12,6 +12,11 @@ export function CalculatorScreen(): ReactElement {
   const dispatch = useAppDispatch();
   const vault = useService(getVault);
   const { startHold, cancelHold } = usePanicHold();
+
+  const { session } = useRuntime();
+  // Before the account and the PIN exist, an alert could be neither delivered nor ended.
+  const canRaiseAlert =
+    useAppSelector((state) => state.onboarding.step !== 'vault') && session.getToken() !== null;
 
   useLayoutEffect(() => vault.lock(), [vault]);
 
@@ -29,7 +34,7 @@ export function CalculatorScreen(): ReactElement {
     <Calculator
       onPinEntered={unlockWithPin}
       onDisplayHeld={() => dispatch(calculatorDismissed())}
-      onEqualsPressIn={startHold}
+      onEqualsPressIn={canRaiseAlert ? startHold : undefined}
       onEqualsPressOut={cancelHold}
     />
   );

@@ -1,8 +1,9 @@
+import { useFocusEffect } from '@react-navigation/native';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
-import type { ReactElement } from 'react';
+import { useCallback, useRef, type ComponentRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type ScrollView } from 'react-native';
 
 import { EmergencyCall } from '../../src/components/EmergencyCall';
 import { ListCard } from '../../src/components/ListCard';
@@ -49,8 +50,11 @@ function Greeting(): ReactElement {
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation('home');
   const openRoute = useOpenRoute();
+  const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  // The panic button is in view on every return to Home.
+  useFocusEffect(useCallback(() => scrollRef.current?.scrollTo({ y: 0, animated: false }), []));
   return (
-    <Screen testID="home-screen" headerLeft={<Greeting />}>
+    <Screen testID="home-screen" scrollRef={scrollRef} headerLeft={<Greeting />}>
       <View>
         <PanicButton />
         <Readiness />

@@ -8,6 +8,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 
 import { radii, sizes, spacing, tones, type Tone } from '../theme';
 import { Text } from './Text';
+import { useScreenSize } from './use-screen-size';
 
 const DEFAULT_ICONS: Record<Tone, LucideIcon> = {
   primary: Info,
@@ -41,6 +42,7 @@ export function Banner({
   testID,
 }: BannerProps): ReactElement {
   const { foreground, background, border } = tones[tone];
+  const { hasLargeText } = useScreenSize();
   const Icon = icon ?? DEFAULT_ICONS[tone];
   return (
     <View
@@ -49,7 +51,7 @@ export function Banner({
       aria-live="polite"
       style={[styles.banner, { backgroundColor: background, borderColor: border }]}
     >
-      <Icon size={20} color={foreground} />
+      {!hasLargeText && <Icon size={20} color={foreground} />}
       <View style={styles.content}>
         {title ? (
           <Text variant="captionStrong" style={{ color: foreground }}>

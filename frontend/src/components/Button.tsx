@@ -4,6 +4,7 @@ import { ActivityIndicator, Pressable, StyleSheet, type StyleProp, type ViewStyl
 
 import { colors, radii, sizes, spacing, type ColorName } from '../theme';
 import { Text } from './Text';
+import { useScreenSize } from './use-screen-size';
 
 interface Palette {
   label: ColorName;
@@ -45,6 +46,7 @@ export function Button({
   style,
 }: ButtonProps): ReactElement {
   const palette: Palette = PALETTES[variant];
+  const { hasLargeText } = useScreenSize();
   const labelColor = colors[palette.label];
   return (
     <Pressable
@@ -65,7 +67,7 @@ export function Button({
       ]}
     >
       {isLoading && <ActivityIndicator aria-hidden color={labelColor} />}
-      {!isLoading && Icon && <Icon size={20} color={labelColor} />}
+      {!isLoading && !hasLargeText && Icon && <Icon size={20} color={labelColor} style={styles.icon} />}
       <Text variant="bodyStrong" color={palette.label} align="center" style={styles.label}>
         {label}
       </Text>
@@ -87,5 +89,6 @@ const styles = StyleSheet.create({
   compact: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.md },
   pressed: { transform: [{ scale: 0.98 }] },
   disabled: { opacity: 0.45 },
+  icon: { flexShrink: 0 },
   label: { flexShrink: 1 },
 });

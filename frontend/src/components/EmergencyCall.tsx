@@ -45,7 +45,6 @@ export function EmergencyCall({
         title={t('emergency.title')}
         onClose={() => setIsSheetVisible(false)}
       >
-        <Text color="textMuted">{t('emergency.message')}</Text>
         {failedNumber && <Banner tone="danger" message={t('emergency.failed', { number: failedNumber })} />}
         <Button
           testID="emergency-call-112"
@@ -61,6 +60,9 @@ export function EmergencyCall({
           label={t('emergency.callPolice')}
           onPress={() => dialNumber(POLICE_NUMBER)}
         />
+        <Text variant="caption" align="center" color="textMuted">
+          {t('emergency.message')}
+        </Text>
       </Sheet>
     </>
   );

@@ -37,7 +37,7 @@ export function Hero({ icon, tone, title, message }: HeroProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  hero: { gap: 6 },
+  hero: { gap: 6, marginBottom: spacing.xs },
   icon: { alignItems: 'center', marginBottom: spacing.sm },
   text: { alignSelf: 'stretch' },
 });

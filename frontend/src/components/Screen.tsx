@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext, type ReactElement, type ReactNode } from 'react';
+import { useContext, type ComponentRef, type ReactElement, type ReactNode, type Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -15,6 +15,7 @@ interface ScreenProps extends ScreenHeaderProps {
   /** False for a screen that renders its own virtualised list. */
   isScrollable?: boolean;
   isPadded?: boolean;
+  scrollRef?: Ref<ComponentRef<typeof ScrollView>>;
 }
 
 export function Screen({
@@ -23,6 +24,7 @@ export function Screen({
   footer,
   isScrollable = true,
   isPadded = true,
+  scrollRef,
   ...headerProps
 }: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
@@ -41,6 +43,7 @@ export function Screen({
         <ScreenHeader {...headerProps} />
         {isScrollable ? (
           <ScrollView
+            ref={scrollRef}
             keyboardShouldPersistTaps="handled"
             style={styles.fill}
             contentContainerStyle={[contentStyle, styles.scrollContent]}

@@ -49,7 +49,11 @@ export function ScreenHeader({
       <View style={styles.title}>
         {headerLeft ??
           (title ? (
-            <Text role="heading" variant={goBack ? 'heading' : rootTitleVariant} maxFontSizeMultiplier={1.25}>
+            <Text
+              role="heading"
+              variant={goBack ? 'heading' : rootTitleVariant}
+              maxFontSizeMultiplier={isNarrow ? 1.1 : 1.25}
+            >
               {title}
             </Text>
           ) : null)}

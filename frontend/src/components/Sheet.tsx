@@ -72,5 +72,10 @@ const styles = StyleSheet.create({
   },
   title: { flex: 1 },
   content: { gap: spacing.lg, padding: spacing.xl, paddingTop: spacing.sm },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.xl, paddingBottom: spacing.lg },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.xl,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.lg,
+  },
 });

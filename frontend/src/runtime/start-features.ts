@@ -1,6 +1,7 @@
 import { startAccount } from '../account/start';
 import { startAlerts } from '../alerts/start';
 import { startCases } from '../cases/start';
+import { startChat } from '../chat/start';
 import { startCheckIn } from '../check-in/start';
 import { startEvidence } from '../evidence/start';
 import { startReports } from '../reports/start';
@@ -15,6 +16,7 @@ export const startFeatures: StartFeature = (runtime) => {
     startAccount,
     startCheckIn,
     startEvidence,
+    startChat,
     startCases,
     startReports,
     startSettings,

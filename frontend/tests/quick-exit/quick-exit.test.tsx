@@ -91,6 +91,14 @@ it('raises an alert silently after a 5 s hold on =, and shows it on return', asy
   expect(await screen.findByTestId('panic-active-screen')).toBeOnTheScreen();
 });
 
+it('raises no alert before sign-in', async () => {
+  const { user, runtime } = await renderApp({ isSignedIn: false });
+  const alertsBefore = runtime.store.getState().alerts;
+  await user.press(screen.getByTestId('quick-exit'));
+  await user.longPress(screen.getByTestId('calculator-key-equals'), { duration: 5500 });
+  expect(runtime.store.getState().alerts).toEqual(alertsBefore);
+});
+
 it('neither shows nor changes the real contacts after the duress PIN', async () => {
   const { user, exitQuickly, enterPin, navigate, vault, runtime } = await renderUnlockedApp();
   const contact = { id: 'contact-1', name: 'Lerato', phone: '+27835550192', notifyOnPanic: true };
