@@ -9,7 +9,7 @@ from functools import partial
 from uuid import UUID
 
 import structlog
-from pydantic import BaseModel
+from pydantic import BaseModel, ValidationError
 from redis.asyncio import Redis
 from redis.exceptions import RedisError
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -50,7 +50,7 @@ async def receive_notifications(runtime: Runtime, handle: Callable[[Notification
     while True:
         try:
             await _listen(runtime, handle)
-        except (RedisError, OSError) as error:
+        except (RedisError, OSError, ValidationError) as error:
             logger.warning("alert_subscription_lost", error_type=type(error).__name__)
         await asyncio.sleep(RESUBSCRIBE_DELAY_SECONDS)
 
