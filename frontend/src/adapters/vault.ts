@@ -20,7 +20,6 @@ export interface CryptoAdapter {
   deriveHkdfKey(keyMaterial: Uint8Array, info: Uint8Array): Uint8Array;
   /** PBKDF2-HMAC-SHA256 with a 32-byte output, off the JavaScript thread. */
   derivePbkdf2Key(password: Uint8Array, salt: Uint8Array, iterations: number): Promise<Uint8Array>;
-  /** Returns the 16-byte tag separately, so that a segment is written without a copy. */
   encryptAesGcm(
     parameters: AesGcmParameters,
     plaintext: Uint8Array,

@@ -1,4 +1,4 @@
-import type { FileReader, FilesAdapter } from '../../adapters/vault';
+import type { FileReader, FilesAdapter, FileWriter } from '../../adapters/vault';
 import { VaultError } from '../errors';
 
 const INCOMPLETE_SUFFIX = '.tmp';
@@ -25,15 +25,29 @@ export function readFile(files: FilesAdapter, uri: string): Promise<Uint8Array> 
   return withReader(files, uri, (reader) => reader.read(0, reader.sizeBytes));
 }
 
-/** Removes the partial file if a write or `chunks` fails. */
+/** Produces the next chunk while the previous one is being written, then closes `writer`. */
+async function writeChunks(writer: FileWriter, chunks: Chunks): Promise<void> {
+  let write = Promise.resolve();
+  let settledWrite: Promise<unknown> = write;
+  try {
+    for await (const chunk of chunks) {
+      await write;
+      write = writer.write(chunk);
+      // Marks a rejection as handled until the next iteration awaits it.
+      settledWrite = Promise.allSettled([write]);
+    }
+    await write;
+  } finally {
+    await settledWrite;
+    await writer.close();
+  }
+}
+
+/** Removes the partial file if a write or `chunks` fails. `chunks` must not reuse a buffer. */
 export async function writeFile(files: FilesAdapter, uri: string, chunks: Chunks): Promise<void> {
   const writer = await files.openWriter(uri);
   try {
-    try {
-      for await (const chunk of chunks) await writer.write(chunk);
-    } finally {
-      await writer.close();
-    }
+    await writeChunks(writer, chunks);
   } catch (error) {
     const isDiskFull = (await files.getAvailableBytes()) < RESERVED_DISK_BYTES;
     await files.remove(uri);
