@@ -10,7 +10,6 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from nawe.service_directory.enums import FlagReason, ServiceCategory, ServiceKind, Verification
 from nawe.service_directory.geo import EARTH_RADIUS_KM, Point, compute_bounding_box
-from nawe.service_directory.helplines import load_helplines
 from nawe.service_directory.models import ServiceListing
 from nawe.service_directory.schemas import ServicePoint, ServiceSearchResponse
 
@@ -95,13 +94,6 @@ async def get_services(db: AsyncSession, ids: Sequence[str]) -> list[ServicePoin
     """Return the active services among `ids`, in the order of `ids`."""
     services = await _fetch_services(db, _ACTIVE_SERVICES.where(_COLUMNS.id.in_(ids)))
     return sorted(services, key=lambda service: ids.index(service.id))
-
-
-async def find_national_services(
-    db: AsyncSession, *, category: ServiceCategory | None = None
-) -> list[ServicePoint]:
-    ids = [helpline.id for helpline in load_helplines() if category in {None, helpline.category}]
-    return [service for service in await get_services(db, ids) if service.verified]
 
 
 async def flag_service(db: AsyncSession, service_id: str, reason: FlagReason) -> bool:

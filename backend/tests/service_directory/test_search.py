@@ -11,7 +11,7 @@ from nawe.service_directory.enums import ServiceCategory, ServiceKind, Verificat
 from nawe.service_directory.geo import KM_PER_DEGREE, Point, compute_distance_km
 from nawe.service_directory.helplines import load_helplines
 from nawe.service_directory.models import ServiceListing
-from nawe.service_directory.search import find_national_services, find_nearby_services
+from nawe.service_directory.search import find_nearby_services, get_services
 from nawe.settings import DatabaseSettings
 from tests.service_directory.factories import SOWETO, add_helplines, add_locality, add_service, build_service
 from tests.support.database import create_temporary_database
@@ -136,11 +136,11 @@ async def test_migration_loads_every_helpline_as_verified_without_coordinates():
         await asyncio.to_thread(migrate_database, url)
         engine = create_database_engine(DatabaseSettings(database_url=url).database_url, pool_size=1)
         async with AsyncSession(engine) as session:
-            services = await find_national_services(session)
+            services = await get_services(session, [helpline.id for helpline in load_helplines()])
         await engine.dispose()
 
-    assert [(service.phone, service.lat) for service in services] == [
-        (helpline.number, None) for helpline in load_helplines()
+    assert [(service.phone, service.verified, service.lat) for service in services] == [
+        (helpline.number, True, None) for helpline in load_helplines()
     ]
 
 

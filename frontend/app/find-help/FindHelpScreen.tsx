@@ -16,6 +16,7 @@ import type { NearbyService } from '../../src/find-help/services';
 import { useDeviceOrigin } from '../../src/find-help/use-device-origin';
 import { useNearbyServices } from '../../src/find-help/use-nearby-services';
 import { usePlaceSearch } from '../../src/find-help/use-place-search';
+import { useSearchReset } from '../../src/find-help/use-search-reset';
 import { useAdapters } from '../../src/runtime/hooks';
 import { spacing } from '../../src/theme';
 import { useAppNavigation, useRouteParams } from '../navigation/hooks';
@@ -26,6 +27,16 @@ import { SearchStatus } from './SearchStatus';
 import { ServiceMapPanel } from './ServiceMapPanel';
 
 export function FindHelpScreen(): ReactElement {
+  const navigation = useAppNavigation();
+  const [resetCount, setResetCount] = useState(0);
+  useSearchReset(() => {
+    navigation.setParams({ filter: undefined });
+    setResetCount((count) => count + 1);
+  });
+  return <ServiceSearch key={resetCount} />;
+}
+
+function ServiceSearch(): ReactElement {
   const { t } = useTranslation('findHelp');
   const navigation = useAppNavigation();
   const filter = useRouteParams<'FindHelp'>()?.filter ?? 'all';
@@ -33,11 +44,15 @@ export function FindHelpScreen(): ReactElement {
   const [mapState, setMapState] = useState<'hidden' | 'asking' | 'shown'>('hidden');
   const device = useDeviceOrigin();
   const placeSearch = usePlaceSearch();
-  const nearby = useNearbyServices({ origin: placeSearch.place ?? device.origin, filter });
+  const nearby = useNearbyServices({
+    origin: placeSearch.place ?? device.origin,
+    filter,
+    isDeviceOrigin: placeSearch.place === null,
+  });
   const isMapShown = mapState === 'shown';
 
   const openService = ({ service, distanceKm }: NearbyService): void =>
-    navigation.navigate('ServiceDetail', { serviceId: service.id, distanceKm });
+    navigation.navigate('ServiceDetail', { serviceId: service.id, service, distanceKm });
   const searchFromDevice = (): void => {
     Keyboard.dismiss();
     placeSearch.choosePlace(null);

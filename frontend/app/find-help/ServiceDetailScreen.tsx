@@ -12,21 +12,23 @@ import { HelplineCard } from '../../src/find-help/components/HelplineCard';
 import { HelplineList } from '../../src/find-help/components/HelplineList';
 import { ServiceActions } from '../../src/find-help/components/ServiceActions';
 import { findHelpline, getHelplinesForFilter } from '../../src/find-help/helplines';
-import { findCachedService } from '../../src/find-help/slice';
+import { useSearchReset } from '../../src/find-help/use-search-reset';
 import { useServicesById } from '../../src/find-help/use-services-by-id';
-import { useAppSelector } from '../../src/store/hooks';
-import { useRouteParams } from '../navigation/hooks';
+import { useAppNavigation, useRouteParams } from '../navigation/hooks';
 import { FlagService } from './FlagService';
 import { ServiceFacts } from './ServiceFacts';
 
 export function ServiceDetailScreen(): ReactElement {
   const { t } = useTranslation('findHelp');
   const getErrorMessage = useErrorMessage();
-  const { serviceId, distanceKm } = useRouteParams<'ServiceDetail'>();
+  const navigation = useAppNavigation();
+  useSearchReset(() => {
+    if (navigation.isFocused()) navigation.goBack();
+  });
+  const { serviceId, service: listedService, distanceKm } = useRouteParams<'ServiceDetail'>();
   const isHelpline = findHelpline(serviceId) !== undefined;
-  const cachedService = useAppSelector((state) => findCachedService(state.findHelp, serviceId));
   const query = useServicesById(isHelpline ? [] : [serviceId]);
-  const service = query.data ? query.data[0] : cachedService;
+  const service = query.data ? query.data[0] : listedService;
 
   const renderContent = (): ReactElement => {
     if (isHelpline) return <HelplineCard helplineId={serviceId} />;

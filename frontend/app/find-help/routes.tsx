@@ -1,9 +1,11 @@
+import type { ServicePoint } from '../../src/api/generated';
 import type { ServiceFilter } from '../../src/find-help/services';
 import type { RouteDefinitions } from '../navigation/route-definition';
 
 export type FindHelpParamList = {
   FindHelp: { filter?: ServiceFilter } | undefined;
-  ServiceDetail: { serviceId: string; distanceKm?: number };
+  /** `service` is shown until the server answers, and offline. */
+  ServiceDetail: { serviceId: string; service?: ServicePoint; distanceKm?: number };
   Helplines: undefined;
 };
 

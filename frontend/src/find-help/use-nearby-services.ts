@@ -1,12 +1,19 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
 
 import type { Coordinates } from '../adapters/find-help';
 import { searchServices, type SearchServicesData, type ServiceSearchResponse } from '../api/generated';
 import { useAdapters, useIsOnline } from '../runtime/hooks';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { roundCoordinates } from './geo';
-import { DEFAULT_RADIUS_KM, sortByDistance, type NearbyService, type ServiceFilter } from './services';
-import { findCachedList, listCached } from './slice';
+import {
+  DEFAULT_RADIUS_KM,
+  matchesFilter,
+  sortByDistance,
+  type NearbyService,
+  type ServiceFilter,
+} from './services';
+import { listCached, type CachedList } from './slice';
 
 const STALE_TIME_MS = 5 * 60_000;
 
@@ -23,21 +30,30 @@ function buildQuery(origin: Coordinates, filter: ServiceFilter): SearchServicesD
   return filter === 'care_centre' ? { ...area, kind: filter } : { ...area, category: filter };
 }
 
-/** Searches around `origin`. Offline or after a failure, it gives the cached list if there is one. */
-export function useNearbyServices({
-  origin,
-  filter,
-}: {
+/** Returns the first of `lists` that has a service for `filter`, reduced to those services. */
+function findFallbackList(lists: (CachedList | null)[], filter: ServiceFilter): CachedList | undefined {
+  return lists
+    .flatMap((list) =>
+      list ? { ...list, services: list.services.filter((service) => matchesFilter(service, filter)) } : [],
+    )
+    .find((list) => list.services.length > 0);
+}
+
+interface SearchOptions {
   origin: Coordinates | null;
   filter: ServiceFilter;
-}): NearbyServices {
+  /** True if `origin` is the phone's position. Only then is the unfiltered list persisted. */
+  isDeviceOrigin?: boolean;
+}
+
+/** Searches around `origin`. Offline or after a failure, it gives the last list if there is one. */
+export function useNearbyServices({ origin, filter, isDeviceOrigin = false }: SearchOptions): NearbyServices {
   const { clock } = useAdapters().platform;
   const isOnline = useIsOnline();
   const dispatch = useAppDispatch();
-  const cachedList = findCachedList(
-    useAppSelector((state) => state.findHelp),
-    filter,
-  );
+  const [lastList, setLastList] = useState<CachedList | null>(null);
+  const persistedList = useAppSelector((state) => state.findHelp.cachedList);
+  const cachedList = findFallbackList([lastList, persistedList], filter);
   const query = origin && buildQuery(origin, filter);
 
   const search = useQuery({
@@ -50,9 +66,9 @@ export function useNearbyServices({
         : async ({ signal }): Promise<ServiceSearchResponse> => {
             const { data } = await searchServices({ query, signal });
             if (data.services.length > 0) {
-              dispatch(
-                listCached({ filter, list: { services: data.services, savedAtMs: clock.getWallTimeMs() } }),
-              );
+              const list = { services: data.services, savedAtMs: clock.getWallTimeMs() };
+              setLastList(list);
+              if (isDeviceOrigin && filter === 'all') dispatch(listCached(list));
             }
             return data;
           },
