@@ -5,7 +5,7 @@ import type {
   PickedContact,
 } from '../../frontend/src/adapters/platform';
 
-export interface PreviewLocation {
+interface PreviewLocation {
   lat: number;
   lng: number;
   accuracyM: number;

@@ -70,7 +70,7 @@ export interface Haptics {
   play(effect: HapticEffect): void;
 }
 
-export interface Clipboard {
+interface Clipboard {
   setText(text: string): Promise<void>;
 }
 

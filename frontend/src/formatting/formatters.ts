@@ -4,6 +4,9 @@ import type { i18n as I18n } from 'i18next';
 
 export const SAST_TIME_ZONE = 'Africa/Johannesburg';
 
+/** SAST has no daylight saving. TZDate parses an offset even where Intl lacks time zone support. */
+const SAST_OFFSET = '+02:00';
+
 const MONTH_KEYS = [
   'january',
   'february',
@@ -32,7 +35,7 @@ export interface Formatters {
 }
 
 export function toSastDate(date: DateInput): TZDate {
-  return new TZDate(new Date(date).getTime(), SAST_TIME_ZONE);
+  return new TZDate(new Date(date).getTime(), SAST_OFFSET);
 }
 
 function formatTime(date: DateInput): string {

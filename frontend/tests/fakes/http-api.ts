@@ -12,7 +12,7 @@ export interface FakeRequest {
   body: any;
 }
 
-export type FakeResponse =
+type FakeResponse =
   { status?: number; body?: unknown; headers?: Record<string, string> } | 'network-error' | 'timeout';
 
 type RouteHandler = (request: FakeRequest) => FakeResponse | Promise<FakeResponse>;

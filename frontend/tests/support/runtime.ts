@@ -16,11 +16,12 @@ export const TEST_PHONE = '+27825550147';
 export const TEST_TOKEN = 'test-token';
 
 export function createFakeAdapters(api?: FakeHttpApi) {
+  const vault = createFakeVaultAdapters();
   return {
     platform: createFakePlatformAdapters(api),
-    vault: createFakeVaultAdapters(),
+    vault,
     alerts: createFakeAlertsAdapters(),
-    evidence: createFakeEvidenceAdapters(),
+    evidence: createFakeEvidenceAdapters(vault.files),
     findHelp: createFakeFindHelpAdapters(),
     reminders: createFakeRemindersAdapters(),
     launcher: createFakeLauncherAdapters(),
@@ -41,7 +42,7 @@ export interface TestRuntimeOptions {
 
 const stopFunctions = new Map<Runtime, () => void>();
 
-export function stopRuntime(runtime: Runtime) {
+function stopRuntime(runtime: Runtime) {
   stopFunctions.get(runtime)?.();
   stopFunctions.delete(runtime);
 }
