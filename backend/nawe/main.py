@@ -1,5 +1,6 @@
 """The API process."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import AsyncExitStack, asynccontextmanager
 
@@ -57,4 +58,8 @@ def create_server_config(app: FastAPI, host: str, port: int) -> uvicorn.Config:
 
 
 def serve_app(app: FastAPI, host: str, port: int) -> None:
+    # A full collection stalls every socket for 60 ms or more, so make them smaller and rarer.
+    gc.collect()
+    gc.freeze()
+    gc.set_threshold(2000, 10, 100)
     uvicorn.Server(create_server_config(app, host, port)).run()
