@@ -68,7 +68,7 @@ export async function writeRandomFile(path: string, sizeMebibytes: number) {
 export class NodeVault implements Disposable {
   readonly http = create({ proxy: false });
   readonly vault: Vault;
-  readonly [Symbol.dispose]: () => void;
+  private readonly stopVault: () => void;
   private isOnline = true;
 
   private constructor(
@@ -92,7 +92,11 @@ export class NodeVault implements Disposable {
       network: { getState: () => ({ isOnline: this.isOnline, isWifi: true }), subscribe: () => () => {} },
       appState: { getStatus: () => 'active', subscribe: () => () => {} },
     });
-    this[Symbol.dispose] = this.vault.start();
+    this.stopVault = this.vault.start();
+  }
+
+  [Symbol.dispose]() {
+    this.stopVault();
   }
 
   /** Returns a phone with empty storage in a new child of `parentDirectory`. */

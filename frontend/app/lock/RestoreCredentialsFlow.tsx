@@ -91,7 +91,6 @@ export function RestoreCredentialsFlow({
         name="code"
         label={t('restore.codeLabel')}
         hint={t('restore.codeHint')}
-        placeholder="XXXX XXXX XXXX XXXX XXXX"
         autoCapitalize="characters"
         onSubmitEditing={submitCode}
       />

@@ -4,7 +4,7 @@ export interface AesGcmParameters {
   associatedData: Uint8Array;
 }
 
-export interface IncrementalHash {
+interface IncrementalHash {
   update(data: Uint8Array): void;
   digest(): Uint8Array;
 }
@@ -20,6 +20,7 @@ export interface CryptoAdapter {
   deriveHkdfKey(keyMaterial: Uint8Array, info: Uint8Array): Uint8Array;
   /** PBKDF2-HMAC-SHA256 with a 32-byte output, off the JavaScript thread. */
   derivePbkdf2Key(password: Uint8Array, salt: Uint8Array, iterations: number): Promise<Uint8Array>;
+  /** Returns the 16-byte tag separately, so that a segment is written without a copy. */
   encryptAesGcm(
     parameters: AesGcmParameters,
     plaintext: Uint8Array,

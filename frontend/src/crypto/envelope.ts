@@ -59,7 +59,7 @@ function buildSegmentNonce(prefix: Uint8Array, index: number, isFinal: boolean):
   return nonce;
 }
 
-/** Yields the header, then each encrypted segment. Needs no private key. */
+/** Yields the header, then each segment's ciphertext and tag. Needs no private key. */
 export async function* encryptEnvelope(
   crypto: CryptoAdapter,
   publicKey: Uint8Array,
@@ -94,7 +94,8 @@ export async function* encryptEnvelope(
     }
     const nonce = buildSegmentNonce(noncePrefix, index, index === segmentCount - 1);
     const { ciphertext, tag } = crypto.encryptAesGcm({ key, nonce, associatedData }, plaintext);
-    yield concatBytes([ciphertext, tag]);
+    yield ciphertext;
+    yield tag;
   }
 }
 

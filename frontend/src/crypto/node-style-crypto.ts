@@ -49,7 +49,8 @@ export interface NodeStyleCryptoModule<Key extends ExportableKey> {
   ): Cipher & { setAuthTag(tag: Uint8Array): unknown };
   createPrivateKey(input: { key: Uint8Array; format: 'der'; type: 'pkcs8' }): Key;
   createPublicKey(input: Key | { key: Uint8Array; format: 'der'; type: 'spki' }): Key;
-  diffieHellman(keys: { privateKey: Key; publicKey: Key }): Uint8Array;
+  /** quick-crypto declares one return type for its synchronous and callback forms. */
+  diffieHellman(keys: { privateKey: Key; publicKey: Key }): unknown;
 }
 
 export function createNodeStyleCrypto<Key extends ExportableKey>(
@@ -111,8 +112,8 @@ export function createNodeStyleCrypto<Key extends ExportableKey>(
     },
     createKeyAgreement(privateKey) {
       const importedKey = importPrivateKey(privateKey);
-      return (publicKey) =>
-        module.diffieHellman({
+      return (publicKey) => {
+        const sharedSecret = module.diffieHellman({
           privateKey: importedKey,
           publicKey: module.createPublicKey({
             key: concatBytes([SPKI_PREFIX, publicKey]),
@@ -120,6 +121,9 @@ export function createNodeStyleCrypto<Key extends ExportableKey>(
             type: 'spki',
           }),
         });
+        if (!(sharedSecret instanceof Uint8Array)) throw new Error('diffieHellman returned no shared secret');
+        return sharedSecret;
+      };
     },
   };
 }

@@ -9,8 +9,6 @@ import { LOCKOUT_DURATION_MS } from '../../src/vault/lock/attempt-counter';
 import { renderApp, renderWithRuntime } from '../support/render-app';
 import { createLockedVault, enterPin, TEST_PIN } from './screen-helpers';
 
-beforeEach(() => void jest.spyOn(console, 'warn').mockImplementation(() => {}));
-
 it('spec check 6, vault lockout: 5 wrong PINs keep the vault locked for 5 minutes', async () => {
   const { user, runtime, adapters, navigate } = await renderApp({ prepare: createLockedVault });
   let monotonicTimeMs = 0;

@@ -19,7 +19,6 @@ export const NOTE_RECORD = defineRecordKind<{ id: string; text: string }>('note'
 const WAIT_TIMEOUT_MS = 30_000;
 const stopFunctions: (() => void)[] = [];
 
-beforeEach(() => void jest.spyOn(console, 'warn').mockImplementation(() => {}));
 afterEach(() => {
   stopFunctions.splice(0).forEach((stop) => stop());
   jest.useRealTimers();

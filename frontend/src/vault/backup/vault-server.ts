@@ -19,12 +19,12 @@ export interface ServerRecord extends RecordCiphertext {
   isDeleted: boolean;
 }
 
-export interface UploadState {
+interface UploadState {
   receivedBytes: number;
   isComplete: boolean;
 }
 
-export interface FilePart {
+interface FilePart {
   job: UploadFileJob;
   offset: number;
   uri: string;

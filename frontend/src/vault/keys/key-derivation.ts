@@ -4,7 +4,7 @@ import type { CryptoAdapter } from '../../adapters/vault';
 import { encryptBytes, tryDecryptBytes } from '../../crypto/aes-gcm';
 import { computeSha256Hex, concatBytes, encodeUtf8 } from '../../crypto/bytes';
 
-export const PBKDF2_ITERATION_COUNT = 210_000;
+const PBKDF2_ITERATION_COUNT = 210_000;
 const WRAPPED_KEY_CONTEXT = 'vault-key';
 const VAULT_ID_LENGTH = 32;
 

@@ -3,6 +3,7 @@ import { VaultError } from '../errors';
 
 const INCOMPLETE_SUFFIX = '.tmp';
 const REPLACEMENT_SUFFIX = '.new';
+const MAX_PENDING_WRITE_COUNT = 4;
 /** Left free by evidence files, so that a panic recording and records still fit. */
 export const RESERVED_DISK_BYTES = 4 * 1024 * 1024;
 
@@ -25,20 +26,21 @@ export function readFile(files: FilesAdapter, uri: string): Promise<Uint8Array> 
   return withReader(files, uri, (reader) => reader.read(0, reader.sizeBytes));
 }
 
-/** Produces the next chunk while the previous one is being written, then closes `writer`. */
+/** Produces the next chunks while earlier ones are being written, in order, then closes `writer`. */
 async function writeChunks(writer: FileWriter, chunks: Chunks): Promise<void> {
-  let write = Promise.resolve();
-  let settledWrite: Promise<unknown> = write;
+  const pendingWrites: Promise<void>[] = [];
+  let lastWrite = Promise.resolve();
+  let settledWrites: Promise<unknown> = lastWrite;
   try {
     for await (const chunk of chunks) {
-      await write;
-      write = writer.write(chunk);
-      // Marks a rejection as handled until the next iteration awaits it.
-      settledWrite = Promise.allSettled([write]);
+      lastWrite = lastWrite.then(() => writer.write(chunk));
+      // Marks a rejection as handled until a later iteration awaits it.
+      settledWrites = Promise.allSettled([lastWrite]);
+      if (pendingWrites.push(lastWrite) > MAX_PENDING_WRITE_COUNT) await pendingWrites.shift();
     }
-    await write;
+    await lastWrite;
   } finally {
-    await settledWrite;
+    await settledWrites;
     await writer.close();
   }
 }
