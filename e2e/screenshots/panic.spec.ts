@@ -86,11 +86,12 @@ test('cancelled, offline and connecting alerts', async ({ phone, inbox, language
   await captureState(phone, 'alert-offline', 'panic-offline');
   await phone.getByTestId('cancel-alert').click();
   await captureState(phone, 'sms-false-alarm', 'panic-cancelled-offline');
+  await setOnline(phone, true);
+  await expect(phone.getByTestId('ending-confirmed')).toBeVisible();
   await phone.getByTestId('alert-done').click();
 
   await phone.routeWebSocket(/\/alerts\/socket$/, () => undefined);
   await phone.route(/\/alerts$/, () => undefined);
-  await setOnline(phone, true);
   await holdUntilVisible(phone);
   await captureState(phone, 'alert-connecting', 'panic-connecting');
 });

@@ -42,6 +42,7 @@ export function EndedAlertView({ alert, kind, onDone }: EndedAlertViewProps): Re
   const falseAlarmDraft = createFalseAlarmDraft(useRuntime());
   const isLinkDown = useAppSelector((state) => state.alerts.isLinkDown);
   const { testID, icon, tone } = ENDING_STYLES[kind];
+  const isClosedByDispatcher = kind === 'closed' || kind === 'notFound';
   const isConfirmed = isEndingConfirmed(alert);
   const hasServerContacts = (alert.serverAlert?.contacts.length ?? 0) > 0;
   const isServerSmsMissing = isConfirmed ? alert.hasOpenedFallbackSms && !hasServerContacts : isLinkDown;
@@ -54,9 +55,7 @@ export function EndedAlertView({ alert, kind, onDone }: EndedAlertViewProps): Re
       hasBackButton={false}
       footer={
         <>
-          {(kind === 'closed' || kind === 'notFound') && (
-            <EmergencyCall variant={kind === 'notFound' ? 'solid' : 'outline'} />
-          )}
+          {isClosedByDispatcher && <EmergencyCall variant={kind === 'notFound' ? 'solid' : 'outline'} />}
           <Button testID="alert-done" label={t('actions.home')} onPress={onDone} />
         </>
       }
@@ -68,13 +67,15 @@ export function EndedAlertView({ alert, kind, onDone }: EndedAlertViewProps): Re
         />
       )}
       <ListCard>
-        <StatusRow
-          testID={isConfirmed ? 'ending-confirmed' : 'ending-unconfirmed'}
-          icon={Siren}
-          status={isConfirmed ? 'confirmed' : 'waiting'}
-          title={t(isConfirmed ? 'ending.confirmed' : 'ending.unconfirmed')}
-          subtitle={isConfirmed ? undefined : t('ending.unconfirmedDetail')}
-        />
+        {!isClosedByDispatcher && (
+          <StatusRow
+            testID={isConfirmed ? 'ending-confirmed' : 'ending-unconfirmed'}
+            icon={Siren}
+            status={isConfirmed ? 'confirmed' : 'waiting'}
+            title={t(isConfirmed ? 'ending.confirmed' : 'ending.unconfirmed')}
+            subtitle={isConfirmed ? undefined : t('ending.unconfirmedDetail')}
+          />
+        )}
         {isConfirmed && hasServerContacts && (
           <StatusRow
             testID="ending-contacts"

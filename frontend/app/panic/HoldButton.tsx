@@ -14,7 +14,7 @@ const RING_SIZE = 228;
 const COMPACT_RING_SIZE = 188;
 const RING_INSET = 19;
 /** A shaking finger may drift this far from the button without ending the hold. */
-const PRESS_RETENTION_OFFSET = 80;
+const PRESS_RETENTION_OFFSET = 120;
 
 const PALETTES = {
   panic: { idle: colors.panic, pressed: colors.error, shadow: 'rgba(220, 38, 38, 0.28)' },

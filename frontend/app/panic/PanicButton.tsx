@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -26,13 +26,19 @@ export function PanicButton(): ReactElement {
   const { t } = useTranslation('alerts');
   const navigation = useAppNavigation();
   const { haptics } = useAdapters().platform;
-  const hasOpenAlert = useOpenAlert() !== null;
+  const openAlertId = useOpenAlert()?.id;
+  const hasOpenAlert = openAlertId !== undefined;
   const contactCount = useAppSelector((state) => selectAlertContacts(state).length);
   const missingPermission = useMissingPermission();
-  const hold = usePanicHold(() => {
-    haptics.play('heavy');
-    navigation.navigate('PanicActive');
-  });
+  const hold = usePanicHold(() => haptics.play('heavy'));
+
+  // Shows each alert that opens while Home is on top: from the hold, or from an expired timer.
+  const shownAlertId = useRef(openAlertId);
+  useEffect(() => {
+    if (openAlertId === shownAlertId.current) return;
+    shownAlertId.current = openAlertId;
+    if (openAlertId && navigation.isFocused()) navigation.navigate('PanicActive');
+  }, [openAlertId, navigation]);
 
   const symbol = (
     <Text variant="display" color="textInverse" maxFontSizeMultiplier={1} style={styles.symbol}>

@@ -35,6 +35,8 @@ function Arc({
     size,
     strokeWidth: STROKE_WIDTH,
     colors: color,
+    // The library names the direction in which the arc shrinks. Its path then runs clockwise.
+    rotation: 'counterclockwise',
     isPlaying,
   });
   const elapsedFraction = elapsedTime / durationSeconds;

@@ -1,4 +1,4 @@
-import { startServerRefresh } from '../alerts/server-refresh';
+import { createRefresh, startServerRefresh, watchSignOut } from '../alerts/server-refresh';
 import { logError } from '../runtime/log-error';
 import type { StartFeature } from '../runtime/runtime';
 import { watchStore } from '../store/watch-store';
@@ -26,14 +26,13 @@ export const startCheckIn: StartFeature = (runtime) => {
 
   const stopFunctions = [
     () => clearInterval(deadlineTimer),
-    startServerRefresh(runtime, 'Refreshing the check-in timer', () => service.refreshTimer()),
+    startServerRefresh(
+      runtime,
+      createRefresh(runtime, 'Refreshing the check-in timer', () => service.refreshTimer()),
+    ),
     adapters.alerts.location.subscribe((fix) => service.receiveTrackedFix(fix).catch(logFailure)),
     // The timer keeps running on the server, and a sign-in to the same account shows it again.
-    watchStore(
-      store,
-      (state) => state.account.phone === null,
-      (isSignedOut) => isSignedOut && store.dispatch(timerCleared()),
-    ),
+    watchSignOut(store, () => store.dispatch(timerCleared())),
     watchStore(
       store,
       (state) => state.checkIn.timer,

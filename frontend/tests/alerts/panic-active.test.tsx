@@ -130,7 +130,7 @@ describe("I'm safe", () => {
     expect(screen.getByTestId('alert-safe')).toHaveTextContent(
       [
         'Your alert has ended',
-        'We are glad you are safe. Take the time you need.',
+        'We are glad you are safe.',
         'The control room knows',
         'Your contacts will get an SMS',
         'Location sharing has stopped',

@@ -6,6 +6,7 @@ import { createFallbackDrafts } from '../../src/alerts/sms-drafts';
 import { createLocalAlert } from '../../src/alerts/state';
 import { contactRemoved } from '../../src/contacts/slice';
 import { LANGUAGES } from '../../src/i18n/languages';
+import { FakeHttpApi } from '../fakes/http-api';
 import { createTestRuntime } from '../support/runtime';
 import { addContacts, LERATO, setUpAlertTests, SIPHO } from './support';
 
@@ -108,4 +109,13 @@ describe('with a secret location', () => {
     expect(decodeCode(controlRoomDraft?.body)[0]).toBe(0x12);
     expect(otherDrafts).toEqual([CONTACT_DRAFT]);
   });
+});
+
+it('adopts the secret location of a restored account', async () => {
+  const api = new FakeHttpApi()
+    .on('GET /alerts/configuration', () => ({ body: { controlRoomPhone: '+27115550100', inboundSms: null } }))
+    .on('GET /alerts/preferences', () => ({ body: { isLocationSecret: true } }));
+  const { runtime } = await createTestRuntime({ api, prepare: addContacts });
+  await jest.advanceTimersByTimeAsync(0);
+  expect(createFallbackDrafts(runtime, createAlert())[0]?.body).not.toContain('maps');
 });
