@@ -22,6 +22,8 @@ export interface CameraProps {
   onError: (error: Error) => void;
 }
 
+export const AUDIO_BITS_PER_SECOND = 64_000;
+
 export interface AudioRecording {
   stop(): Promise<LocalFile>;
 }

@@ -2,8 +2,8 @@ import { Zip, ZipDeflate } from 'fflate';
 
 import { encodeUtf8 } from '../crypto/bytes';
 
-/** fflate writes no ZIP64 records, and some readers treat 32-bit offsets as signed. */
-export const MAX_ZIP_CONTENT_BYTES = 2000 * 1024 * 1024;
+/** fflate writes no ZIP64 records, so an archive must stay under 4 GiB. */
+export const MAX_ZIP_CONTENT_BYTES = 3 * 1024 ** 3;
 const MAX_ZIP_SIZE_BYTES = 2 ** 32 - 1;
 const MAX_FILE_STEM_LENGTH = 48;
 

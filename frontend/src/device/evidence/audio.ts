@@ -1,0 +1,75 @@
+import { AudioModule, createAudioPlayer, RecordingPresets, setAudioModeAsync } from 'expo-audio';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+
+import {
+  AUDIO_BITS_PER_SECOND,
+  type AudioPlayer,
+  type AudioRecorder,
+  type PlaybackStatus,
+} from '../../adapters/evidence';
+
+const KEEP_AWAKE_TAG = 'evidence-audio';
+const STATUS_INTERVAL_MS = 250;
+const RECORDING_OPTIONS = {
+  ...RecordingPresets.HIGH_QUALITY,
+  numberOfChannels: 1,
+  bitRate: AUDIO_BITS_PER_SECOND,
+};
+
+export const audioRecorder: AudioRecorder = {
+  async startRecording() {
+    await setAudioModeAsync({ allowsRecording: true, playsInSilentMode: true });
+    const recorder = new AudioModule.AudioRecorder(RECORDING_OPTIONS);
+    try {
+      // Only this call, not the constructor, applies the options under `ios` and `android`.
+      await recorder.prepareToRecordAsync(RECORDING_OPTIONS);
+      await activateKeepAwakeAsync(KEEP_AWAKE_TAG);
+      recorder.record();
+    } catch (error) {
+      recorder.release();
+      throw error;
+    }
+    return {
+      async stop() {
+        const { uri } = recorder;
+        try {
+          await recorder.stop();
+        } finally {
+          recorder.release();
+          await deactivateKeepAwake(KEEP_AWAKE_TAG);
+        }
+        if (!uri) throw new Error('the recorder has no uri');
+        return { uri, fileName: 'recording.m4a', mimeType: 'audio/mp4' };
+      },
+    };
+  },
+};
+
+export function createDeviceAudioPlayer(
+  uri: string,
+  onStatus: (status: PlaybackStatus) => void,
+): AudioPlayer {
+  const player = createAudioPlayer(
+    { uri },
+    { updateInterval: STATUS_INTERVAL_MS, allowsExternalPlayback: false },
+  );
+  const subscription = player.addListener('playbackStatusUpdate', (status) =>
+    onStatus({
+      isPlaying: status.playing && !status.didJustFinish,
+      positionMs: status.currentTime * 1000,
+      durationMs: status.duration * 1000,
+      hasFailed: Boolean(status.error),
+    }),
+  );
+  return {
+    play: () => player.play(),
+    pause: () => player.pause(),
+    seek: (positionMs) => player.seekTo(positionMs / 1000),
+    release() {
+      subscription.remove();
+      player.pause();
+      player.remove();
+      player.release();
+    },
+  };
+}

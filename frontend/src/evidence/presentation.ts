@@ -1,0 +1,9 @@
+import type { TFunction } from 'i18next';
+
+import type { EvidenceItem } from '../vault/evidence/types';
+
+export function getEvidenceTitle(item: EvidenceItem, t: TFunction<'evidence'>): string {
+  if (item.title !== '') return item.title;
+  if (item.source === 'panic') return t(item.type === 'audio' ? 'panic.recording' : 'panic.timeline');
+  return item.origin === 'imported' ? item.fileName : t(`types.${item.type}`);
+}
