@@ -1,27 +1,34 @@
 """What a message needs: its intent, the guides that answer it, and whether it is a crisis."""
 
 from collections.abc import Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
 from nawe.chat.content import load_guide_texts
-from nawe.chat.crisis import CrisisKind, detect_crisis
-from nawe.chat.lexicon import load_lexicon
+from nawe.chat.crisis import CrisisKind, classify_crisis, match_crisis_rules
+from nawe.chat.message import Message
 from nawe.chat.ranking import RankedGuide, rank_guides
-from nawe.chat.words import split_words
 from nawe.languages import Language
 from nawe.providers.assistant import Intent
 
 SELF_HARM_GUIDE_ID = "suicidal-thoughts"
 DANGER_GUIDE_ID = "safety-planning"
 DISTRESS_GUIDE_ID = "coping-with-trauma"
+HIGH_RISK_GUIDE_IDS = frozenset({DANGER_GUIDE_ID, DISTRESS_GUIDE_ID, "what-is-abuse"})
+
+CRISIS_THRESHOLD = 0.5
+HIGH_RISK_CRISIS_THRESHOLD = 0.3
+UNEXPLAINED_CRISIS_THRESHOLD = 0.2
 
 MAX_GUIDE_COUNT = 3
-MIN_SECONDARY_SCORE = 6
-SELF_CONTAINED_SCORE = 7
-NEW_TOPIC_SCORE = 5
+MIN_SECONDARY_SCORE = 8
+SELF_CONTAINED_SCORE = 8
+NEW_TOPIC_SCORE = 6
 MAX_CONTEXT_MESSAGE_COUNT = 3
 MAX_FOLLOW_UP_WORD_COUNT = 10
 MAX_ELABORATION_WORD_COUNT = 4
+MAX_COURTESY_WORD_COUNT = 6
+# "Help" with nothing else may be all that she had time to type.
+MAX_PLEA_WORD_COUNT = 2
 
 # Each names a detail that a follow-up can ask for and that a guide's passage can contain.
 DETAIL_CONCEPTS = frozenset({"cost", "documents", "deadline", "location"})
@@ -34,17 +41,7 @@ class Analysis:
     guide_ids: tuple[str, ...] = ()
     passages: tuple[str, ...] = ()
     is_crisis: bool = False
-
-
-@dataclass(frozen=True)
-class _Message:
-    words: list[str]
-    concepts: frozenset[str]
-
-
-def _parse_message(text: str) -> _Message:
-    words = split_words(text)
-    return _Message(words, load_lexicon().find_concepts(words))
+    is_confident: bool = True
 
 
 def _select_guide_ids(ranking: Sequence[RankedGuide]) -> tuple[str, ...]:
@@ -61,16 +58,16 @@ def _find_topic(earlier_texts: Sequence[str], language: Language) -> tuple[str, 
     concepts: frozenset[str] = frozenset()
     topic = None
     for text in reversed(earlier_texts[-MAX_CONTEXT_MESSAGE_COUNT:]):
-        message = _parse_message(text)
+        message = Message(text)
         concepts |= message.concepts
-        if ranking := rank_guides(message.words, message.concepts, language):
+        if ranking := rank_guides(message, language):
             topic = (ranking[0].id, concepts)
             if ranking[0].score >= NEW_TOPIC_SCORE:
                 break
     return topic
 
 
-def _analyze_follow_up(message: _Message, guide_id: str, language: Language) -> Analysis | None:
+def _analyze_follow_up(message: Message, guide_id: str, language: Language) -> Analysis | None:
     """Return the part of the guide that `message` asks for, or None if it is not a follow-up."""
     if len(message.words) > MAX_FOLLOW_UP_WORD_COUNT:
         return None
@@ -78,7 +75,7 @@ def _analyze_follow_up(message: _Message, guide_id: str, language: Language) -> 
         return Analysis(Intent.SETBACK, (guide_id,))
     if details := message.concepts & DETAIL_CONCEPTS:
         passages = load_guide_texts(language)[guide_id].passages
-        matches = tuple(passage for passage in passages if details & _parse_message(passage).concepts)
+        matches = tuple(passage for passage in passages if details & Message(passage).concepts)
         return Analysis(Intent.QUESTION, (guide_id,), matches)
     if "elaboration" in message.concepts and len(message.words) <= MAX_ELABORATION_WORD_COUNT:
         return Analysis(Intent.QUESTION, (guide_id,))
@@ -87,54 +84,90 @@ def _analyze_follow_up(message: _Message, guide_id: str, language: Language) -> 
 
 def _classify_intent(concepts: frozenset[str], guide_ids: Sequence[str]) -> Intent:
     if not guide_ids:
-        if "thanks" in concepts:
-            return Intent.THANKS
-        return Intent.GREETING if "greeting" in concepts else Intent.UNMATCHED
+        return Intent.UNMATCHED
     if guide_ids[0] == DISTRESS_GUIDE_ID:
         return Intent.DISTRESS
     return Intent.DISCLOSURE if "self_victim" in concepts else Intent.QUESTION
 
 
-def _analyze_topic(message: _Message, earlier_texts: Sequence[str], language: Language) -> Analysis:
-    ranking = rank_guides(message.words, message.concepts, language)
+def _analyze_topic(message: Message, earlier_texts: Sequence[str], language: Language) -> Analysis:
+    ranking = rank_guides(message, language)
     own_score = _get_top_score(ranking)
-    is_courtesy = not ranking and bool(message.concepts & {"greeting", "thanks"})
-    needs_context = own_score < SELF_CONTAINED_SCORE and not is_courtesy
-    if needs_context and (topic := _find_topic(earlier_texts, language)):
+    is_short = len(message.words) <= MAX_COURTESY_WORD_COUNT
+    has_no_topic = not ranking or (is_short and own_score < NEW_TOPIC_SCORE)
+    if has_no_topic and message.concepts & {"greeting", "thanks"}:
+        return Analysis(
+            Intent.THANKS if "thanks" in message.concepts else Intent.GREETING, is_confident=False
+        )
+    if own_score < SELF_CONTAINED_SCORE and (topic := _find_topic(earlier_texts, language)):
         topic_guide_id, context_concepts = topic
-        ranking = rank_guides(message.words, message.concepts, language, context_concepts)
+        ranking = rank_guides(message, language, context_concepts)
         is_same_topic = _get_top_score(ranking) < NEW_TOPIC_SCORE or ranking[0].id == topic_guide_id
         if is_same_topic and (follow_up := _analyze_follow_up(message, topic_guide_id, language)):
             return follow_up
     guide_ids = _select_guide_ids(ranking)
-    return Analysis(_classify_intent(message.concepts, guide_ids), guide_ids)
+    return Analysis(
+        _classify_intent(message.concepts, guide_ids),
+        guide_ids,
+        is_confident=_get_top_score(ranking) >= NEW_TOPIC_SCORE,
+    )
 
 
-def _analyze_danger(guide_ids: tuple[str, ...], language: Language) -> Analysis:
+def _analyze_crisis(kind: CrisisKind, analysis: Analysis, language: Language) -> Analysis:
+    if kind is CrisisKind.SELF_HARM:
+        guide_ids = tuple(dict.fromkeys((SELF_HARM_GUIDE_ID, *analysis.guide_ids)))
+        return Analysis(Intent.QUESTION, guide_ids[:MAX_GUIDE_COUNT], is_crisis=True)
+    guide_ids = analysis.guide_ids or (DANGER_GUIDE_ID,)
     # Advice on planning ahead is linked but not quoted to someone who is in danger now.
     guide = load_guide_texts(language)[guide_ids[0]]
     passages = () if guide_ids[0] == DANGER_GUIDE_ID else (guide.summary,)
     return Analysis(Intent.DANGER, guide_ids, passages, is_crisis=True)
 
 
+def _detect_crisis(message: Message, analysis: Analysis) -> CrisisKind | None:
+    if kind := match_crisis_rules(message):
+        return kind
+    if analysis.guide_ids[:1] == (SELF_HARM_GUIDE_ID,):
+        return CrisisKind.SELF_HARM
+    if "plea" in message.concepts and len(message.words) <= MAX_PLEA_WORD_COUNT:
+        return CrisisKind.DANGER
+    return None
+
+
+def _choose_crisis_threshold(analysis: Analysis) -> float:
+    """The better a guide explains a message, the more the classifier must show to call it a crisis."""
+    if not analysis.is_confident:
+        return UNEXPLAINED_CRISIS_THRESHOLD
+    return HIGH_RISK_CRISIS_THRESHOLD if analysis.guide_ids[0] in HIGH_RISK_GUIDE_IDS else CRISIS_THRESHOLD
+
+
+def _analyze_suspected_crisis(kind: CrisisKind, analysis: Analysis, language: Language) -> Analysis:
+    """The classifier is often wrong, so it expands the banner but keeps an answer that was found."""
+    if not analysis.is_confident:
+        return _analyze_crisis(kind, Analysis(Intent.UNMATCHED), language)
+    extra_ids = (SELF_HARM_GUIDE_ID,) if kind is CrisisKind.SELF_HARM else ()
+    return replace(analysis, guide_ids=tuple(dict.fromkeys(analysis.guide_ids + extra_ids)), is_crisis=True)
+
+
 def analyze_message(text: str, language: Language, earlier_texts: Sequence[str] = ()) -> Analysis:
     """`earlier_texts` are the user's own previous messages, oldest first."""
-    message = _parse_message(text)
+    message = Message(text)
     analysis = _analyze_topic(message, earlier_texts, language)
-    crisis_kinds = detect_crisis(message.concepts)
-    if CrisisKind.DANGER in crisis_kinds and CrisisKind.SELF_HARM not in crisis_kinds:
-        return _analyze_danger(analysis.guide_ids or (DANGER_GUIDE_ID,), language)
-    if crisis_kinds or analysis.guide_ids[:1] == (SELF_HARM_GUIDE_ID,):
-        guide_ids = tuple(dict.fromkeys((SELF_HARM_GUIDE_ID, *analysis.guide_ids)))[:MAX_GUIDE_COUNT]
-        return Analysis(Intent.QUESTION, guide_ids, is_crisis=True)
+    if kind := _detect_crisis(message, analysis):
+        return _analyze_crisis(kind, analysis, language)
+    is_courtesy = (
+        analysis.intent in {Intent.GREETING, Intent.THANKS} and len(message.words) <= MAX_COURTESY_WORD_COUNT
+    )
+    if not is_courtesy and (kind := classify_crisis(message, _choose_crisis_threshold(analysis))):
+        return _analyze_suspected_crisis(kind, analysis, language)
     return analysis
 
 
 def mentions_crisis(text: str) -> bool:
-    return bool(detect_crisis(_parse_message(text).concepts))
+    return match_crisis_rules(Message(text)) is not None
 
 
 def load_indexes() -> None:
     """Build every index at start-up, so that no request waits for one."""
     for language in Language:
-        analyze_message("", language)
+        analyze_message("start", language)

@@ -5,7 +5,7 @@ from collections import Counter
 from functools import cache
 
 from nawe.chat.content import load_fixed_replies, load_guide_texts
-from nawe.chat.similarity import list_ngrams
+from nawe.chat.message import list_ngrams
 from nawe.chat.words import split_words
 from nawe.languages import Language
 

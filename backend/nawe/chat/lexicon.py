@@ -12,6 +12,8 @@ from nawe.languages import Language
 
 GAP_MARKER = ".."
 MAX_GAP_WORD_COUNT = 4
+# Lists correctly spelled words that would otherwise pass for a misspelled stem.
+NEUTRAL_CONCEPT = "ordinary"
 
 
 @dataclass(frozen=True)
@@ -69,13 +71,14 @@ class Lexicon:
     def find_concepts(self, words: Sequence[str]) -> frozenset[str]:
         stems_by_distinct_word = {word: self._stem_index.find_stems(word) for word in set(words)}
         stems_by_word = [stems_by_distinct_word[word] for word in words]
-        return frozenset(
+        concepts = frozenset(
             term.concept
             for index, stems in enumerate(stems_by_word)
             for stem in stems
             for term in self._terms_by_first_stem.get(stem, ())
             if _match_slots(term.slots[1:], stems_by_word, index + 1)
         )
+        return concepts - {NEUTRAL_CONCEPT}
 
 
 @cache

@@ -1,21 +1,19 @@
-"""Ranking of guides by concept rules first and text similarity second."""
+"""Ranking of guides by concept rules and by similarity to their text and examples."""
 
 from collections import defaultdict
-from collections.abc import Sequence
 from dataclasses import dataclass
 from functools import cache
 
 from nawe.chat.content import read_content
+from nawe.chat.message import Message
 from nawe.chat.rules import ConceptRule, parse_rule
-from nawe.chat.similarity import load_guide_similarity_index
+from nawe.chat.similarity import load_concept_index, load_text_index
 from nawe.languages import Language
 
 SECONDARY_RULE_FACTOR = 0.03
-SIMILARITY_WEIGHT = 8
-# Without a rule, similarity alone must reach MIN_SCORE / UNSUPPORTED_SIMILARITY_WEIGHT.
-UNSUPPORTED_SIMILARITY_WEIGHT = 18
-MAX_UNSUPPORTED_SCORE = 5
-MIN_SCORE = 3.2
+TEXT_SIMILARITY_WEIGHT = 20
+CONCEPT_SIMILARITY_WEIGHT = 8
+MIN_SCORE = 2.6
 
 
 @dataclass(frozen=True)
@@ -34,9 +32,18 @@ def _load_guide_rules() -> list[tuple[str, ConceptRule, float]]:
     ]
 
 
+def _compute_text_similarities(message: Message, language: Language) -> dict[str, float]:
+    """Compare with English too, which people mix into every other language."""
+    features = message.text_features
+    similarities = load_text_index(language).compute_similarities(features)
+    if language is not Language.ENGLISH:
+        for guide_id, similarity in load_text_index(Language.ENGLISH).compute_similarities(features).items():
+            similarities[guide_id] = max(similarity, similarities.get(guide_id, 0))
+    return similarities
+
+
 def rank_guides(
-    words: Sequence[str],
-    concepts: frozenset[str],
+    message: Message,
     language: Language,
     context_concepts: frozenset[str] = frozenset(),
 ) -> list[RankedGuide]:
@@ -44,20 +51,18 @@ def rank_guides(
 
     `context_concepts`, from earlier turns, can complete a rule but cannot satisfy one alone.
     """
-    all_concepts = concepts | context_concepts
+    all_concepts = message.concepts | context_concepts
     weights_by_guide: dict[str, list[float]] = defaultdict(list)
     for guide_id, rule, weight in _load_guide_rules():
-        if rule.is_satisfied_by(all_concepts) and rule.requires_any(concepts):
+        if rule.is_satisfied_by(all_concepts) and rule.requires_any(message.concepts):
             weights_by_guide[guide_id].append(weight)
 
-    similarities = load_guide_similarity_index(language).compute_similarities(words)
-    scores = {
-        guide_id: min(UNSUPPORTED_SIMILARITY_WEIGHT * similarity, MAX_UNSUPPORTED_SCORE)
-        for guide_id, similarity in similarities.items()
-    }
+    scores: dict[str, float] = defaultdict(float)
     for guide_id, weights in weights_by_guide.items():
-        rule_score = max(weights) + SECONDARY_RULE_FACTOR * (sum(weights) - max(weights))
-        score = rule_score + SIMILARITY_WEIGHT * similarities.get(guide_id, 0)
-        scores[guide_id] = max(score, scores.get(guide_id, 0))
+        scores[guide_id] = max(weights) + SECONDARY_RULE_FACTOR * (sum(weights) - max(weights))
+    for guide_id, similarity in _compute_text_similarities(message, language).items():
+        scores[guide_id] += TEXT_SIMILARITY_WEIGHT * similarity
+    for guide_id, similarity in load_concept_index().compute_similarities(message.concept_features).items():
+        scores[guide_id] += CONCEPT_SIMILARITY_WEIGHT * similarity
     ranking = [RankedGuide(guide_id, score) for guide_id, score in scores.items() if score >= MIN_SCORE]
     return sorted(ranking, key=lambda guide: (-guide.score, guide.id))

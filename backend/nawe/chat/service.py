@@ -6,7 +6,7 @@ from http import HTTPStatus
 import structlog
 from sqlalchemy.exc import SQLAlchemyError
 
-from nawe.chat.analysis import SELF_HARM_GUIDE_ID, Analysis, analyze_message, mentions_crisis
+from nawe.chat.analysis import DANGER_GUIDE_ID, SELF_HARM_GUIDE_ID, Analysis, analyze_message, mentions_crisis
 from nawe.chat.content import load_guide_metadata, load_guide_texts
 from nawe.chat.guide_assistant import compose_guide_reply
 from nawe.chat.masking import mask_identifiers
@@ -17,6 +17,7 @@ from nawe.errors import ApiError
 from nawe.providers.assistant import AssistantError, AssistantReply, AssistantRequest, AssistantTurn, Intent
 from nawe.rate_limits import RateLimit
 from nawe.runtime import Runtime
+from nawe.service_directory.enums import ServiceCategory
 from nawe.service_directory.geo import Point
 from nawe.service_directory.schemas import ServicePoint
 
@@ -44,6 +45,9 @@ async def _find_referrals(
     if analysis.intent in {Intent.GREETING, Intent.THANKS}:
         return []
     guide = load_guide_metadata()[analysis.guide_ids[0]] if analysis.guide_ids else None
+    if guide and analysis.intent is Intent.DANGER and analysis.guide_ids[0] == DANGER_GUIDE_ID:
+        # A shelter's address is secret, so it is nowhere to run to.
+        guide = guide.model_copy(update={"service_filter": ServiceCategory.POLICE})
     point = None if chat.lat is None or chat.lng is None else Point(chat.lat, chat.lng)
     try:
         async with asyncio.timeout(REFERRAL_TIMEOUT_SECONDS), runtime.sessions() as db:

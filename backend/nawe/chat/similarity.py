@@ -1,55 +1,58 @@
-"""TF-IDF cosine similarity on character n-grams, which survives affixes and misspellings."""
+"""TF-IDF cosine similarity between a message and each guide, by wording and by concepts."""
 
 import math
 from collections import Counter, defaultdict
-from collections.abc import Iterable, Mapping, Sequence
+from collections.abc import Iterable, Mapping
 from functools import cache
 
 from nawe.chat.content import load_guide_texts
-from nawe.chat.words import split_words
+from nawe.chat.message import Message, load_examples
 from nawe.languages import Language
 
-NGRAM_LENGTH = 4
-HEADING_REPEAT_COUNT = 3
-
-
-def list_ngrams(words: Iterable[str]) -> list[str]:
-    padded_words = [f" {word} " for word in words]
-    return [
-        word[start : start + NGRAM_LENGTH]
-        for word in padded_words
-        for start in range(max(1, len(word) - NGRAM_LENGTH + 1))
-    ]
+EXAMPLE_REPEAT_COUNT = 3
 
 
 class SimilarityIndex:
-    def __init__(self, words_by_document: Mapping[str, Sequence[str]]) -> None:
-        counts_by_document = {key: Counter(list_ngrams(words)) for key, words in words_by_document.items()}
-        frequencies = Counter(ngram for counts in counts_by_document.values() for ngram in counts)
+    def __init__(self, features_by_document: Mapping[str, Iterable[str]]) -> None:
+        counts_by_document = {key: Counter(features) for key, features in features_by_document.items()}
+        frequencies = Counter(feature for counts in counts_by_document.values() for feature in counts)
         self._max_idf = math.log(len(counts_by_document))
-        self._idf = {ngram: self._max_idf - math.log(frequency) for ngram, frequency in frequencies.items()}
+        self._idf = {feature: self._max_idf - math.log(count) for feature, count in frequencies.items()}
         self._postings: dict[str, list[tuple[str, float]]] = defaultdict(list)
         for key, counts in counts_by_document.items():
-            weights = {ngram: (1 + math.log(count)) * self._idf[ngram] for ngram, count in counts.items()}
+            weights = {
+                feature: (1 + math.log(count)) * self._idf[feature] for feature, count in counts.items()
+            }
             norm = math.hypot(*weights.values())
-            for ngram, weight in weights.items():
-                self._postings[ngram].append((key, weight * self._idf[ngram] / norm))
+            for feature, weight in weights.items():
+                self._postings[feature].append((key, weight * self._idf[feature] / norm))
 
-    def compute_similarities(self, words: Sequence[str]) -> dict[str, float]:
-        ngrams = set(list_ngrams(words))
-        norm = math.hypot(*(self._idf.get(ngram, self._max_idf) for ngram in ngrams)) or 1
+    def compute_similarities(self, features: Iterable[str]) -> dict[str, float]:
+        distinct_features = sorted(set(features))
+        norm = math.hypot(*(self._idf.get(feature, self._max_idf) for feature in distinct_features)) or 1
         products: dict[str, float] = defaultdict(float)
-        for ngram in ngrams:
-            for key, weight in self._postings.get(ngram, ()):
+        for feature in distinct_features:
+            for key, weight in self._postings.get(feature, ()):
                 products[key] += weight
         return {key: product / norm for key, product in products.items()}
 
 
 @cache
-def load_guide_similarity_index(language: Language) -> SimilarityIndex:
-    return SimilarityIndex(
-        {
-            guide_id: split_words(f"{guide.title} {guide.question} " * HEADING_REPEAT_COUNT + guide.full_text)
-            for guide_id, guide in load_guide_texts(language).items()
-        }
-    )
+def load_text_index(language: Language) -> SimilarityIndex:
+    features_by_guide = {}
+    for guide_id, guide in load_guide_texts(language).items():
+        examples = [Message(guide.question), *load_examples(language).guides.get(guide_id, [])]
+        messages = [Message(guide.full_text), *examples * EXAMPLE_REPEAT_COUNT]
+        features_by_guide[guide_id] = [feature for message in messages for feature in message.text_features]
+    return SimilarityIndex(features_by_guide)
+
+
+@cache
+def load_concept_index() -> SimilarityIndex:
+    features_by_guide: dict[str, list[str]] = defaultdict(list)
+    for language in Language:
+        for guide_id, messages in load_examples(language).guides.items():
+            features_by_guide[guide_id] += [
+                feature for message in messages for feature in message.concept_features
+            ]
+    return SimilarityIndex(features_by_guide)

@@ -12,7 +12,7 @@ from nawe.chat.words import expand_abbreviation, list_spelling_variants
 
 KEY_LENGTH = 3
 MIN_FUZZY_LENGTH = 5
-MIN_SUBSTITUTION_LENGTH = 6
+MIN_SUBSTITUTION_LENGTH = 8
 MIN_FUZZY_INFIX_LENGTH = 7
 MIN_TWO_ERROR_LENGTH = 10
 
@@ -31,6 +31,10 @@ def _count_letters(stem: str) -> int:
     return len(stem.strip("^$"))
 
 
+def _has_long_stem(stems: Iterable[str]) -> bool:
+    return any(_count_letters(stem) >= MIN_FUZZY_LENGTH for stem in stems)
+
+
 def _is_misspelling(stem: str, fragment: str) -> bool:
     letter_count = _count_letters(stem)
     max_distance = 2 if letter_count >= MIN_TWO_ERROR_LENGTH else 1
@@ -40,7 +44,10 @@ def _is_misspelling(stem: str, fragment: str) -> bool:
         return False
     if stem.endswith("$") and not fragment.endswith("$"):
         return False
-    # One different letter in a short word is usually another word: "raped" and "rated".
+    # A stem without its first or last letter is usually part of another word: "ngishis" and "ngishiya".
+    if fragment in stem:
+        return False
+    # So is a short stem with one different letter: "raped" and "rated".
     is_substitution = len(stem) == len(fragment) and sorted(stem) != sorted(fragment)
     return letter_count >= MIN_SUBSTITUTION_LENGTH or not is_substitution
 
@@ -64,11 +71,11 @@ class StemIndex:
         stems = self._find_exact_stems(word)
         if expansion := expand_abbreviation(word):
             return stems | self._find_exact_stems(expansion)
-        if word in self._known_words or f"^{word}$" in stems:
+        if word in self._known_words or f"^{word}$" in stems or _has_long_stem(stems):
             return stems
         for variant in list_spelling_variants(word):
             stems |= self._find_exact_stems(variant)
-        if len(word) < MIN_FUZZY_LENGTH or any(_count_letters(stem) >= MIN_FUZZY_LENGTH for stem in stems):
+        if len(word) < MIN_FUZZY_LENGTH or _has_long_stem(stems):
             return stems
         return stems | self._find_misspelled_stems(word)
 

@@ -10,6 +10,7 @@ import type { Guide } from '../../src/guides/guides';
 /** Sources are text, not links: opening one would use data and leave a trace in the browser's history. */
 export function GuideSources({ guide }: { guide: Guide }): ReactElement {
   const { t } = useTranslation('guides');
+  const { t: tCommon } = useTranslation();
   const { formatDate } = useFormatters();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   return (
@@ -35,6 +36,12 @@ export function GuideSources({ guide }: { guide: Guide }): ReactElement {
             {source}
           </Text>
         ))}
+        <Button
+          testID="guide-sources-done"
+          variant="secondary"
+          label={tCommon('actions.close')}
+          onPress={() => setIsSheetVisible(false)}
+        />
       </Sheet>
     </>
   );
