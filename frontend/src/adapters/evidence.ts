@@ -1,4 +1,4 @@
-import type { ComponentType, Ref } from 'react';
+import type { ComponentType, ReactElement, Ref } from 'react';
 
 export interface LocalFile {
   uri: string;
@@ -47,7 +47,7 @@ export interface MediaViewProps {
 
 export interface ImageViewerProps {
   uri: string;
-  Header: ComponentType;
+  Header: () => ReactElement;
   onClose: () => void;
 }
 
