@@ -6,7 +6,6 @@ from contextlib import asynccontextmanager
 from functools import partial
 
 from fastapi import FastAPI
-from sqlalchemy.ext.asyncio import async_sessionmaker
 
 from nawe.alerts.escalation import escalate_unattended_alerts
 from nawe.alerts.pipeline import AlertPipeline
@@ -23,7 +22,7 @@ PIPELINE_CONNECTION_COUNT = 3
 @asynccontextmanager
 async def lifespan(app: FastAPI, runtime: Runtime) -> AsyncIterator[None]:
     engine = create_database_engine(runtime.settings.database_url, PIPELINE_CONNECTION_COUNT)
-    pipeline = AlertPipeline(runtime, async_sessionmaker(engine, expire_on_commit=False))
+    pipeline = AlertPipeline(runtime, engine)
     app.state.alert_pipeline = pipeline
     pipeline_task = asyncio.create_task(pipeline.run())
     try:

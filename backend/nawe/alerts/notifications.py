@@ -40,9 +40,12 @@ async def publish_notification(runtime: Runtime, notification: Notification) -> 
 
 
 def notify_after_commit(runtime: Runtime, db: AsyncSession, alert_ids: Iterable[UUID]) -> None:
-    runtime.run_after_commit(
-        db, partial(publish_notification, runtime, Notification(alert_ids=set(alert_ids)))
-    )
+    """Calls within one transaction share one notification."""
+    key = (CHANNEL_NAME, db.sync_session.get_transaction())
+    if key not in db.info:
+        db.info[key] = Notification()
+        runtime.run_after_commit(db, partial(publish_notification, runtime, db.info[key]))
+    db.info[key].alert_ids.update(alert_ids)
 
 
 async def receive_notifications(runtime: Runtime, handle: Callable[[Notification], None]) -> None:

@@ -5,7 +5,7 @@ from collections.abc import Sequence
 from typing import Annotated
 
 from fastapi import Depends
-from sqlalchemy.ext.asyncio import AsyncSession, async_sessionmaker
+from sqlalchemy.ext.asyncio import AsyncEngine, async_sessionmaker
 from starlette.requests import HTTPConnection
 
 from nawe.alerts.access import PhoneIdentity
@@ -23,10 +23,12 @@ from nawe.runtime import Runtime
 class AlertPipeline:
     """Each method returns only after the commit. Starts have their own queue, so audio never delays one."""
 
-    def __init__(self, runtime: Runtime, sessions: async_sessionmaker[AsyncSession]) -> None:
+    def __init__(self, runtime: Runtime, engine: AsyncEngine) -> None:
         self.runtime = runtime
-        self.hub = AlertHub(runtime, sessions)
-        self._sessions = sessions
+        # Autocommit saves each read the round trips of BEGIN and ROLLBACK.
+        read_engine = engine.execution_options(isolation_level="AUTOCOMMIT")
+        self.hub = AlertHub(runtime, async_sessionmaker(read_engine))
+        self._sessions = async_sessionmaker(engine, expire_on_commit=False)
         self._starts: Batcher[AlertStart, None] = Batcher(self._commit_starts)
         self._media: Batcher[MediaItem, None] = Batcher(self._commit_media)
 
