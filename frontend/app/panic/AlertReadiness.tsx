@@ -2,9 +2,10 @@ import BatteryWarning from 'lucide-react-native/icons/battery-warning';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { selectHasUnreachableContact } from '../../src/alerts/selectors';
+import { isUnreachable } from '../../src/alerts/contact-statuses';
 import { getAlertEngine } from '../../src/alerts/service';
 import { isHidden } from '../../src/alerts/state';
+import { useAlertContacts } from '../../src/alerts/use-alert-contacts';
 import { useBatteryOptimization } from '../../src/alerts/use-battery-optimization';
 import { Banner } from '../../src/components/Banner';
 import { useService } from '../../src/runtime/hooks';
@@ -39,7 +40,10 @@ function HiddenAlertNotice(): ReactElement | null {
 export function AlertReadiness(): ReactElement {
   const { t } = useTranslation('alerts');
   const navigation = useAppNavigation();
-  const hasUnreachableContact = useAppSelector(selectHasUnreachableContact);
+  const contactIds = useAlertContacts().map(({ id }) => id);
+  const hasUnreachableContact = useAppSelector((state) => state.alerts.contactStatuses).some(
+    ({ contactId, status }) => contactIds.includes(contactId) && isUnreachable(status),
+  );
   const isGuidanceDismissed = useAppSelector((state) => state.alerts.isBatteryGuidanceDismissed);
   const isBatteryOptimized = useBatteryOptimization();
 

@@ -14,6 +14,7 @@ import { EmergencyCall } from '../../src/components/EmergencyCall';
 import { ListCard } from '../../src/components/ListCard';
 import { Pill } from '../../src/components/Pill';
 import { Screen } from '../../src/components/Screen';
+import { useScreenSize } from '../../src/components/use-screen-size';
 import { useFormatters } from '../../src/formatting/use-formatters';
 import { useRuntime } from '../../src/runtime/hooks';
 import { ContactsRow, ControlRoomRow, isRecordingFinished, LocationRow, RecordingRow } from './AlertRows';
@@ -58,12 +59,36 @@ export function OpenAlertView({
 }: OpenAlertViewProps): ReactElement {
   const { t } = useTranslation('alerts');
   const { formatDuration } = useFormatters();
+  const { isShort, hasLargeText } = useScreenSize();
   const isPractice = practiceAction !== undefined;
   const phase = getAlertPhase(alert, isLinkDown);
   const isUnattended = UNATTENDED_PHASES.includes(phase);
   const cancelSeconds = Math.ceil(getCancelWindowRemainingMs(alert, now.monotonicTimeMs) / 1_000);
   const realStatusText = t(alert.serverAlert ? 'header.active' : 'header.pending');
   const statusText = isPractice ? t('practice.label') : realStatusText;
+  // On a short screen with large text the footer scrolls with the content, out of sight.
+  const areActionsFirst = isShort && hasLargeText;
+  const actions = (
+    <>
+      {practiceAction ?? <EmergencyCall variant={isUnattended ? 'solid' : 'outline'} />}
+      <ButtonRow>
+        {cancelSeconds > 0 && (
+          <Button
+            testID="cancel-alert"
+            variant="secondary"
+            label={t('actions.cancel', { seconds: cancelSeconds })}
+            onPress={onCancel}
+          />
+        )}
+        <Button
+          testID="declare-safe"
+          variant={isUnattended ? 'secondary' : 'primary'}
+          label={t('actions.safe')}
+          onPress={onSafe}
+        />
+      </ButtonRow>
+    </>
+  );
 
   return (
     <Screen
@@ -71,36 +96,18 @@ export function OpenAlertView({
       headerLeft={
         <Pill
           testID="alert-status"
+          maxFontSizeMultiplier={1.25}
           tone={isPractice ? 'warning' : 'danger'}
           icon={isPractice ? GraduationCap : Radio}
           label={`${statusText} · ${formatDuration(getAlertAgeMs(alert, now.wallTimeMs))}`}
         />
       }
-      footer={
-        <>
-          {practiceAction ?? <EmergencyCall variant={isUnattended ? 'solid' : 'outline'} />}
-          <ButtonRow>
-            {cancelSeconds > 0 && (
-              <Button
-                testID="cancel-alert"
-                variant="secondary"
-                label={t('actions.cancel', { seconds: cancelSeconds })}
-                onPress={onCancel}
-              />
-            )}
-            <Button
-              testID="declare-safe"
-              variant={isUnattended ? 'secondary' : 'primary'}
-              label={t('actions.safe')}
-              onPress={onSafe}
-            />
-          </ButtonRow>
-        </>
-      }
+      footer={areActionsFirst ? undefined : actions}
     >
       {isPractice && (
         <Banner testID="practice-banner" tone="warning" icon={GraduationCap} message={t('practice.banner')} />
       )}
+      {areActionsFirst && actions}
       <AlertSummary alert={alert} phase={phase} isPractice={isPractice} />
       {phase === 'offline' && <FallbackSmsButtons alert={alert} />}
       <ListCard>

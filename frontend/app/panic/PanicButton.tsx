@@ -2,13 +2,12 @@ import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { selectAlertContacts } from '../../src/alerts/selectors';
+import { useAlertContacts } from '../../src/alerts/use-alert-contacts';
 import { useOpenAlert } from '../../src/alerts/use-open-alert';
 import { usePanicHold } from '../../src/alerts/use-panic-hold';
 import { Text } from '../../src/components/Text';
 import { usePermission } from '../../src/permissions/use-permission';
 import { useAdapters } from '../../src/runtime/hooks';
-import { useAppSelector } from '../../src/store/hooks';
 import { spacing } from '../../src/theme';
 import { useAppNavigation } from '../navigation/hooks';
 import { HoldButton, RoundButton } from './HoldButton';
@@ -28,7 +27,7 @@ export function PanicButton(): ReactElement {
   const { haptics } = useAdapters().platform;
   const openAlertId = useOpenAlert()?.id;
   const hasOpenAlert = openAlertId !== undefined;
-  const contactCount = useAppSelector((state) => selectAlertContacts(state).length);
+  const contactCount = useAlertContacts().length;
   const missingPermission = useMissingPermission();
   const hold = usePanicHold(() => haptics.play('heavy'));
 

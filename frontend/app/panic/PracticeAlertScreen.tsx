@@ -4,13 +4,12 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { simulatePracticeAlert } from '../../src/alerts/practice-alert';
-import { selectAlertContacts } from '../../src/alerts/selectors';
+import { useAlertContacts } from '../../src/alerts/use-alert-contacts';
 import { useClockReading } from '../../src/alerts/use-clock-reading';
 import { Button } from '../../src/components/Button';
 import { Hero } from '../../src/components/Hero';
 import { Pill } from '../../src/components/Pill';
 import { Screen } from '../../src/components/Screen';
-import { useAppSelector } from '../../src/store/hooks';
 import { useAppNavigation } from '../navigation/hooks';
 import { OpenAlertView } from './OpenAlertView';
 import { PinStep } from './PinStep';
@@ -19,7 +18,7 @@ import { PracticeMessagesLink } from './PracticeMessagesLink';
 export function PracticeAlertScreen(): ReactElement {
   const { t } = useTranslation('alerts');
   const navigation = useAppNavigation();
-  const contactCount = useAppSelector((state) => selectAlertContacts(state).length);
+  const contactCount = useAlertContacts().length;
   // Practice needs no PIN, so it does not show the real names.
   const contactNames = Array.from({ length: contactCount }, (_, index) =>
     t('practice.contactName', { number: index + 1 }),
@@ -32,7 +31,14 @@ export function PracticeAlertScreen(): ReactElement {
   if (step === 'pin') {
     return (
       <PinStep
-        headerLeft={<Pill tone="warning" icon={GraduationCap} label={t('practice.label')} />}
+        headerLeft={
+          <Pill
+            maxFontSizeMultiplier={1.25}
+            tone="warning"
+            icon={GraduationCap}
+            label={t('practice.label')}
+          />
+        }
         subtitle={t('practice.banner')}
         onBack={() => setStep('alert')}
         onAccepted={() => setStep('done')}

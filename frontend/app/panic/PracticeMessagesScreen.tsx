@@ -6,6 +6,7 @@ import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { isUnreachable, refreshContactStatuses } from '../../src/alerts/contact-statuses';
+import { useAlertContacts } from '../../src/alerts/use-alert-contacts';
 import { useErrorMessage } from '../../src/api/errors';
 import { sendPracticeMessage } from '../../src/api/generated';
 import { Banner } from '../../src/components/Banner';
@@ -16,7 +17,6 @@ import { ListRow } from '../../src/components/ListRow';
 import { Screen } from '../../src/components/Screen';
 import { Text } from '../../src/components/Text';
 import type { TrustedContact } from '../../src/contacts/slice';
-import { useContacts } from '../../src/contacts/use-contacts';
 import { useRuntime } from '../../src/runtime/hooks';
 import { logError } from '../../src/runtime/log-error';
 import { useAppSelector } from '../../src/store/hooks';
@@ -83,7 +83,7 @@ function ContactRow({ contact, index }: { contact: TrustedContact; index: number
 export function PracticeMessagesScreen(): ReactElement {
   const { t } = useTranslation('alerts');
   const navigation = useAppNavigation();
-  const contacts = useContacts().contacts.filter((contact) => contact.notifyOnPanic);
+  const contacts = useAlertContacts();
   const hasContacts = contacts.length > 0;
   return (
     <Screen

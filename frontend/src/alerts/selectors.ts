@@ -1,6 +1,5 @@
 import type { TrustedContact } from '../contacts/slice';
 import type { RootState } from '../store/store';
-import { isUnreachable } from './contact-statuses';
 import { isOpen } from './state';
 
 /** Includes a hidden duress alert, so the result must not change what a screen shows. */
@@ -10,10 +9,4 @@ export function selectHasOpenAlert(state: RootState): boolean {
 
 export function selectAlertContacts(state: RootState): TrustedContact[] {
   return state.contacts.items.filter((contact) => contact.notifyOnPanic);
-}
-
-export function selectHasUnreachableContact(state: RootState): boolean {
-  return selectAlertContacts(state).some(({ id }) =>
-    state.alerts.contactStatuses.some(({ contactId, status }) => contactId === id && isUnreachable(status)),
-  );
 }

@@ -1,7 +1,7 @@
 import type { LocationFix } from '../adapters/alerts';
 import type { AlertConfiguration, LatestContactStatus, PhoneAlert } from '../api/generated';
 
-export type AlertEnding = { state: 'cancelled'; elapsedMs: number } | { state: 'resolved' };
+type AlertEnding = { state: 'cancelled'; elapsedMs: number } | { state: 'resolved' };
 
 export type RecordingStatus = 'recording' | 'saved' | 'save-failed' | 'unavailable' | 'none';
 

@@ -10,7 +10,7 @@ export interface ClockReading {
   monotonicTimeMs: number;
 }
 
-export function readClock(clock: Clock): ClockReading {
+function readClock(clock: Clock): ClockReading {
   return { wallTimeMs: clock.getWallTimeMs(), monotonicTimeMs: clock.getMonotonicTimeMs() };
 }
 

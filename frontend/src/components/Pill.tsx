@@ -12,6 +12,8 @@ interface PillProps {
   onPress?: () => void;
   testID?: string;
   accessibilityLabel?: string;
+  /** Limits text scaling where the width is fixed, as in a header. */
+  maxFontSizeMultiplier?: number;
 }
 
 export function Pill({
@@ -21,6 +23,7 @@ export function Pill({
   onPress,
   testID,
   accessibilityLabel,
+  maxFontSizeMultiplier = 2,
 }: PillProps): ReactElement {
   const { foreground, background, border } = tones[tone];
   const pill = (
@@ -29,7 +32,11 @@ export function Pill({
       style={[styles.pill, { backgroundColor: background, borderColor: border }]}
     >
       {Icon && <Icon size={14} strokeWidth={2.4} color={foreground} />}
-      <Text variant="captionStrong" style={[styles.label, { color: foreground }]}>
+      <Text
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+        variant="captionStrong"
+        style={[styles.label, { color: foreground }]}
+      >
         {label}
       </Text>
     </View>

@@ -4,6 +4,7 @@ import { alertActions } from '../../src/alerts/slice';
 import { createFakeAdapters } from '../support/runtime';
 import {
   advanceTime,
+  DURESS_PIN,
   getAlerts,
   holdControl,
   pressControl,
@@ -113,6 +114,17 @@ describe('Home', () => {
       runtime.store.dispatch(alertActions.contactStatusesReceived([{ contactId: LERATO.id, status }])),
     );
     expect(screen.getByTestId('contact-problems')).not.toHaveTextContent(/Lerato/);
+  });
+
+  it('shows no warning about a real contact after a duress unlock', async () => {
+    const { runtime, vault } = await renderHome();
+    await act(() =>
+      runtime.store.dispatch(
+        alertActions.contactStatusesReceived([{ contactId: LERATO.id, status: 'blocked' }]),
+      ),
+    );
+    await act(() => vault.unlock(DURESS_PIN));
+    expect(screen.queryByTestId('contact-problems')).toBeNull();
   });
 
   it('guides her through the battery settings and confirms the change', async () => {

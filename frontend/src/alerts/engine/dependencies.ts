@@ -12,7 +12,7 @@ export interface AlertStore {
 }
 
 /** Encrypted storage for the recording. It accepts chunks while the vault is locked. */
-export interface RecordingSink {
+interface RecordingSink {
   appendChunk(chunk: {
     alertId: string;
     startedAt: string;

@@ -63,6 +63,8 @@ export const locationProvider: LocationProvider = {
         killServiceOnDestroy: false,
       },
     });
+    // Android accepts the request with location switched off, and delivers once it is switched on.
+    if (!(await Location.hasServicesEnabledAsync())) throw new Error('Location services are disabled');
   },
 
   async stopTracking() {

@@ -10,6 +10,7 @@ jest.mock('expo-location', () => ({
   getCurrentPositionAsync: jest.fn(),
   startLocationUpdatesAsync: jest.fn(),
   stopLocationUpdatesAsync: jest.fn(),
+  hasServicesEnabledAsync: jest.fn(async () => true),
   hasStartedLocationUpdatesAsync: jest.fn(),
 }));
 
@@ -67,4 +68,11 @@ it('does not stop a task that is not registered, which would throw', async () =>
   jest.mocked(Location.hasStartedLocationUpdatesAsync).mockResolvedValue(false);
   await locationProvider.stopTracking();
   expect(Location.stopLocationUpdatesAsync).not.toHaveBeenCalled();
+});
+
+it('rejects tracking while location is switched off', async () => {
+  jest.mocked(Location.hasServicesEnabledAsync).mockResolvedValueOnce(false);
+  await expect(locationProvider.startTracking('precise', { title: '', body: '' })).rejects.toThrow(
+    'disabled',
+  );
 });
