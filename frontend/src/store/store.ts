@@ -3,6 +3,7 @@ import { persistReducer, persistStore } from 'redux-persist';
 
 import { accountSlice } from '../account/slice';
 import { alertsSlice } from '../alerts/slice';
+import { casesSlice } from '../cases/slice';
 import { checkInSlice } from '../check-in/slice';
 import { contactsSlice } from '../contacts/slice';
 import { evidenceSlice } from '../evidence/slice';
@@ -17,6 +18,7 @@ import { storageStatusSlice, unreadableDataFound, writeFailed } from './storage-
 const persistedReducers = {
   account: accountSlice.reducer,
   alerts: alertsSlice.reducer,
+  cases: casesSlice.reducer,
   checkIn: checkInSlice.reducer,
   contacts: contactsSlice.reducer,
   evidence: evidenceSlice.reducer,

@@ -49,10 +49,11 @@ export class VaultLock {
     return session;
   }
 
-  /** Returns where a new item goes: the open vault, or the primary vault while locked. */
-  async getWritableStorage(): Promise<VaultStorage> {
+  /** Returns where a new item goes: `vaultId`, else the open vault, else the primary vault. */
+  async getWritableStorage(vaultId = this.session.get()?.vaultId): Promise<VaultStorage> {
     // The session is read before the first await, so that a lock cannot redirect a decoy's item.
-    const storage = this.session.get()?.storage ?? (await this.storages.loadPrimaryStorage());
+    const storage =
+      vaultId === undefined ? await this.storages.loadPrimaryStorage() : this.storages.getStorage(vaultId);
     await storage.waitUntilLoaded();
     return storage;
   }

@@ -99,12 +99,19 @@ export class RecordStore {
     return [...this.cache.records.values()];
   }
 
-  /** Creates or replaces a record. Works while locked. */
-  async save<Value extends RecordValue>(kind: RecordKind<Value>, value: Value): Promise<void> {
+  /**
+   * Creates or replaces a record. Works while locked, where it writes to the primary vault unless
+   * `vaultId` names another. A save that a lock triggers passes the vault that was open.
+   */
+  async save<Value extends RecordValue>(
+    kind: RecordKind<Value>,
+    value: Value,
+    vaultId?: string,
+  ): Promise<void> {
     if (this.cache.unreadableIds.has(value.id)) {
       throw new VaultError('data_damaged', `record id=${value.id} is unreadable and must not be overwritten`);
     }
-    const storage = await this.lock.getWritableStorage();
+    const storage = await this.lock.getWritableStorage(vaultId);
     await storage.saveRecord({ kind: kind.name, value });
   }
 
