@@ -8,7 +8,6 @@ import { useAlertContacts } from '../../src/alerts/use-alert-contacts';
 import { useClockReading } from '../../src/alerts/use-clock-reading';
 import { Button } from '../../src/components/Button';
 import { Hero } from '../../src/components/Hero';
-import { Pill } from '../../src/components/Pill';
 import { Screen } from '../../src/components/Screen';
 import { useAppNavigation } from '../navigation/hooks';
 import { OpenAlertView } from './OpenAlertView';
@@ -31,14 +30,7 @@ export function PracticeAlertScreen(): ReactElement {
   if (step === 'pin') {
     return (
       <PinStep
-        headerLeft={
-          <Pill
-            maxFontSizeMultiplier={1.25}
-            tone="warning"
-            icon={GraduationCap}
-            label={t('practice.label')}
-          />
-        }
+        isPractice
         subtitle={t('practice.banner')}
         onBack={() => setStep('alert')}
         onAccepted={() => setStep('done')}

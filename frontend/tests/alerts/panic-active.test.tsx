@@ -139,6 +139,15 @@ describe("I'm safe", () => {
     );
   });
 
+  it('with the duress PIN locks an open real vault, which would reveal the alert', async () => {
+    const { vault } = await renderOpenAlert();
+    await act(() => vault.unlock(PIN));
+    await declareSafety(DURESS_PIN);
+    await pressControl('alert-done');
+    expect(screen.getByTestId('panic-button')).toBeOnTheScreen();
+    expect(screen.queryByTestId('hidden-alert-notice')).toBeNull();
+  });
+
   it('with the duress PIN leaves a normal Home after a restart, and the alert open', async () => {
     const { runtime, server } = await renderOpenAlert();
     await declareSafety(DURESS_PIN);

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { pbkdf2Sync } from 'node:crypto';
 
 import type { Runtime } from '../../src/runtime/runtime';
 import { getVault } from '../../src/vault/get-vault';
@@ -35,6 +36,10 @@ export async function renderHome({
   raisesSilentAlert = false,
 }: { adapters?: FakeAdapters; raisesSilentAlert?: boolean } = {}) {
   const context = await renderApp({ adapters, prepare: addContacts });
+  // The real derivation runs on another thread, where it would race the fake timers of `findBy`.
+  jest
+    .spyOn(context.adapters.vault.crypto, 'derivePbkdf2Key')
+    .mockImplementation(async (password, salt) => pbkdf2Sync(password, salt, 1, 32, 'sha256'));
   const vault = getVault(context.runtime);
   await act(async () => {
     await vault.account.createVault({ pin: PIN, sessionToken: TEST_TOKEN });
