@@ -17,6 +17,9 @@ const ENTRY_FILE = {
   mimeType: 'text/plain',
 } as const;
 
+/** The vault refuses an empty file, but an interrupted entry may have a title or note to keep. */
+const EMPTY_ENTRY_TEXT = '…';
+
 interface EntryStepProps {
   caseId: string | null;
   onBack: () => void;
@@ -31,7 +34,8 @@ export function EntryStep({ caseId, onBack, onSaved }: EntryStepProps): ReactEle
   const form = useDetailsForm({
     initialValues: { caseId },
     isEntry: true,
-    save: (details, text) => vault.evidence.save({ ...ENTRY_FILE, ...details, content: { text } }),
+    save: (details, text) =>
+      vault.evidence.save({ ...ENTRY_FILE, ...details, content: { text: text || EMPTY_ENTRY_TEXT } }),
     onSaved,
   });
 

@@ -50,8 +50,7 @@ export function useDetailsForm({
     isClosedRef.current = true;
     setIsSaving(true);
     try {
-      // An entry that has only a title or a note so far is still worth keeping.
-      if (hasChanges) await save(details, text || details.note || details.title);
+      if (hasChanges) await save(details, text);
       onSaved();
     } catch (saveError) {
       logError('saveDetails', saveError);
