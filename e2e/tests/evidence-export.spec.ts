@@ -139,3 +139,18 @@ test.describe('with a photo that holds GPS data', () => {
     expect(readPdfText(pdfPath)).toContain(PRIVATE_NOTE);
   });
 });
+
+test("the preview's own print stand-in makes a readable PDF", async ({ phone, inbox }) => {
+  await completeOnboarding(phone, { inbox });
+  await phone.getByTestId('tab-vault').click();
+  await takePhoto(phone, { title: HOSTILE_TITLE });
+  await openExportSheet(phone);
+  await phone.getByTestId('export-format-summary').click();
+  await phone.getByTestId('export-include-contents').click();
+  await phone.getByTestId('export-create').click();
+
+  const { stdout, stderr } = spawnSync('pdfimages', ['-list', await shareExport(phone)], {
+    encoding: 'utf8',
+  });
+  expect({ stdout, stderr }).toEqual({ stdout: expect.stringContaining('jpeg'), stderr: '' });
+});

@@ -12,7 +12,7 @@ import type { Capture } from '../../src/evidence/use-recording';
 import { useRuntime } from '../../src/runtime/hooks';
 import { logError } from '../../src/runtime/log-error';
 import { spacing } from '../../src/theme';
-import { useVault, useVaultErrorMessage } from '../../src/vault/hooks';
+import { useVault, useVaultErrorMessage, useVaultState } from '../../src/vault/hooks';
 import { useAppNavigation, useRouteParams } from '../navigation/hooks';
 import { AudioStep } from './AudioStep';
 import { CameraStep } from './CameraStep';
@@ -24,7 +24,7 @@ type Step =
   | SourceChoice
   | { name: 'source'; notice?: SourceNotice }
   | { name: 'saving'; progress: number }
-  | { name: 'details'; result: SaveResult; hasReachedLimit: boolean };
+  | { name: 'details'; result: SaveResult; hasReachedLimit: boolean; vaultId?: string };
 
 /** Needs no PIN. A file is encrypted before its details are asked for, so nothing can lose it. */
 export function AddEvidenceScreen(): ReactElement {
@@ -34,6 +34,8 @@ export function AddEvidenceScreen(): ReactElement {
   const vault = useVault();
   const getErrorMessage = useVaultErrorMessage();
   const caseId = useRouteParams<'AddEvidence'>()?.caseId ?? null;
+  // Callbacks keep this value, so a lock during a capture in the decoy does not redirect its file.
+  const vaultId = useVaultState().openVaultId ?? undefined;
   const [step, setStep] = useState<Step>({ name: 'source' });
   const showSources = (notice?: SourceNotice): void => setStep({ name: 'source', notice });
 
@@ -42,7 +44,7 @@ export function AddEvidenceScreen(): ReactElement {
     saveFiles(runtime, files, (progress) => setStep({ name: 'saving', progress })).then(
       (result) =>
         result.savedIds.length > 0
-          ? setStep({ name: 'details', result, hasReachedLimit })
+          ? setStep({ name: 'details', result, hasReachedLimit, vaultId })
           : showSources({ failures: result.failures }),
       (error: unknown) => showSources({ errorMessage: getErrorMessage(error) }),
     );
@@ -50,7 +52,7 @@ export function AddEvidenceScreen(): ReactElement {
 
   function importFiles(files: LocalFile[]): void {
     const capturedAt = new Date(runtime.adapters.platform.clock.getWallTimeMs()).toISOString();
-    storeFiles(files.map((file) => ({ ...file, origin: 'imported', capturedAt, caseId })));
+    storeFiles(files.map((file) => ({ ...file, origin: 'imported', capturedAt, caseId, vaultId })));
   }
 
   function finish(): void {
@@ -62,7 +64,7 @@ export function AddEvidenceScreen(): ReactElement {
   const captureProps = {
     onBack: () => showSources(),
     onCapture: ({ file, capturedAt, hasReachedLimit }: Capture) =>
-      storeFiles([{ ...file, origin: 'captured', capturedAt, caseId }], hasReachedLimit),
+      storeFiles([{ ...file, origin: 'captured', capturedAt, caseId, vaultId }], hasReachedLimit),
     onError: (error: unknown) => {
       logError('captureEvidence', error);
       showSources({ errorMessage: t('capture.failed') });
@@ -91,6 +93,7 @@ export function AddEvidenceScreen(): ReactElement {
       return (
         <DetailsStep
           result={step.result}
+          vaultId={step.vaultId}
           hasReachedLimit={step.hasReachedLimit}
           caseId={caseId}
           onSaved={finish}

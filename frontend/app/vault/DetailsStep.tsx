@@ -16,17 +16,24 @@ interface DetailsStepProps {
   result: SaveResult;
   hasReachedLimit: boolean;
   caseId: string | null;
+  vaultId: string | undefined;
   onSaved: () => void;
 }
 
-export function DetailsStep({ result, hasReachedLimit, caseId, onSaved }: DetailsStepProps): ReactElement {
+export function DetailsStep({
+  result,
+  hasReachedLimit,
+  caseId,
+  vaultId,
+  onSaved,
+}: DetailsStepProps): ReactElement {
   const { t } = useTranslation('evidence');
   const { t: tCommon } = useTranslation();
   const runtime = useRuntime();
   const { savedIds, failures, hasImports, isOverQuota } = result;
   const form = useDetailsForm({
     initialValues: { caseId },
-    save: (details) => saveDetails(runtime, savedIds, details),
+    save: (details) => saveDetails(runtime, savedIds, details, vaultId),
     onSaved,
   });
 

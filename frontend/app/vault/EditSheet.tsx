@@ -17,7 +17,7 @@ export function EditSheet({ item, onClose }: { item: EvidenceItem; onClose: () =
   const [isDiscarding, setIsDiscarding] = useState(false);
   const form = useDetailsForm({
     initialValues: item,
-    save: (details) => saveDetails(runtime, [item.id], details),
+    save: (details, _text, vaultId) => saveDetails(runtime, [item.id], details, vaultId),
     onSaved: onClose,
   });
 

@@ -34,8 +34,13 @@ export function EntryStep({ caseId, onBack, onSaved }: EntryStepProps): ReactEle
   const form = useDetailsForm({
     initialValues: { caseId },
     isEntry: true,
-    save: (details, text) =>
-      vault.evidence.save({ ...ENTRY_FILE, ...details, content: { text: text || EMPTY_ENTRY_TEXT } }),
+    save: (details, text, vaultId) =>
+      vault.evidence.save({
+        ...ENTRY_FILE,
+        ...details,
+        vaultId,
+        content: { text: text || EMPTY_ENTRY_TEXT },
+      }),
     onSaved,
   });
 

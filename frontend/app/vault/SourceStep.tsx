@@ -89,8 +89,15 @@ export function SourceStep({
     if (files.length > 0) onPick(files);
   }
 
+  // With large text, the introduction would push the sources off the screen.
+  const intro = <Text color="textMuted">{t('add.intro')}</Text>;
   return (
-    <Screen testID="add-evidence-screen" title={t('add.title')}>
+    // A new key scrolls back to the top, where the refusal is shown.
+    <Screen
+      key={refusedPermission ?? notice.errorMessage}
+      testID="add-evidence-screen"
+      title={t('add.title')}
+    >
       {notice.isSaved && (
         <Banner
           testID="evidence-saved"
@@ -117,7 +124,7 @@ export function SourceStep({
       {!vault.backup.hasQuotaFor(SEGMENT_SIZE_BYTES) && (
         <Banner testID="quota-full" tone="warning" message={t('add.quotaFull')} />
       )}
-      <Text color="textMuted">{t('add.intro')}</Text>
+      {!hasLargeText && intro}
       <View style={hasLargeText ? styles.column : styles.row}>
         {CAPTURE_SOURCES.map((source) => (
           <Card
@@ -156,6 +163,7 @@ export function SourceStep({
           onPress={() => onChoose({ name: 'entry' })}
         />
       </ListCard>
+      {hasLargeText && intro}
       <Banner testID="under-18-notice" tone="neutral" message={t('add.under18')} />
     </Screen>
   );

@@ -41,7 +41,7 @@ export function VaultScreen(): ReactElement {
     />
   );
   // With large text on a short screen, a fixed button would cover most of the list.
-  const isButtonInList = hasItems && isShort && hasLargeText;
+  const isButtonInList = isShort && hasLargeText;
 
   return (
     <Screen
@@ -67,6 +67,7 @@ export function VaultScreen(): ReactElement {
       )}
       {status === 'ready' && !hasItems && (
         <>
+          {isButtonInList && addButton}
           <VaultNotices />
           <EmptyState
             testID="vault-empty"

@@ -9,6 +9,15 @@ const STYLES = html`<style>
   @page {
     size: A4;
     margin: 18mm 16mm;
+    @bottom-right {
+      content: counter(page) ' / ' counter(pages);
+      color: #4a5c50;
+      font:
+        8pt Roboto,
+        Helvetica,
+        Arial,
+        sans-serif;
+    }
   }
   * {
     box-sizing: border-box;

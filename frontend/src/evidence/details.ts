@@ -15,11 +15,12 @@ interface PendingEdit {
 
 export const PENDING_EDIT_RECORD = defineRecordKind<PendingEdit>('evidence-edit');
 
-/** Works while locked, and if the vault locks during the call. */
+/** Works while locked. `vaultId` names the items' vault, which defaults to the primary one. */
 export async function saveDetails(
   runtime: Runtime,
   evidenceIds: string[],
   changes: EditableEvidenceFields,
+  vaultId: string | undefined,
 ): Promise<void> {
   const vault = getVault(runtime);
   try {
@@ -27,7 +28,7 @@ export async function saveDetails(
   } catch (error) {
     if (!isVaultError(error, 'vault_locked')) throw error;
     const id = createUuid(runtime.adapters.vault.crypto);
-    await vault.records.save(PENDING_EDIT_RECORD, { id, evidenceIds, changes });
+    await vault.records.save(PENDING_EDIT_RECORD, { id, evidenceIds, changes }, vaultId);
   }
 }
 

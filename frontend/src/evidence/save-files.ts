@@ -16,6 +16,7 @@ export interface NewFile extends LocalFile {
   origin: 'captured' | 'imported';
   capturedAt: string;
   caseId: string | null;
+  vaultId: string | undefined;
 }
 
 export interface SaveResult {

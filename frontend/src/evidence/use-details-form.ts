@@ -6,13 +6,15 @@ import { useTranslation } from 'react-i18next';
 import { useAdapters } from '../runtime/hooks';
 import { logError } from '../runtime/log-error';
 import type { EditableEvidenceFields } from '../vault/evidence/types';
+import { useVault } from '../vault/hooks';
 import { createDetailsSchema, type DetailsValues } from './details-schema';
 import { useInterruption } from './use-interruption';
 
 interface DetailsFormOptions {
   initialValues: Partial<EditableEvidenceFields>;
   isEntry?: boolean;
-  save: (details: EditableEvidenceFields, text: string) => Promise<unknown>;
+  /** `vaultId` is the vault that was open when the form appeared. */
+  save: (details: EditableEvidenceFields, text: string, vaultId: string | undefined) => Promise<unknown>;
   onSaved: () => void;
 }
 
@@ -40,6 +42,8 @@ export function useDetailsForm({
     defaultValues: { text: '', title, note, incidentAt, caseId },
     resolver: yupResolver(createDetailsSchema(t, clock, isEntry)),
   });
+  const vault = useVault();
+  const [vaultId] = useState(() => vault.state.get().openVaultId ?? undefined);
   const isClosedRef = useRef(false);
   const [isSaving, setIsSaving] = useState(false);
   const [error, setError] = useState<unknown>(null);
@@ -50,7 +54,7 @@ export function useDetailsForm({
     isClosedRef.current = true;
     setIsSaving(true);
     try {
-      if (hasChanges) await save(details, text);
+      if (hasChanges) await save(details, text, vaultId);
       onSaved();
     } catch (saveError) {
       logError('saveDetails', saveError);

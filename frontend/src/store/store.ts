@@ -6,7 +6,6 @@ import { alertsSlice } from '../alerts/slice';
 import { casesSlice } from '../cases/slice';
 import { checkInSlice } from '../check-in/slice';
 import { contactsSlice } from '../contacts/slice';
-import { evidenceSlice } from '../evidence/slice';
 import { findHelpSlice } from '../find-help/slice';
 import { onboardingSlice } from '../onboarding/slice';
 import { quickExitSlice } from '../quick-exit/slice';
@@ -21,7 +20,6 @@ const persistedReducers = {
   cases: casesSlice.reducer,
   checkIn: checkInSlice.reducer,
   contacts: contactsSlice.reducer,
-  evidence: evidenceSlice.reducer,
   findHelp: findHelpSlice.reducer,
   onboarding: onboardingSlice.reducer,
   quickExit: quickExitSlice.reducer,

@@ -7,6 +7,8 @@ import { MAX_EVIDENCE_SIZE_BYTES } from '../../src/vault/evidence/types';
 import { CAPTURED_CONTENT } from '../fakes/evidence';
 import { findPlaintext, renderVault, TEST_CASE } from './support';
 
+const DURESS_PIN = '205871';
+
 type App = Awaited<ReturnType<typeof renderVault>>;
 
 async function takePhoto({ press }: App, buttonTestId = 'add-evidence') {
@@ -119,6 +121,22 @@ describe('a written entry', () => {
     await app.press('discard-dialog-confirm');
     await screen.findByTestId('source-entry');
     expect(await app.vault.evidence.list()).toEqual([]);
+  });
+
+  it('stays in the decoy if a quick exit interrupts it there', async () => {
+    const app = await renderVault();
+    await act(async () => {
+      await app.vault.credentials.setDuressPin(DURESS_PIN, { raisesSilentAlert: false });
+      await app.vault.unlock(DURESS_PIN);
+    });
+    await app.press('add-evidence');
+    await app.press('source-entry');
+    await typeText('entry-text', 'Shopping list');
+    await app.press('quick-exit');
+
+    await act(() => app.vault.unlock(DURESS_PIN));
+    await waitFor(async () => expect(await app.vault.evidence.list()).toHaveLength(1));
+    await expectItems(app, []);
   });
 
   it('needs text', async () => {

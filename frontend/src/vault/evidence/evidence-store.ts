@@ -48,7 +48,7 @@ export class EvidenceStore {
   async save(request: SaveEvidenceRequest, onProgress?: ProgressListener): Promise<string> {
     const { environment, lock } = this.dependencies;
     const { crypto, files } = environment;
-    const storage = await lock.getWritableStorage();
+    const storage = await lock.getWritableStorage(request.vaultId);
     const {
       content,
       type,

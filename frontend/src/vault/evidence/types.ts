@@ -77,6 +77,8 @@ export interface SaveEvidenceRequest
   content: { uri: string } | { text: string };
   /** Defaults to now. */
   capturedAt?: string;
+  /** The vault in which the work began, if it may have locked since. */
+  vaultId?: string;
 }
 
 export type ProgressListener = (progress: number) => void;

@@ -1,3 +1,0 @@
-import { createSlice } from '@reduxjs/toolkit';
-
-export const evidenceSlice = createSlice({ name: 'evidence', initialState: {}, reducers: {} });
