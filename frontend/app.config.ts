@@ -47,6 +47,7 @@ const config: ExpoConfig = {
   },
   plugins: [
     './plugins/with-no-backup.ts',
+    './plugins/with-launcher-disguise.ts',
     [
       'expo-splash-screen',
       { image: './assets/splash.png', imageWidth: 120, backgroundColor: BACKGROUND_COLOR },
@@ -75,6 +76,7 @@ const config: ExpoConfig = {
   ],
   extra: {
     apiBaseUrl: process.env.EXPO_PUBLIC_API_URL?.replace(/\/+$/, ''),
+    operatorContact: process.env.OPERATOR_CONTACT,
     hasGoogleMapsKey: { android: Boolean(androidMapsKey), ios: Boolean(iosMapsKey) },
   },
 };

@@ -81,6 +81,7 @@ export async function finishOnboarding(page: Page, grantsPermissions = true) {
       .click();
   }
   await page.getByTestId('onboarding-quick-exit').getByTestId('onboarding-continue').click();
+  await page.getByTestId('onboarding-disguise').getByTestId('onboarding-continue').click();
   await expect(page.getByTestId('home-screen')).toBeVisible();
 }
 

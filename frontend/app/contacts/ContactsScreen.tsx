@@ -8,13 +8,11 @@ import { EmptyState } from '../../src/components/EmptyState';
 import { Screen } from '../../src/components/Screen';
 import { Text } from '../../src/components/Text';
 import { useContacts } from '../../src/contacts/use-contacts';
-import { useAppSelector } from '../../src/store/hooks';
 import { ContactList } from './ContactList';
 
 export function ContactsScreen(): ReactElement {
   const { t } = useTranslation('contacts');
-  const { contacts } = useContacts();
-  const { revision, syncedRevision } = useAppSelector((state) => state.contacts);
+  const { contacts, hasUnsyncedChanges } = useContacts();
   return (
     <Screen testID="contacts-screen" title={t('title')}>
       {contacts.length === 0 ? (
@@ -23,7 +21,7 @@ export function ContactsScreen(): ReactElement {
         <Text color="textMuted">{t('introduction')}</Text>
       )}
       <ContactList />
-      {revision !== syncedRevision && (
+      {hasUnsyncedChanges && (
         <Banner testID="contacts-unsynced" tone="neutral" icon={CloudUpload} message={t('unsynced')} />
       )}
     </Screen>

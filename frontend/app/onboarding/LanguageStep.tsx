@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { languageChanged } from '../../src/account/slice';
 import { BrandMark } from '../../src/components/BrandMark';
 import { Button } from '../../src/components/Button';
 import { EmergencyCall } from '../../src/components/EmergencyCall';
@@ -10,6 +11,7 @@ import { SectionLabel } from '../../src/components/SectionLabel';
 import { Text } from '../../src/components/Text';
 import { useScreenSize } from '../../src/components/use-screen-size';
 import { LanguageList } from '../../src/i18n/LanguageList';
+import { useAppDispatch } from '../../src/store/hooks';
 import { spacing } from '../../src/theme';
 import { StorageWarning } from '../tabs/StorageWarning';
 import { PublicLinks } from './PublicLinks';
@@ -17,6 +19,7 @@ import type { StepProps } from './StepScreen';
 
 export function LanguageStep({ onContinue }: StepProps): ReactElement {
   const { t } = useTranslation('onboarding');
+  const dispatch = useAppDispatch();
   const { t: tCommon } = useTranslation();
   const { isShort } = useScreenSize();
   return (
@@ -53,7 +56,7 @@ export function LanguageStep({ onContinue }: StepProps): ReactElement {
       <StorageWarning />
       <View style={styles.languages}>
         <SectionLabel>{t('language.choose')}</SectionLabel>
-        <LanguageList />
+        <LanguageList onSelect={(language) => dispatch(languageChanged(language))} />
       </View>
       <PublicLinks />
     </Screen>

@@ -4,6 +4,7 @@ import { stepChanged, type OnboardingStep } from '../../src/onboarding/slice';
 import { useAppDispatch, useAppSelector } from '../../src/store/hooks';
 import { VaultSetupFlow } from '../lock/VaultSetupFlow';
 import { ContactsStep } from './ContactsStep';
+import { DisguiseStep } from './DisguiseStep';
 import { LanguageStep } from './LanguageStep';
 import { NameStep } from './NameStep';
 import { NoticeStep } from './NoticeStep';
@@ -48,7 +49,9 @@ export function OnboardingScreen(): ReactElement | null {
         />
       );
     case 'quick-exit':
-      return <QuickExitStep onBack={linkTo('microphone')} onContinue={linkTo('complete')} />;
+      return <QuickExitStep onBack={linkTo('microphone')} onContinue={linkTo('disguise')} />;
+    case 'disguise':
+      return <DisguiseStep onBack={linkTo('quick-exit')} onContinue={linkTo('complete')} />;
     case 'complete':
       return null;
   }

@@ -16,7 +16,9 @@ export function QuickExitStep({ onBack, onContinue }: StepProps): ReactElement {
     <StepScreen
       testID="onboarding-quick-exit"
       onBack={onBack}
-      footer={<Button testID="onboarding-continue" label={tCommon('actions.done')} onPress={onContinue} />}
+      footer={
+        <Button testID="onboarding-continue" label={tCommon('actions.continue')} onPress={onContinue} />
+      }
     >
       <Hero icon={Calculator} title={t('title')} message={t('message')} />
       <CalculatorInstructions />

@@ -11,7 +11,7 @@ import { ListRow } from '../../src/components/ListRow';
 import { OfflineBanner } from '../../src/components/OfflineBanner';
 import { Screen } from '../../src/components/Screen';
 import { Text } from '../../src/components/Text';
-import { useAppSelector } from '../../src/store/hooks';
+import { usePreferences } from '../../src/settings/hooks';
 import { CheckInCard } from '../check-in/CheckInCard';
 import { useOpenRoute } from '../navigation/hooks';
 import { findRoute } from '../navigation/routes';
@@ -28,7 +28,7 @@ const SUPPORT_LINKS = [
 
 function Greeting(): ReactElement {
   const { t } = useTranslation('home');
-  const displayName = useAppSelector((state) => state.account.displayName);
+  const { displayName } = usePreferences();
   if (displayName === '')
     return (
       <Text role="heading" variant="title">

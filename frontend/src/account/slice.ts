@@ -3,7 +3,10 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Language } from '../i18n/languages';
 
 interface AccountState {
+  /** The language on screen. */
   language: Language;
+  /** The account's own language while the decoy vault displays another; otherwise null. */
+  overriddenLanguage: Language | null;
   /** The verified number in E.164; null before sign-in. */
   phone: string | null;
   displayName: string;
@@ -13,10 +16,15 @@ interface AccountState {
 
 const initialState: AccountState = {
   language: 'en',
+  overriddenLanguage: null,
   phone: null,
   displayName: '',
   hasUnsyncedProfile: false,
 };
+
+export function getAccountLanguage({ language, overriddenLanguage }: AccountState): Language {
+  return overriddenLanguage ?? language;
+}
 
 export const accountSlice = createSlice({
   name: 'account',
@@ -24,7 +32,14 @@ export const accountSlice = createSlice({
   reducers: {
     languageChanged(state, action: PayloadAction<Language>) {
       state.language = action.payload;
+      state.overriddenLanguage = null;
       state.hasUnsyncedProfile = true;
+    },
+    /** Changes only the language on screen. Null returns to the account's language. */
+    languageOverridden(state, { payload: language }: PayloadAction<Language | null>) {
+      const accountLanguage = getAccountLanguage(state);
+      state.language = language ?? accountLanguage;
+      state.overriddenLanguage = language === null ? null : accountLanguage;
     },
     displayNameChanged(state, action: PayloadAction<string>) {
       state.displayName = action.payload;
@@ -36,9 +51,10 @@ export const accountSlice = createSlice({
     },
     profileSynced(state, action: PayloadAction<{ language: Language; displayName: string }>) {
       const { language, displayName } = action.payload;
-      state.hasUnsyncedProfile = language !== state.language || displayName !== state.displayName;
+      state.hasUnsyncedProfile = language !== getAccountLanguage(state) || displayName !== state.displayName;
     },
   },
 });
 
-export const { languageChanged, displayNameChanged, signedIn, profileSynced } = accountSlice.actions;
+export const { languageChanged, languageOverridden, displayNameChanged, signedIn, profileSynced } =
+  accountSlice.actions;

@@ -3,7 +3,7 @@ import { contactsSynced } from '../contacts/slice';
 import { logError } from '../runtime/log-error';
 import type { Runtime, StartFeature } from '../runtime/runtime';
 import { watchStore } from '../store/watch-store';
-import { profileSynced } from './slice';
+import { getAccountLanguage, profileSynced } from './slice';
 
 const MIN_RETRY_DELAY_MS = 5000;
 const MAX_RETRY_DELAY_MS = 15 * 60_000;
@@ -23,7 +23,7 @@ async function pushNextChange({ store, session, adapters }: Runtime): Promise<bo
     return true;
   }
   if (account.hasUnsyncedProfile) {
-    const profile = { language: account.language, displayName: account.displayName };
+    const profile = { language: getAccountLanguage(account), displayName: account.displayName };
     await updateAccount({ body: profile });
     if (isSameSession()) store.dispatch(profileSynced(profile));
     return true;

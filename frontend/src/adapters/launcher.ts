@@ -1,1 +1,6 @@
-export type LauncherAdapters = Record<string, never>;
+export interface LauncherAdapters {
+  /** True on Android. iOS can change an app's icon but not its name. */
+  canChangeName: boolean;
+  /** Selects the calculator icon or the app's own. Android may close the app afterwards. */
+  setDisguised(isDisguised: boolean): Promise<void>;
+}

@@ -8,6 +8,8 @@ export interface AppConfig {
   apiBaseUrl: string;
   isReleaseBuild: boolean;
   appVersion: string;
+  /** Name and contact details of the organisation that runs the service, for the privacy notice. */
+  operatorContact?: string;
 }
 
 /** Keychain or Keystore storage. Keys match `[\w.-]+` and values stay under 2 KB. */

@@ -1,13 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { languageChanged } from '../account/slice';
 import { ChoiceRow } from '../components/ChoiceRow';
 import { ListCard } from '../components/ListCard';
-import { useAppDispatch, useAppSelector } from '../store/hooks';
-import { LANGUAGE_NAMES, LANGUAGES } from './languages';
+import { useAppSelector } from '../store/hooks';
+import { LANGUAGE_NAMES, LANGUAGES, type Language } from './languages';
 
-export function LanguageList(): ReactElement {
-  const dispatch = useAppDispatch();
+export function LanguageList({ onSelect }: { onSelect: (language: Language) => void }): ReactElement {
   const selectedLanguage = useAppSelector((state) => state.account.language);
   return (
     <ListCard>
@@ -17,7 +15,7 @@ export function LanguageList(): ReactElement {
           testID={`language-${language}`}
           title={LANGUAGE_NAMES[language]}
           isSelected={language === selectedLanguage}
-          onPress={() => dispatch(languageChanged(language))}
+          onPress={() => onSelect(language)}
         />
       ))}
     </ListCard>

@@ -10,6 +10,7 @@ export const ONBOARDING_STEPS = [
   'location',
   'microphone',
   'quick-exit',
+  'disguise',
   'complete',
 ] as const;
 

@@ -1,8 +1,8 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 export const quickExitSlice = createSlice({
   name: 'quickExit',
-  initialState: { isCalculatorShown: false },
+  initialState: { isCalculatorShown: false, isDisguised: false },
   reducers: {
     calculatorShown(state) {
       state.isCalculatorShown = true;
@@ -10,7 +10,10 @@ export const quickExitSlice = createSlice({
     calculatorDismissed(state) {
       state.isCalculatorShown = false;
     },
+    disguiseChanged(state, action: PayloadAction<boolean>) {
+      state.isDisguised = action.payload;
+    },
   },
 });
 
-export const { calculatorShown, calculatorDismissed } = quickExitSlice.actions;
+export const { calculatorShown, calculatorDismissed, disguiseChanged } = quickExitSlice.actions;

@@ -1,3 +1,43 @@
+import { languageOverridden } from '../account/slice';
+import { isVisiblyOpen } from '../alerts/state';
+import { calculatorShown } from '../quick-exit/slice';
 import type { StartFeature } from '../runtime/runtime';
+import { getVault } from '../vault/get-vault';
+import { startPreferenceSync } from './preference-sync';
+import { DECOY_PREFERENCES_RECORD } from './records';
 
-export const startSettings: StartFeature = () => () => undefined;
+/** A disguised app opens in the calculator, after a cold start and after a return from the background. */
+const startDisguise: StartFeature = (runtime) => {
+  const { store, adapters } = runtime;
+  if (store.getState().quickExit.isDisguised) store.dispatch(calculatorShown());
+  return adapters.platform.appState.subscribe((status) => {
+    const { quickExit, onboarding, alerts } = store.getState();
+    // A picker, the sign-in SMS and an alert's call or SMS composer all lead back to a screen in use.
+    const isTaskOpen =
+      getVault(runtime).autoLock.isSuspended() ||
+      onboarding.step !== 'complete' ||
+      alerts.items.some(isVisiblyOpen);
+    if (status === 'background' && quickExit.isDisguised && !isTaskOpen) store.dispatch(calculatorShown());
+  });
+};
+
+/** Displays the decoy's language for as long as the decoy is open. */
+const startDecoyLanguage: StartFeature = (runtime) => {
+  const { store } = runtime;
+  const { records } = getVault(runtime);
+  const applyLanguage = (): void => {
+    const language = records.getList(DECOY_PREFERENCES_RECORD).records[0]?.language ?? null;
+    if (language !== null || store.getState().account.overriddenLanguage !== null) {
+      store.dispatch(languageOverridden(language));
+    }
+  };
+  applyLanguage();
+  return records.changes.subscribe(applyLanguage);
+};
+
+export const startSettings: StartFeature = (runtime) => {
+  const stopFunctions = [startDisguise, startDecoyLanguage, startPreferenceSync].map((start) =>
+    start(runtime),
+  );
+  return () => stopFunctions.forEach((stop) => stop());
+};

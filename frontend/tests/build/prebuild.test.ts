@@ -84,6 +84,35 @@ describe('Android manifest', () => {
   });
 });
 
+describe('launcher disguise', () => {
+  const readAlias = () => /<activity-alias.*?<\/activity-alias>/s.exec(readManifest())![0];
+
+  it('is a disabled Android launcher alias with its own icon and name', () => {
+    expect(readAlias()).toContain('android:name=".MainActivityCalculator"');
+    expect(readAlias()).toContain('android:enabled="false"');
+    expect(readAlias()).toContain('android:icon="@mipmap/ic_launcher_calculator"');
+    expect(readAlias()).toContain('android:label="@string/disguise_name"');
+    expect(readAlias()).toContain('android.intent.category.LAUNCHER');
+  });
+
+  it('has the Android resources that the alias names', () => {
+    expect(readOutput('android/app/src/main/res/values/strings.xml')).toContain(
+      'name="disguise_name">Calculator<',
+    );
+    expect(readOutput('android/app/src/main/res/values-b+af/strings.xml')).toContain('Sakrekenaar');
+    expect(readOutput('android/app/src/main/res/mipmap-anydpi-v26/ic_launcher_calculator.xml')).toContain(
+      '<adaptive-icon',
+    );
+  });
+
+  it('is an alternate icon on iOS', () => {
+    expect(readOutput('ios/Nawe.xcodeproj/project.pbxproj')).toMatch(
+      /ASSETCATALOG_COMPILER_ALTERNATE_APPICON_NAMES = [^;]*Calculator/,
+    );
+    expect(readOutput('ios/Nawe/Images.xcassets/Calculator.appiconset/Contents.json')).toContain('1024x1024');
+  });
+});
+
 describe('iOS project', () => {
   it('runs location and audio in the background', () => {
     const [backgroundModes] = /UIBackgroundModes<\/key>.*?<\/array>/s.exec(readInfoPlist())!;

@@ -18,7 +18,13 @@ function readAppConfig(): AppConfig {
   const apiBaseUrl: unknown = Constants.expoConfig?.extra?.apiBaseUrl;
   if (typeof apiBaseUrl !== 'string')
     throw new Error('extra.apiBaseUrl is missing: build with EXPO_PUBLIC_API_URL set');
-  return { apiBaseUrl, isReleaseBuild: !__DEV__, appVersion: Constants.expoConfig?.version ?? '' };
+  const operatorContact: unknown = Constants.expoConfig?.extra?.operatorContact;
+  return {
+    apiBaseUrl,
+    isReleaseBuild: !__DEV__,
+    appVersion: Constants.expoConfig?.version ?? '',
+    operatorContact: typeof operatorContact === 'string' ? operatorContact : undefined,
+  };
 }
 
 export function createDevicePlatformAdapters(): PlatformAdapters {

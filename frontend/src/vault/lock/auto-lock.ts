@@ -29,6 +29,10 @@ export class AutoLock {
     };
   }
 
+  isSuspended(): boolean {
+    return this.suspensionCount > 0;
+  }
+
   recordActivity(): void {
     if (this.suspensionCount === 0) this.scheduleLock(IDLE_TIMEOUT_MS);
   }

@@ -1,0 +1,51 @@
+import { useMutation } from '@tanstack/react-query';
+import { useSyncExternalStore, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '../../src/components/Banner';
+import { Dialog } from '../../src/components/Dialog';
+import { useContacts } from '../../src/contacts/use-contacts';
+import { useRuntime } from '../../src/runtime/hooks';
+import { useHasUnsyncedPreferences, usePreferences } from '../../src/settings/hooks';
+import { signOutOfPhone } from '../../src/settings/leave-account';
+import { useVault } from '../../src/vault/hooks';
+import { MutationError } from './MutationError';
+
+export function SignOutDialog({ onClose }: { onClose: () => void }): ReactElement {
+  const { t } = useTranslation('settings');
+  const runtime = useRuntime();
+  const { backup } = useVault();
+  const { isDisguised } = usePreferences();
+  const unsyncedCount = useSyncExternalStore(backup.changes.subscribe, () => backup.getUnsyncedCount());
+  const hasUnsyncedContacts = useContacts().hasUnsyncedChanges;
+  const hasUnsyncedPreferences = useHasUnsyncedPreferences();
+  const signOut = useMutation({ mutationFn: () => signOutOfPhone(runtime) });
+  const hasWarning = unsyncedCount > 0 || hasUnsyncedContacts || hasUnsyncedPreferences;
+
+  return (
+    <Dialog
+      isVisible
+      testID="sign-out-dialog"
+      title={t('signOut.question')}
+      message={t('signOut.message')}
+      confirmLabel={t('signOut.title')}
+      isDestructive={hasWarning}
+      isLoading={signOut.isPending}
+      onConfirm={() => signOut.mutate()}
+      onCancel={onClose}
+    >
+      {unsyncedCount > 0 && (
+        <Banner
+          testID="sign-out-unsynced"
+          tone="warning"
+          message={t('signOut.unsynced', { count: unsyncedCount })}
+        />
+      )}
+      {(hasUnsyncedContacts || hasUnsyncedPreferences) && (
+        <Banner testID="sign-out-unsynced-settings" tone="warning" message={t('signOut.unsyncedSettings')} />
+      )}
+      {isDisguised && <Banner message={t('signOut.disguised')} />}
+      <MutationError error={signOut.error} />
+    </Dialog>
+  );
+}
