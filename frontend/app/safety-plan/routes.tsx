@@ -1,5 +1,16 @@
+import type { PlanSection } from '../../src/safety-plan/plan';
 import type { RouteDefinitions } from '../navigation/route-definition';
 
-export type SafetyPlanParamList = Record<never, never>;
+export type PlanPageName = 'check' | 'result' | PlanSection;
 
-export const safetyPlanRoutes: RouteDefinitions<SafetyPlanParamList> = {};
+export type SafetyPlanParamList = {
+  SafetyPlan: { planId: string; page?: PlanPageName } | undefined;
+};
+
+export const safetyPlanRoutes: RouteDefinitions<SafetyPlanParamList> = {
+  SafetyPlan: {
+    access: 'pin',
+    getComponent: () =>
+      (require('./SafetyPlanScreen') as typeof import('./SafetyPlanScreen')).SafetyPlanScreen,
+  },
+};

@@ -1,0 +1,74 @@
+import Plus from 'lucide-react-native/icons/plus';
+import Scale from 'lucide-react-native/icons/scale';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet } from 'react-native';
+
+import { hasPlannedReminder } from '../../src/cases/reminder-plan';
+import { sortCaseFiles } from '../../src/cases/timeline';
+import { useCaseFiles } from '../../src/cases/use-case-files';
+import { Button } from '../../src/components/Button';
+import { EmptyState } from '../../src/components/EmptyState';
+import { ListCard } from '../../src/components/ListCard';
+import { Screen } from '../../src/components/Screen';
+import { createUuid } from '../../src/crypto/bytes';
+import { useAdapters } from '../../src/runtime/hooks';
+import { spacing } from '../../src/theme';
+import { RecordsPendingScreen } from '../lock/RecordsPendingScreen';
+import { useAppNavigation } from '../navigation/hooks';
+import { CaseCard } from './CaseCard';
+import { LegalHelpLink } from './LegalHelpLink';
+import { ReminderPermissionNotice } from './ReminderPermissionNotice';
+
+export function CasesScreen(): ReactElement {
+  const { t } = useTranslation('cases');
+  const navigation = useAppNavigation();
+  const { platform, vault } = useAdapters();
+  const { status, files } = useCaseFiles();
+  if (status !== 'ready') return <RecordsPendingScreen title={t('list.title')} status={status} />;
+
+  const nowMs = platform.clock.getWallTimeMs();
+  const addCase = (): void =>
+    navigation.navigate('CaseForm', { caseId: createUuid(vault.crypto), isNew: true });
+  return (
+    <Screen
+      testID="cases-screen"
+      title={t('list.title')}
+      isScrollable={false}
+      isPadded={false}
+      footer={<Button testID="case-add" icon={Plus} label={t('list.add')} onPress={addCase} />}
+    >
+      <FlatList
+        data={sortCaseFiles(files, nowMs)}
+        keyExtractor={({ details }) => details.id}
+        contentContainerStyle={styles.list}
+        ListHeaderComponent={
+          files.some((file) => hasPlannedReminder(file, nowMs)) ? <ReminderPermissionNotice /> : null
+        }
+        ListEmptyComponent={
+          <EmptyState
+            testID="cases-empty"
+            icon={Scale}
+            title={t('list.emptyTitle')}
+            message={t('list.emptyMessage')}
+          />
+        }
+        ListFooterComponent={
+          <ListCard>
+            <LegalHelpLink />
+          </ListCard>
+        }
+        renderItem={({ item }) => (
+          <CaseCard
+            file={item}
+            onPress={() => navigation.navigate('CaseDetail', { caseId: item.details.id })}
+          />
+        )}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.xl, paddingBottom: spacing.lg },
+});

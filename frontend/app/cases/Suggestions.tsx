@@ -1,0 +1,28 @@
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+
+import { Chip } from '../../src/components/Chip';
+import { ChipRow } from '../../src/components/ChipRow';
+
+/** Common answers for the field above, which save typing. */
+export function Suggestions({
+  texts,
+  onSelect,
+}: {
+  texts: string[];
+  onSelect: (text: string) => void;
+}): ReactElement {
+  return (
+    <ChipRow>
+      {texts.map((text, index) => (
+        <Chip
+          key={text}
+          testID={`suggestion-${index}`}
+          icon={Plus}
+          label={text}
+          onPress={() => onSelect(text)}
+        />
+      ))}
+    </ChipRow>
+  );
+}
