@@ -4,6 +4,7 @@ import gc
 from collections.abc import AsyncIterator
 from contextlib import AsyncExitStack, asynccontextmanager
 
+import structlog
 import uvicorn
 from fastapi import FastAPI
 
@@ -15,11 +16,14 @@ from nawe.runtime import open_runtime
 from nawe.settings import Settings, load_settings
 from nawe.sms.lifespan import lifespan as sms_lifespan
 
-MAX_SOCKET_FRAME_SIZE_BYTES = 64 * 1024
+# Far above any valid frame, because past it uvicorn closes the socket and no `error` can be sent.
+MAX_SOCKET_FRAME_SIZE_BYTES = 4 * 1024 * 1024
 
 # Longer than a reverse proxy's idle timeout, so that the proxy never reuses a closing connection.
 _KEEP_ALIVE_TIMEOUT_SECONDS = 75
 _GRACEFUL_SHUTDOWN_TIMEOUT_SECONDS = 10
+
+logger = structlog.get_logger()
 
 
 def create_app(settings: Settings, providers: Providers) -> FastAPI:
@@ -30,7 +34,9 @@ def create_app(settings: Settings, providers: Providers) -> FastAPI:
             app.state.runtime = runtime
             await stack.enter_async_context(sms_lifespan(runtime))
             await stack.enter_async_context(alerts_lifespan(app, runtime))
+            logger.info("api_started")
             yield
+        logger.info("api_stopped")
 
     return create_api(lifespan)
 

@@ -1,8 +1,7 @@
 """The phone's socket. Control events run in order; pings and audio are acknowledged as they commit."""
 
 import asyncio
-from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager
+from collections.abc import Awaitable
 from uuid import UUID
 
 import structlog
@@ -51,17 +50,18 @@ class _FrameEnvelope(EventReference):
     event: str | None = Field(default=None, validation_alias="type")
 
 
-def _read_reference(message: str) -> EventReference:
+def _build_acknowledgement(message: str) -> EventAckFrame:
     try:
-        return parse_frame(_FrameEnvelope, message)
+        return EventAckFrame(type="event.ack", **parse_frame(_FrameEnvelope, message).model_dump())
     except ApiError:
-        return EventReference()
+        return EventAckFrame(type="event.ack")
 
 
 async def serve_phone(socket: FrameSocket, pipeline: AlertPipeline) -> None:
     phone = await authenticate_phone(pipeline.runtime, await socket.receive_token())
-    with pipeline.hub.open_subscription() as subscription:
-        await _PhoneSession(socket, pipeline, phone, subscription).run()
+    async with pipeline.phone_socket_limit.admit_socket(phone.session_id):
+        with pipeline.hub.open_subscription() as subscription:
+            await _PhoneSession(socket, pipeline, phone, subscription).run()
 
 
 class _PhoneSession:
@@ -91,36 +91,37 @@ class _PhoneSession:
                     await self._handle_text(message)
 
     async def _handle_audio(self, message: bytes) -> None:
-        reference = EventReference(event="audio.chunk")
+        acknowledgement = None
         try:
             chunk = parse_audio_frame(message)
-            reference.alert_id, reference.sequence = chunk.alert_id, chunk.sequence
+            acknowledgement = EventAckFrame(
+                type="event.ack", event="audio.chunk", alert_id=chunk.alert_id, sequence=chunk.sequence
+            )
             validate_audio_chunk(chunk)
         except ValueError as error:
+            reference = acknowledgement or EventReference(event="audio.chunk")
             await self._socket.send_error(create_frame_error(str(error)), reference)
             return
-        await self._queue_media(MediaItem(self._phone, chunk.alert_id, chunk), reference)
+        await self._queue_media(MediaItem(self._phone, chunk.alert_id, chunk), acknowledgement)
 
     async def _handle_text(self, message: str) -> None:
-        reference = _read_reference(message)
         try:
             frame = parse_frame(PhoneClientFrame, message).root
         except ApiError as error:
-            await self._socket.send_error(error, reference)
+            await self._socket.send_error(error, _build_acknowledgement(message))
             return
         match frame:
             case HeartbeatFrame():
                 await self._socket.send_heartbeat()
             case AuthFrame():
                 await self._socket.send_error(
-                    create_frame_error("auth must be the first frame only"), reference
+                    create_frame_error("auth must be the first frame only"), EventReference(event="auth")
                 )
             case PingFrame():
-                await self._queue_media(MediaItem(self._phone, frame.alert_id, frame), reference)
+                item = MediaItem(self._phone, frame.alert_id, frame)
+                await self._queue_media(item, _build_acknowledgement(message))
             case _:
-                async with self._acknowledge(reference):
-                    await self._apply_control_event(frame)
-                    await self._send_current_state(frame.alert_id)
+                await self._acknowledge(self._apply_control_event(frame), _build_acknowledgement(message))
 
     async def _apply_control_event(
         self, frame: AlertStartFrame | AlertCancelFrame | AlertResolveFrame
@@ -133,30 +134,29 @@ class _PhoneSession:
                 await cancel_own_alert(runtime, self._phone, frame.alert_id, frame.elapsed_ms)
             case AlertResolveFrame():
                 await resolve_own_alert(runtime, self._phone, frame.alert_id, is_duress=frame.is_duress)
+        await self._send_current_state(frame.alert_id)
 
-    async def _queue_media(self, item: MediaItem, reference: EventReference) -> None:
+    async def _queue_media(self, item: MediaItem, acknowledgement: EventAckFrame) -> None:
         await self._uncommitted_frames.acquire()
-        self._tasks.create_task(self._commit_media(item, reference))
+        self._tasks.create_task(self._commit_media(item, acknowledgement))
         # Lets the task queue its item before the next frame is read, so a disconnect does not discard it.
         await asyncio.sleep(0)
 
-    async def _commit_media(self, item: MediaItem, reference: EventReference) -> None:
-        async with self._acknowledge(reference):
-            await self._pipeline.add_media(item)
+    async def _commit_media(self, item: MediaItem, acknowledgement: EventAckFrame) -> None:
+        await self._acknowledge(self._pipeline.add_media(item), acknowledgement)
         self._uncommitted_frames.release()
 
-    @asynccontextmanager
-    async def _acknowledge(self, reference: EventReference) -> AsyncIterator[None]:
-        """Answer with `event.ack` if the block succeeds and with `error` if it is refused."""
+    async def _acknowledge(self, operation: Awaitable[None], acknowledgement: EventAckFrame) -> None:
+        """Answer with `acknowledgement` if `operation` succeeds and with `error` if it is refused."""
         try:
-            yield
+            await operation
         except ApiError as error:
-            await self._socket.send_error(error, reference)
+            await self._socket.send_error(error, acknowledgement)
         except DATABASE_UNAVAILABLE_ERRORS:
             logger.exception("database_unavailable")
-            await self._socket.send_error(create_unavailable_error(), reference)
+            await self._socket.send_error(create_unavailable_error(), acknowledgement)
         else:
-            await self._socket.send_frame(EventAckFrame(type="event.ack", **dict(reference)))
+            await self._socket.send_frame(acknowledgement)
 
     async def _send_current_state(self, alert_id: UUID) -> None:
         # The reply below carries the state, so `_send_changes` must not send it as well.

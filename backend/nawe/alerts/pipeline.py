@@ -14,6 +14,7 @@ from nawe.alerts.batching import Batcher
 from nawe.alerts.hub import AlertHub
 from nawe.alerts.media import MediaItem, store_media
 from nawe.alerts.schemas.phone import StartAlertRequest
+from nawe.alerts.socket_limits import MAX_PHONE_SOCKET_COUNT, MAX_TRACKING_SOCKET_COUNT, SocketLimit
 from nawe.alerts.starting import AlertStart, start_alerts
 from nawe.clock import get_current_time
 from nawe.errors import ApiError
@@ -28,6 +29,8 @@ class AlertPipeline:
         # Autocommit saves each read the round trips of BEGIN and ROLLBACK.
         read_engine = engine.execution_options(isolation_level="AUTOCOMMIT")
         self.hub = AlertHub(runtime, async_sessionmaker(read_engine))
+        self.phone_socket_limit = SocketLimit(MAX_PHONE_SOCKET_COUNT)
+        self.tracking_socket_limit = SocketLimit(MAX_TRACKING_SOCKET_COUNT)
         self._sessions = async_sessionmaker(engine, expire_on_commit=False)
         self._starts: Batcher[AlertStart, None] = Batcher(self._commit_starts)
         self._media: Batcher[MediaItem, None] = Batcher(self._commit_media)

@@ -19,6 +19,7 @@ AUTH_TIMEOUT_SECONDS = 30
 MAX_TEXT_FRAME_LENGTH = 8192
 CLOSE_UNAUTHENTICATED = 4401
 RETRYABLE_ERROR_CODES = {"alert_not_found", "service_unavailable"}
+TEMPORARY_STATUS_CODES = {HTTPStatus.SERVICE_UNAVAILABLE, HTTPStatus.TOO_MANY_REQUESTS}
 
 FrameT = TypeVar("FrameT", bound=BaseModel)
 
@@ -60,11 +61,11 @@ class FrameSocket:
             logger.exception("database_unavailable")
             refusal = create_unavailable_error()
         if refusal is not None:
-            is_outage = refusal.status_code == HTTPStatus.SERVICE_UNAVAILABLE
-            await self.send_error(refusal, is_retryable=is_outage)
+            is_temporary = refusal.status_code in TEMPORARY_STATUS_CODES
+            await self.send_error(refusal, is_retryable=is_temporary)
             with suppress(WebSocketDisconnect, RuntimeError):
                 await self.websocket.close(
-                    status.WS_1013_TRY_AGAIN_LATER if is_outage else CLOSE_UNAUTHENTICATED
+                    status.WS_1013_TRY_AGAIN_LATER if is_temporary else CLOSE_UNAUTHENTICATED
                 )
 
     async def receive_message(self) -> str | bytes:
@@ -100,6 +101,6 @@ class FrameSocket:
             code=error.code,
             message=error.message,
             is_retryable=error.code in RETRYABLE_ERROR_CODES if is_retryable is None else is_retryable,
-            **dict(reference or EventReference()),
+            **(reference.model_dump(exclude={"type"}) if reference else {}),
         )
         await self.send_frame(frame)

@@ -1,11 +1,13 @@
 """The tracking page's socket and its HTTP twin. The token travels in a body, never in an address."""
 
 import asyncio
+from uuid import UUID
 
 from fastapi import APIRouter, Response, WebSocket
 
 from nawe.alerts.access import create_not_found_error, find_tracked_alert_id
 from nawe.alerts.media import load_trail
+from nawe.alerts.models import Reading
 from nawe.alerts.pipeline import AlertPipeline, CurrentPipeline
 from nawe.alerts.schemas.common import HeartbeatFrame
 from nawe.alerts.schemas.tracking import TrackingRequest, TrackingUpdateFrame
@@ -39,8 +41,11 @@ async def serve_tracking_socket(websocket: WebSocket, pipeline: CurrentPipeline)
 
 async def _serve_tracking_page(socket: FrameSocket, pipeline: AlertPipeline) -> None:
     token = await socket.receive_token()
-    async with asyncio.TaskGroup() as tasks:
-        tasks.create_task(_send_updates(socket, pipeline, token))
+    async with pipeline.runtime.sessions() as db:
+        alert_id = await find_tracked_alert_id(pipeline.runtime, db, token)
+        trail = await load_trail(db, alert_id, TRACKING_TRAIL_LENGTH)
+    async with pipeline.tracking_socket_limit.admit_socket(alert_id), asyncio.TaskGroup() as tasks:
+        tasks.create_task(_send_updates(socket, pipeline, alert_id, trail))
         while True:
             try:
                 parse_frame(HeartbeatFrame, await socket.receive_message())
@@ -50,11 +55,10 @@ async def _serve_tracking_page(socket: FrameSocket, pipeline: AlertPipeline) -> 
                 await socket.send_heartbeat()
 
 
-async def _send_updates(socket: FrameSocket, pipeline: AlertPipeline, token: str) -> None:
+async def _send_updates(
+    socket: FrameSocket, pipeline: AlertPipeline, alert_id: UUID, unsent_trail: list[Reading]
+) -> None:
     runtime = pipeline.runtime
-    async with runtime.sessions() as db:
-        alert_id = await find_tracked_alert_id(runtime, db, token)
-        unsent_trail = await load_trail(db, alert_id, TRACKING_TRAIL_LENGTH)
     last_reading = unsent_trail[-1] if unsent_trail else None
     sent_alert = None
     with pipeline.hub.open_subscription() as subscription:
