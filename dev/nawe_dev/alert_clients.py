@@ -77,6 +77,11 @@ class SocketClient:
 
     async def close(self) -> None:
         await self.connection.close()
+        self.abort()
+
+    def abort(self) -> None:
+        """Drop the connection without the closing handshake, which a stalled link never completes."""
+        self.connection.transport.abort()
         for task in self._tasks:
             task.cancel()
 
@@ -146,14 +151,6 @@ class PhoneClient(SocketClient):
         await super().connect()
         await self.send_frame({"type": "auth", "token": self.token})
 
-    async def reconnect(self, base_url: str | None = None) -> None:
-        """Connect again, optionally to another API process, and resend what is unacknowledged."""
-        await self.close()
-        self.base_url = base_url or self.base_url
-        await self.connect()
-        for message in list(self.unacknowledged.values()):
-            await self.connection.send(message)
-
     async def start_alert(self, **fields: object) -> Frame:
         """Send `alert.start` and return its `event.ack` or `error`."""
         return await self.wait_for_reply(await self.send_start(**fields))
@@ -167,12 +164,12 @@ class PhoneClient(SocketClient):
 
     async def send_audio(self, sequence: int, samples: bytes = ONE_SECOND_OF_AUDIO) -> EventKey:
         key = EventKey("audio.chunk", self.alert_id, sequence)
-        return await self._send_tracked(key, build_audio_frame(self.alert_id, sequence, samples))
+        return await self.send_message(key, build_audio_frame(self.alert_id, sequence, samples))
 
     async def send_event(self, event: str, **fields: object) -> EventKey:
         frame: Frame = {"type": event, "alertId": self.alert_id, **fields}
         key = EventKey(event, frame["alertId"], frame.get("at"))
-        return await self._send_tracked(key, json.dumps(frame))
+        return await self.send_message(key, json.dumps(frame))
 
     async def wait_for_reply(self, key: EventKey) -> Frame:
         return await self._wait_for_match(
@@ -185,7 +182,7 @@ class PhoneClient(SocketClient):
         if frame["type"] == "event.ack" and self.unacknowledged.pop(key, None) is not None:
             self.latencies_seconds[key] = time.perf_counter() - self._sent_times[key]
 
-    async def _send_tracked(self, key: EventKey, message: str | bytes) -> EventKey:
+    async def send_message(self, key: EventKey, message: str | bytes) -> EventKey:
         self.unacknowledged[key] = message
         self._sent_times[key] = time.perf_counter()
         self._first_reply_indexes[key] = len(self.frames)

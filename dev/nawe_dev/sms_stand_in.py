@@ -49,6 +49,8 @@ class Message(Submission):
 class SmsStandIn:
     delivery_report_url: str
     fault_mode: FaultMode = FaultMode.NONE
+    fault_count: int = 0
+    """Submissions that arrived since a fault mode was set."""
     messages: list[Message] = field(default_factory=list)
     messages_by_deduplication_id: dict[int, list[Message]] = field(default_factory=dict)
     message_ids: "itertools.count[int]" = field(default_factory=lambda: itertools.count(1))
@@ -99,6 +101,8 @@ def create_sms_router(stand_in: SmsStandIn) -> APIRouter:
             int | None, Query(alias="deduplication-id", ge=-(2**31), lt=2**31)
         ] = None,
     ) -> list[Message]:
+        if stand_in.fault_mode is not FaultMode.NONE:
+            stand_in.fault_count += 1
         if stand_in.fault_mode is FaultMode.TIMEOUT:
             await asyncio.sleep(STALL_SECONDS)
             raise HTTPException(504, f"fault_mode={FaultMode.TIMEOUT}")
@@ -121,6 +125,10 @@ def create_sms_router(stand_in: SmsStandIn) -> APIRouter:
 
     @router.put("/fault-mode/{fault_mode}", status_code=204)
     async def set_fault_mode(fault_mode: FaultMode) -> None:
-        stand_in.fault_mode = fault_mode
+        stand_in.fault_mode, stand_in.fault_count = fault_mode, 0
+
+    @router.get("/fault-count")
+    async def get_fault_count() -> int:
+        return stand_in.fault_count
 
     return router

@@ -34,7 +34,7 @@ def _convert_full_disk_error() -> Iterator[None]:
     try:
         yield
     except OSError as error:
-        if error.errno in {errno.ENOSPC, errno.EDQUOT}:
+        if error.errno in {errno.ENOSPC, errno.EDQUOT, errno.EFBIG}:
             raise _create_storage_full_error() from error
         raise
 
