@@ -2,7 +2,6 @@
 
 import hashlib
 import hmac
-import json
 import os
 from collections.abc import Sequence
 from typing import ClassVar, Generic, TypeVar
@@ -13,8 +12,10 @@ from sqlalchemy import Dialect, LargeBinary, TypeDecorator
 
 _FORMAT_VERSION = b"\x01"
 _KEY_ID_SIZE_BYTES = 4
-_HEADER_SIZE_BYTES = len(_FORMAT_VERSION) + _KEY_ID_SIZE_BYTES
+HEADER_SIZE_BYTES = len(_FORMAT_VERSION) + _KEY_ID_SIZE_BYTES
 _NONCE_SIZE_BYTES = 12
+_TAG_SIZE_BYTES = 16
+CIPHERTEXT_OVERHEAD_BYTES = HEADER_SIZE_BYTES + _NONCE_SIZE_BYTES + _TAG_SIZE_BYTES
 
 ValueT = TypeVar("ValueT")
 
@@ -36,6 +37,7 @@ class KeyRing:
     def __init__(self, keys: Sequence[bytes]) -> None:
         self.current_header = _create_header(keys[0])
         self._ciphers = {_create_header(key): AESGCM(key) for key in keys}
+        self.headers = list(self._ciphers)
 
     def encrypt(self, plaintext: bytes) -> bytes:
         header = self.current_header
@@ -43,15 +45,13 @@ class KeyRing:
         return header + nonce + self._ciphers[header].encrypt(nonce, plaintext, header)
 
     def decrypt(self, ciphertext: bytes) -> bytes:
-        header = ciphertext[:_HEADER_SIZE_BYTES]
+        header = ciphertext[:HEADER_SIZE_BYTES]
         cipher = self._ciphers.get(header)
         if cipher is None:
             raise DecryptionError(f"no key in ENCRYPTION_KEYS matches header={header.hex()}")
-        data_offset = _HEADER_SIZE_BYTES + _NONCE_SIZE_BYTES
+        data_offset = HEADER_SIZE_BYTES + _NONCE_SIZE_BYTES
         try:
-            return cipher.decrypt(
-                ciphertext[_HEADER_SIZE_BYTES:data_offset], ciphertext[data_offset:], header
-            )
+            return cipher.decrypt(ciphertext[HEADER_SIZE_BYTES:data_offset], ciphertext[data_offset:], header)
         except (InvalidTag, ValueError) as error:
             raise DecryptionError(f"ciphertext with header={header.hex()} failed authentication") from error
 
@@ -107,15 +107,3 @@ class EncryptedText(EncryptedColumn[str]):
 
     def parse_value(self, plaintext: bytes) -> str:
         return plaintext.decode()
-
-
-class EncryptedJson(EncryptedColumn[object]):
-    """Assign a new value to update it: in-place mutation is not tracked."""
-
-    cache_ok = True
-
-    def serialize_value(self, value: object) -> bytes:
-        return json.dumps(value, separators=(",", ":")).encode()
-
-    def parse_value(self, plaintext: bytes) -> object:
-        return json.loads(plaintext)

@@ -61,6 +61,8 @@ class Instance:
             "CONTROL_ROOM_PHONE": "+27115550100",
             "SUPERVISOR_PHONES": "+27825550101",
             "INBOUND_SMS_PHONE": "+27825550102",
+            "MAIL_FROM": "nawe@nawe.test",
+            "REVIEWER_EMAILS": "reviewer@nawe.test",
         }
         addresses = {
             "DATABASE_URL": database_url.render_as_string(hide_password=False),
@@ -69,6 +71,8 @@ class Instance:
             "BULKSMS_URL": f"http://127.0.0.1:{self.inbox_port}/v1",
             "BULKSMS_TOKEN_ID": TOKEN_ID,
             "BULKSMS_TOKEN_SECRET": TOKEN_SECRET,
+            "SMTP_HOST": "127.0.0.1",
+            "SMTP_PORT": str(self.mail_port),
         }
         return defaults | os.environ | addresses
 

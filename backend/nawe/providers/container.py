@@ -6,6 +6,7 @@ from nawe.chat.guide_assistant import GuideAssistant
 from nawe.providers.assistant import Assistant
 from nawe.providers.bulksms import BulkSmsGateway
 from nawe.providers.chat_completions import ChatCompletionsAssistant
+from nawe.providers.mail import Mailer, SmtpMailer
 from nawe.providers.media import MediaStore
 from nawe.providers.sms import SmsGateway
 from nawe.settings import Settings
@@ -16,6 +17,7 @@ class Providers:
     sms: SmsGateway
     media: MediaStore
     assistant: Assistant
+    mail: Mailer
 
     async def aclose(self) -> None:
         await self.sms.aclose()
@@ -37,6 +39,12 @@ def create_providers(settings: Settings) -> Providers:
     """Create the production providers. None of them connects until it is used."""
     return Providers(
         assistant=_create_assistant(settings),
+        mail=SmtpMailer(
+            settings.smtp_host,
+            settings.smtp_port,
+            settings.smtp_username,
+            settings.smtp_password.get_secret_value() if settings.smtp_password else "",
+        ),
         media=MediaStore(settings.media_directory, settings.media_reserved_bytes),
         sms=BulkSmsGateway(
             settings.bulksms_url,

@@ -12,6 +12,7 @@ from nawe.models import metadata
 from nawe.retention import DELETION_GRACE_PERIOD
 from nawe_dev.alert_clients import build_location
 from tests.support.database import dump_database, move_to_past
+from tests.support.reports import put_attachment_part, submit_report, upload_attachment
 from tests.support.vault import (
     create_record,
     list_media_files,
@@ -71,6 +72,9 @@ def create_active_user(client, create_user, deliver_sms):
             ("PUT", f"/check-ins/{uuid4()}", {"durationSeconds": 3600, "note": "Taxi home"}),
         ]:
             (await client.request(method, path, json=body, headers=user.headers)).raise_for_status()
+        receipt = await submit_report(client, user, attachmentCount=2)
+        await upload_attachment(client, receipt, b"complete")
+        await put_attachment_part(client, receipt, bytes(300_000), position=1)
         await deliver_sms()
         return user, credentials
 
@@ -150,6 +154,7 @@ async def test_the_export_is_readable_and_covers_every_domain(client, create_act
         "Blue gate",
         "Taxi home",
         "-26.2312",
+        "refused to open a case",
         "ciphertextSha256",
     ]
     assert [text for text in expected_texts if text not in response.text] == []
@@ -159,5 +164,7 @@ async def test_the_export_holds_nothing_of_another_user(client, create_user, cre
     await create_active_user()
     response = await client.get("/account/export", headers=(await create_user()).headers)
     assert [
-        text for text in ("Thandi", CONTACT_PHONE, "Blue gate", "ciphertextSha256") if text in response.text
+        text
+        for text in ("Thandi", CONTACT_PHONE, "Blue gate", "Moroka", "ciphertextSha256")
+        if text in response.text
     ] == []
