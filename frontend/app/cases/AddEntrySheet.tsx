@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { ListCard } from '../../src/components/ListCard';
 import { ListRow } from '../../src/components/ListRow';
 import { Sheet } from '../../src/components/Sheet';
+import { useScreenSize } from '../../src/components/use-screen-size';
 import { createUuid } from '../../src/crypto/bytes';
 import { useAdapters } from '../../src/runtime/hooks';
 import { useAppNavigation } from '../navigation/hooks';
@@ -28,6 +29,7 @@ export function AddEntrySheet({
   const { t } = useTranslation('cases');
   const navigation = useAppNavigation();
   const { crypto } = useAdapters().vault;
+  const { hasLargeText } = useScreenSize();
   const options = [
     {
       name: 'date',
@@ -52,7 +54,7 @@ export function AddEntrySheet({
             testID={`case-add-${name}`}
             icon={icon}
             title={t(`${name}.title`)}
-            subtitle={t(`${name}.subtitle`)}
+            subtitle={hasLargeText ? undefined : t(`${name}.subtitle`)}
             onPress={() => {
               onClose();
               open();

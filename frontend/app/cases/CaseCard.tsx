@@ -39,11 +39,10 @@ export function CaseCard({ file, onPress }: { file: CaseFile; onPress: () => voi
         <View style={styles.nextDate}>
           {!hasLargeText && <CalendarClock size={sizes.icon} color={colors.primary} />}
           <View style={styles.nextDateText}>
-            <Text
-              variant="captionStrong"
-              color="primary"
-            >{`${formatCountdown(nextDate.date)} · ${nextDate.label}`}</Text>
-            <Text variant="caption">{formatDateTime(nextDate.date)}</Text>
+            <Text variant="captionStrong" color="primary">
+              {nextDate.label}
+            </Text>
+            <Text variant="caption">{`${formatCountdown(nextDate.date)} · ${formatDateTime(nextDate.date)}`}</Text>
           </View>
         </View>
       )}

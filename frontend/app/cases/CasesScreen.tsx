@@ -43,7 +43,7 @@ export function CasesScreen(): ReactElement {
         keyExtractor={({ details }) => details.id}
         contentContainerStyle={styles.list}
         ListHeaderComponent={
-          files.some((file) => hasPlannedReminder(file, nowMs)) ? <ReminderPermissionNotice /> : null
+          files.some((file) => hasPlannedReminder(file, nowMs)) ? <ReminderPermissionNotice /> : undefined
         }
         ListEmptyComponent={
           <EmptyState

@@ -13,6 +13,7 @@ import { ListRow } from '../../src/components/ListRow';
 import { Screen } from '../../src/components/Screen';
 import { EVIDENCE_RECORD } from '../../src/vault/evidence/types';
 import { useVault, useVaultRecords } from '../../src/vault/hooks';
+import { RestoredRemindersNotice } from '../cases/RestoredRemindersNotice';
 import { PinPrompt, type AcceptedPin } from './PinPrompt';
 import { RecoveryCodeFlow } from './RecoveryCodeFlow';
 
@@ -63,6 +64,7 @@ export function RestoreDoneFlow({ unreadableCount, onDone }: RestoreDoneFlowProp
       }
     >
       <Hero icon={Check} tone="success" title={t('restored.title')} />
+      <RestoredRemindersNotice />
       <ListCard>
         <ListRow
           testID="restored-count"

@@ -15,6 +15,7 @@ import { Button } from '../../src/components/Button';
 import { Chip } from '../../src/components/Chip';
 import { ChipRow } from '../../src/components/ChipRow';
 import { Dialog } from '../../src/components/Dialog';
+import { DiscardGuard } from '../../src/components/DiscardGuard';
 import { ListCard } from '../../src/components/ListCard';
 import { ListRow } from '../../src/components/ListRow';
 import { Pill } from '../../src/components/Pill';
@@ -27,6 +28,7 @@ import {
   type PlanSection,
 } from '../../src/safety-plan/plan';
 import type { PlanEditor } from '../../src/safety-plan/use-plan-editor';
+import { useVaultErrorMessage } from '../../src/vault/hooks';
 import { useAppNavigation } from '../navigation/hooks';
 import { PlanPage } from './PlanPage';
 import type { PlanPageName } from './routes';
@@ -52,6 +54,8 @@ export function OverviewPage({ editor, path, onOpen }: OverviewPageProps): React
   const { t: tCommon } = useTranslation();
   const navigation = useAppNavigation();
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
+  const [deletionError, setDeletionError] = useState<unknown>(null);
+  const getErrorMessage = useVaultErrorMessage();
 
   return (
     <PlanPage testID="plan-overview" editor={editor}>
@@ -108,11 +112,11 @@ export function OverviewPage({ editor, path, onOpen }: OverviewPageProps): React
         message={t('overview.deleteMessage')}
         confirmLabel={tCommon('actions.delete')}
         onCancel={() => setIsConfirmingDeletion(false)}
-        onConfirm={() => {
-          setIsConfirmingDeletion(false);
-          editor.deletePlan(() => navigation.goBack());
-        }}
-      />
+        onConfirm={() => void editor.deletePlan().then(() => navigation.goBack(), setDeletionError)}
+      >
+        {deletionError !== null && <Banner tone="danger" message={getErrorMessage(deletionError)} />}
+      </Dialog>
+      <DiscardGuard hasChanges={editor.error !== null && !isConfirmingDeletion} />
     </PlanPage>
   );
 }

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../src/components/Banner';
+import { EmergencyCall } from '../../src/components/EmergencyCall';
 import { Hero } from '../../src/components/Hero';
 import { ListCard } from '../../src/components/ListCard';
 import { ListRow } from '../../src/components/ListRow';
@@ -69,6 +70,7 @@ export function ResultPage({
         ))}
       </ListCard>
       <HelplineCard helplineId="gbv-command-centre" />
+      <EmergencyCall variant="link" />
     </PlanPage>
   );
 }

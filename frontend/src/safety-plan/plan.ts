@@ -56,7 +56,7 @@ export function createEmptyPlan(id: string): SafetyPlan {
 export function getQuestions(section: PlanSection, path: PlanPath | null): PlanQuestion[] {
   const questions: Record<PlanSection, PlanQuestion[]> = {
     people: ['firstPerson', 'secondPerson'],
-    places: ['safePlace', path === 'leaving' ? 'travel' : 'wayOut'],
+    places: path === 'leaving' ? ['safePlace', 'travel', 'wayOut'] : ['wayOut', 'safePlace'],
     codeWord: ['codeWord', 'codeWordAction'],
     bag: ['bagPlace'],
     children: ['children'],

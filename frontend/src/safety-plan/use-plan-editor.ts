@@ -11,11 +11,11 @@ const SAVE_DELAY_MS = 1_000;
 
 export interface PlanEditor {
   plan: SafetyPlan;
-  /** The last failure to save or delete, or null. */
+  /** The last failure to save, or null. */
   error: unknown;
   updatePlan: (changes: Partial<SafetyPlan>) => void;
   savePlan: () => void;
-  deletePlan: (onDeleted: () => void) => void;
+  deletePlan: () => Promise<void>;
 }
 
 /** Saves a second after each change, and at once when the vault locks or the screen closes. */
@@ -58,9 +58,15 @@ export function usePlanEditor(savedPlan: SafetyPlan | undefined): PlanEditor {
       unsavedPlanRef.current = nextPlan;
       setPlan(nextPlan);
     },
-    deletePlan(onDeleted) {
+    async deletePlan() {
+      // A delayed save would bring the record back.
       unsavedPlanRef.current = null;
-      vault.records.delete(plan.id).then(onDeleted, setError);
+      try {
+        await vault.records.delete(plan.id);
+      } catch (deleteError) {
+        unsavedPlanRef.current = plan;
+        throw deleteError;
+      }
     },
   };
 }
