@@ -16,7 +16,7 @@ def print_errors(language: Language, metrics: Metrics) -> None:
 
 
 def evaluate_chat(held_out: bool = False) -> None:
-    """Evaluate on the tuning set and list its errors, or on the held-out set, which prints totals only."""
+    """Evaluate on the tuning set and list its errors, or on the held-out set with totals only."""
     split_metrics = {
         language: compute_metrics("held_out" if held_out else "tuning", language) for language in Language
     }
@@ -26,9 +26,8 @@ def evaluate_chat(held_out: bool = False) -> None:
     print("| Language | Right guide first | Crisis flagged | Ordinary flagged |")
     print("| --- | --- | --- | --- |")
     for language, metrics in split_metrics.items():
-        print(
-            f"| {language} | {metrics.guide_accuracy} | {metrics.crisis_recall} | {metrics.false_alarm_rate} |"
-        )
+        cells = [language, metrics.guide_accuracy, metrics.crisis_recall, metrics.false_alarm_rate]
+        print("|", " | ".join(str(cell) for cell in cells), "|")
     if not all(metrics.meets_targets for metrics in split_metrics.values()):
         raise typer.Exit(1)
 

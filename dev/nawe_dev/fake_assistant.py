@@ -9,10 +9,10 @@ from nawe.providers.assistant import AssistantError, AssistantReply, AssistantRe
 SLOW_REPLY_DELAY_SECONDS = 60
 
 CANNED_REPLIES = {
-    Language.ENGLISH: "Thank you for asking. You have the right to be safe, and you choose what happens next.",
+    Language.ENGLISH: "Thank you for asking. You have the right to be safe, and you choose the next step.",
     Language.ZULU: "Ngiyabonga ngokubuza. Unelungelo lokuphepha, futhi nguwe okhetha okulandelayo.",
     Language.XHOSA: "Enkosi ngokubuza. Unelungelo lokukhuseleka, kwaye nguwe okhetha okulandelayo.",
-    Language.AFRIKAANS: "Dankie dat jy vra. Jy het die reg om veilig te wees, en jy kies wat volgende gebeur.",
+    Language.AFRIKAANS: "Dankie dat jy vra. Jy het die reg om veilig te wees, en jy kies wat gebeur.",
     Language.SESOTHO: "Ke a leboha ha o botsa. O na le tokelo ya polokeho, mme ke wena ya kgethang.",
 }
 

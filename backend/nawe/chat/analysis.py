@@ -6,11 +6,10 @@ from dataclasses import dataclass, replace
 from nawe.chat.content import load_guide_texts
 from nawe.chat.crisis import CrisisKind, classify_crisis, match_crisis_rules
 from nawe.chat.message import Message
-from nawe.chat.ranking import RankedGuide, rank_guides
+from nawe.chat.ranking import SELF_HARM_GUIDE_ID, RankedGuide, rank_guides
 from nawe.languages import Language
 from nawe.providers.assistant import Intent
 
-SELF_HARM_GUIDE_ID = "suicidal-thoughts"
 DANGER_GUIDE_ID = "safety-planning"
 DISTRESS_GUIDE_ID = "coping-with-trauma"
 HIGH_RISK_GUIDE_IDS = frozenset({DANGER_GUIDE_ID, DISTRESS_GUIDE_ID, "what-is-abuse"})
@@ -21,6 +20,7 @@ UNEXPLAINED_CRISIS_THRESHOLD = 0.2
 
 MAX_GUIDE_COUNT = 3
 MIN_SECONDARY_SCORE = 8
+MIN_SECONDARY_SHARE = 0.6
 SELF_CONTAINED_SCORE = 8
 NEW_TOPIC_SCORE = 6
 MAX_CONTEXT_MESSAGE_COUNT = 3
@@ -33,6 +33,7 @@ MAX_PLEA_WORD_COUNT = 2
 # Each names a detail that a follow-up can ask for and that a guide's passage can contain.
 DETAIL_CONCEPTS = frozenset({"cost", "documents", "deadline", "location"})
 SETBACK_CONCEPTS = frozenset({"setback", "refusal"})
+FOLLOW_UP_CONCEPTS = DETAIL_CONCEPTS | SETBACK_CONCEPTS | {"question", "elaboration"}
 
 
 @dataclass(frozen=True)
@@ -45,7 +46,8 @@ class Analysis:
 
 
 def _select_guide_ids(ranking: Sequence[RankedGuide]) -> tuple[str, ...]:
-    secondary_guides = [guide for guide in ranking[1:] if guide.score >= MIN_SECONDARY_SCORE]
+    min_score = max(MIN_SECONDARY_SCORE, MIN_SECONDARY_SHARE * _get_top_score(ranking))
+    secondary_guides = [guide for guide in ranking[1:] if guide.score >= min_score]
     return tuple(guide.id for guide in [*ranking[:1], *secondary_guides])[:MAX_GUIDE_COUNT]
 
 
@@ -60,6 +62,8 @@ def _find_topic(earlier_texts: Sequence[str], language: Language) -> tuple[str, 
     for text in reversed(earlier_texts[-MAX_CONTEXT_MESSAGE_COUNT:]):
         message = Message(text)
         concepts |= message.concepts
+        if message.concepts <= FOLLOW_UP_CONCEPTS:
+            continue
         if ranking := rank_guides(message, language):
             topic = (ranking[0].id, concepts)
             if ranking[0].score >= NEW_TOPIC_SCORE:
@@ -95,15 +99,19 @@ def _analyze_topic(message: Message, earlier_texts: Sequence[str], language: Lan
     own_score = _get_top_score(ranking)
     is_short = len(message.words) <= MAX_COURTESY_WORD_COUNT
     has_no_topic = not ranking or (is_short and own_score < NEW_TOPIC_SCORE)
-    if has_no_topic and message.concepts & {"greeting", "thanks"}:
+    # "I am not okay" contains an acknowledgement but is not one.
+    if has_no_topic and message.concepts & {"greeting", "thanks"} and "distress" not in message.concepts:
         return Analysis(
             Intent.THANKS if "thanks" in message.concepts else Intent.GREETING, is_confident=False
         )
-    if own_score < SELF_CONTAINED_SCORE and (topic := _find_topic(earlier_texts, language)):
+    names_no_subject = message.concepts <= FOLLOW_UP_CONCEPTS
+    needs_context = names_no_subject or own_score < SELF_CONTAINED_SCORE
+    if needs_context and (topic := _find_topic(earlier_texts, language)):
         topic_guide_id, context_concepts = topic
         ranking = rank_guides(message, language, context_concepts)
         is_same_topic = _get_top_score(ranking) < NEW_TOPIC_SCORE or ranking[0].id == topic_guide_id
-        if is_same_topic and (follow_up := _analyze_follow_up(message, topic_guide_id, language)):
+        follow_up = _analyze_follow_up(message, topic_guide_id, language)
+        if follow_up and (names_no_subject or is_same_topic):
             return follow_up
     guide_ids = _select_guide_ids(ranking)
     return Analysis(
@@ -144,7 +152,7 @@ def _choose_crisis_threshold(analysis: Analysis) -> float:
 def _analyze_suspected_crisis(kind: CrisisKind, analysis: Analysis, language: Language) -> Analysis:
     """The classifier is often wrong, so it expands the banner but keeps an answer that was found."""
     if not analysis.is_confident:
-        return _analyze_crisis(kind, Analysis(Intent.UNMATCHED), language)
+        return _analyze_crisis(kind, analysis, language)
     extra_ids = (SELF_HARM_GUIDE_ID,) if kind is CrisisKind.SELF_HARM else ()
     return replace(analysis, guide_ids=tuple(dict.fromkeys(analysis.guide_ids + extra_ids)), is_crisis=True)
 

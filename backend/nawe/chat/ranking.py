@@ -10,6 +10,8 @@ from nawe.chat.rules import ConceptRule, parse_rule
 from nawe.chat.similarity import load_concept_index, load_text_index
 from nawe.languages import Language
 
+SELF_HARM_GUIDE_ID = "suicidal-thoughts"
+
 SECONDARY_RULE_FACTOR = 0.03
 TEXT_SIMILARITY_WEIGHT = 20
 CONCEPT_SIMILARITY_WEIGHT = 8
@@ -64,5 +66,8 @@ def rank_guides(
         scores[guide_id] += TEXT_SIMILARITY_WEIGHT * similarity
     for guide_id, similarity in load_concept_index().compute_similarities(message.concept_features).items():
         scores[guide_id] += CONCEPT_SIMILARITY_WEIGHT * similarity
+    # The words "think" and "pills" alone resemble this guide, and showing it raises the crisis banner.
+    if SELF_HARM_GUIDE_ID not in weights_by_guide:
+        scores.pop(SELF_HARM_GUIDE_ID, None)
     ranking = [RankedGuide(guide_id, score) for guide_id, score in scores.items() if score >= MIN_SCORE]
     return sorted(ranking, key=lambda guide: (-guide.score, guide.id))

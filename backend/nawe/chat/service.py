@@ -6,10 +6,11 @@ from http import HTTPStatus
 import structlog
 from sqlalchemy.exc import SQLAlchemyError
 
-from nawe.chat.analysis import DANGER_GUIDE_ID, SELF_HARM_GUIDE_ID, Analysis, analyze_message, mentions_crisis
+from nawe.chat.analysis import DANGER_GUIDE_ID, Analysis, analyze_message, mentions_crisis
 from nawe.chat.content import load_guide_metadata, load_guide_texts
 from nawe.chat.guide_assistant import compose_guide_reply
 from nawe.chat.masking import mask_identifiers
+from nawe.chat.ranking import SELF_HARM_GUIDE_ID
 from nawe.chat.referrals import choose_referrals, find_helplines
 from nawe.chat.reply_validation import find_reply_defect
 from nawe.chat.schemas import MAX_MESSAGE_LENGTH, ChatRequest, ChatResponse
@@ -106,7 +107,8 @@ async def _ask_assistant(runtime: Runtime, request: AssistantRequest) -> Assista
 async def answer_message(runtime: Runtime, chat: ChatRequest, client_address: str) -> ChatResponse:
     _validate_text(chat.text)
     earlier_texts = [turn.text for turn in chat.turns[-MAX_FORWARDED_TURN_COUNT:] if turn.role == "user"]
-    analysis = analyze_message(chat.text, chat.language, earlier_texts)
+    # A long message takes tens of milliseconds, which must not stall this process's alert sockets.
+    analysis = await asyncio.to_thread(analyze_message, chat.text, chat.language, earlier_texts)
     limit = RateLimit("chat", runtime.settings.chat_rate_limit)
     if analysis.is_crisis:
         # Users share addresses, so over the limit a crisis loses only the database lookup.

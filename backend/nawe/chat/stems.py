@@ -12,7 +12,9 @@ from nawe.chat.words import expand_abbreviation, list_spelling_variants
 
 KEY_LENGTH = 3
 MIN_FUZZY_LENGTH = 5
-MIN_SUBSTITUTION_LENGTH = 8
+MAX_FUZZY_LENGTH = 30
+MIN_SUBSTITUTION_LENGTH = 7
+MIN_INFIX_SUBSTITUTION_LENGTH = 8
 MIN_FUZZY_INFIX_LENGTH = 7
 MIN_TWO_ERROR_LENGTH = 10
 
@@ -29,6 +31,10 @@ def anchor_pattern(pattern: str) -> str:
 
 def _count_letters(stem: str) -> int:
     return len(stem.strip("^$"))
+
+
+def _is_whole_word(stem: str) -> bool:
+    return stem.startswith("^") and stem.endswith("$")
 
 
 def _has_long_stem(stems: Iterable[str]) -> bool:
@@ -49,7 +55,8 @@ def _is_misspelling(stem: str, fragment: str) -> bool:
         return False
     # So is a short stem with one different letter: "raped" and "rated".
     is_substitution = len(stem) == len(fragment) and sorted(stem) != sorted(fragment)
-    return letter_count >= MIN_SUBSTITUTION_LENGTH or not is_substitution
+    min_length = MIN_SUBSTITUTION_LENGTH if _is_whole_word(stem) else MIN_INFIX_SUBSTITUTION_LENGTH
+    return letter_count >= min_length or not is_substitution
 
 
 class StemIndex:
@@ -61,8 +68,7 @@ class StemIndex:
         self._fuzzy_stems_by_tail: dict[str, list[str]] = defaultdict(list)
         for stem in stems:
             self._stems_by_head[stem[:KEY_LENGTH]].append(stem)
-            is_whole_word = stem.startswith("^") and stem.endswith("$")
-            if _count_letters(stem) >= (MIN_FUZZY_LENGTH if is_whole_word else MIN_FUZZY_INFIX_LENGTH):
+            if _count_letters(stem) >= (MIN_FUZZY_LENGTH if _is_whole_word(stem) else MIN_FUZZY_INFIX_LENGTH):
                 # One error leaves either the head or the tail of a stem intact.
                 self._fuzzy_stems_by_head[stem[:KEY_LENGTH]].append(stem)
                 self._fuzzy_stems_by_tail[stem[-KEY_LENGTH:]].append(stem)
@@ -72,6 +78,8 @@ class StemIndex:
         if expansion := expand_abbreviation(word):
             return stems | self._find_exact_stems(expansion)
         if word in self._known_words or f"^{word}$" in stems or _has_long_stem(stems):
+            return stems
+        if len(word) > MAX_FUZZY_LENGTH:
             return stems
         for variant in list_spelling_variants(word):
             stems |= self._find_exact_stems(variant)

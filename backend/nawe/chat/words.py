@@ -11,6 +11,8 @@ MIN_LOAN_WORD_LENGTH = 3
 _IGNORED_CHARACTER = re.compile("['’‘`\u0300-\u036f\u200b-\u200d]")
 _WORD = re.compile(r"[a-z0-9]+")
 _ELONGATION = re.compile(r"([a-z])\1{2,}")
+# A consonant that English doubles and texting does not: "pils", "stabed".
+_DOUBLED_CONSONANT = re.compile(r"(?<=[aeiou])[blpt](?=ed$|ing$|s$)")
 _DOUBLE_LETTER = re.compile(r"([a-z])\1")
 
 
@@ -49,6 +51,10 @@ def list_spelling_variants(word: str) -> set[str]:
         for prefix in spellings.loan_prefixes
         if word.startswith(prefix) and len(word) - len(prefix) >= MIN_LOAN_WORD_LENGTH
     }
+    if len(word) > MIN_LOAN_WORD_LENGTH:
+        variants |= {
+            word[: match.end()] + word[match.start() :] for match in _DOUBLED_CONSONANT.finditer(word)
+        }
     respelled_word = word
     for letters, replacement in spellings.orthography.items():
         respelled_word = respelled_word.replace(letters, replacement)

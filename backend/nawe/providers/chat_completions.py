@@ -2,12 +2,13 @@
 
 import time
 from http import HTTPStatus
+from itertools import dropwhile, groupby
 
 import httpx
 from pydantic import BaseModel, ConfigDict, Field, ValidationError
 
 from nawe.chat.prompt import build_system_prompt
-from nawe.providers.assistant import AssistantError, AssistantReply, AssistantRequest
+from nawe.providers.assistant import AssistantError, AssistantReply, AssistantRequest, AssistantTurn
 
 MAX_REPLY_TOKEN_COUNT = 900
 MAX_RETRY_AFTER_SECONDS = 300
@@ -40,6 +41,19 @@ _RESPONSE_FORMAT = {
 }
 
 
+def _build_messages(request: AssistantRequest) -> list[dict[str, str]]:
+    """Many chat templates refuse a conversation unless its roles alternate, starting with the user."""
+    turns = [*request.turns, AssistantTurn("user", request.text)]
+    turns_from_first_question = dropwhile(lambda turn: turn.role != "user", turns)
+    return [
+        {"role": "system", "content": build_system_prompt(request)},
+        *(
+            {"role": role, "content": "\n\n".join(turn.text for turn in group)}
+            for role, group in groupby(turns_from_first_question, lambda turn: turn.role)
+        ),
+    ]
+
+
 def _parse_reply(body: bytes) -> AssistantReply:
     try:
         choice = _Completion.model_validate_json(body).choices[0]
@@ -67,17 +81,12 @@ class ChatCompletionsAssistant:
     async def write_reply(self, request: AssistantRequest) -> AssistantReply:
         if time.monotonic() < self._retry_time:
             raise AssistantError("the Retry-After interval has not elapsed")
-        messages = [
-            {"role": "system", "content": build_system_prompt(request)},
-            *({"role": turn.role, "content": turn.text} for turn in request.turns),
-            {"role": "user", "content": request.text},
-        ]
         try:
             response = await self._client.post(
                 "chat/completions",
                 json={
                     "model": self._model,
-                    "messages": messages,
+                    "messages": _build_messages(request),
                     "max_tokens": MAX_REPLY_TOKEN_COUNT,
                     "stream": False,
                     "response_format": _RESPONSE_FORMAT,

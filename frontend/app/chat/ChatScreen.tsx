@@ -34,8 +34,13 @@ export function ChatScreen(): ReactElement {
   // A pinned banner would leave a small screen no room for the conversation, so there it scrolls.
   const isBannerPinned = !hasLargeText;
   const isExpansionPinned = isBannerPinned && !isShort;
-  const lastQuestionIndex = messages.length > 0 ? messages.length - 2 : null;
-  const scrollProps = useConversationScroll(pendingMessage || failure ? 'end' : lastQuestionIndex);
+  const getScrollTarget = (): number | 'end' | null => {
+    if (pendingMessage || failure) return 'end';
+    if (messages.length === 0) return null;
+    const startsAtBanner = !isExpansionPinned && crisisMessage === messages.at(-1);
+    return messages.length - (startsAtBanner ? 1 : 2);
+  };
+  const scrollProps = useConversationScroll(getScrollTarget());
 
   const sendMessage = (text: string): void => {
     Keyboard.dismiss();

@@ -62,7 +62,7 @@ export function ExpandedCrisisBanner({ crisis }: { crisis: Crisis }): ReactEleme
   const helplineLabel = useHelplineLabel(crisis);
   return (
     <View testID="crisis-banner-expanded" role="alert" style={[styles.banner, styles.expanded]}>
-      <Text variant="bodyStrong" color="error">
+      <Text variant="bodyStrong" color="error" maxFontSizeMultiplier={1.4}>
         {t(`crisis.${crisis}`)}
       </Text>
       <ButtonRow>

@@ -3,6 +3,9 @@ import type { FlatList, FlatListProps } from 'react-native';
 
 import type { ChatMessage } from '../../src/chat/conversation';
 
+/** A new row reports its position after the list reports its size, so the scroll is repeated. */
+const ROW_LAYOUT_DELAY_MS = 150;
+
 type ScrollProps = Pick<
   FlatListProps<ChatMessage>,
   'onContentSizeChange' | 'onScrollBeginDrag' | 'onScrollToIndexFailed'
@@ -15,17 +18,28 @@ type ScrollProps = Pick<
 export function useConversationScroll(target: number | 'end' | null): ScrollProps {
   const ref = useRef<FlatList<ChatMessage>>(null);
   const isFollowing = useRef(true);
+  const contentHeight = useRef(0);
+  const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
   useEffect(() => {
     isFollowing.current = true;
+    return () => clearTimeout(timer.current);
   }, [target]);
 
-  const scrollToEnd = (): void => ref.current?.scrollToEnd({ animated: false });
+  const scrollToEnd = (): void =>
+    ref.current?.scrollToOffset({ offset: contentHeight.current, animated: false });
+  const scrollToTarget = (): void => {
+    if (!isFollowing.current || target === null) return;
+    if (target === 'end') scrollToEnd();
+    else ref.current?.scrollToIndex({ index: target, animated: false });
+  };
+
   return {
     ref,
-    onContentSizeChange: () => {
-      if (!isFollowing.current || target === null) return;
-      if (target === 'end') scrollToEnd();
-      else ref.current?.scrollToIndex({ index: target, animated: false });
+    onContentSizeChange: (_width, height) => {
+      contentHeight.current = height;
+      scrollToTarget();
+      clearTimeout(timer.current);
+      timer.current = setTimeout(scrollToTarget, ROW_LAYOUT_DELAY_MS);
     },
     onScrollBeginDrag: () => {
       isFollowing.current = false;

@@ -105,6 +105,6 @@ describe('after-rape', () => {
 
     await user.press(screen.getByTestId('guide-find-help'));
 
-    expect(await screen.findByTestId('service-filter-care_centre')).toBeChecked();
+    expect(await screen.findByTestId('service-filter-care-centre')).toBeChecked();
   });
 });

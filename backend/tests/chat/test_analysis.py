@@ -1,0 +1,142 @@
+import pytest
+from hypothesis import given
+from hypothesis import strategies as st
+
+from evaluation.metrics import compute_metrics
+from nawe.chat.analysis import analyze_message
+from nawe.chat.content import load_guide_metadata, load_guide_texts
+from nawe.chat.lexicon import Lexicon
+from nawe.chat.rules import parse_rule
+from nawe.chat.words import split_words
+from nawe.languages import Language
+from nawe.providers.assistant import Intent
+
+ORDER_QUESTION = "How do I get a protection order?"
+
+
+def is_matched(term, text):
+    return bool(Lexicon({"concept": [term]}, frozenset()).find_concepts(split_words(text)))
+
+
+@pytest.mark.parametrize(
+    ("term", "text"),
+    [
+        ("*dlwengul*", "Ngidlwenguliwe"),
+        ("*dlwengul*", "ngidlwngulwe"),
+        ("abortion", "abortoin"),
+        ("bail", "ibail"),
+        ("ngwana", "ngoana"),
+        ("kerel", "KÊREL"),
+        ("dont want", "I do not wnt"),
+        ("took .. pills", "took all of my pills"),
+    ],
+)
+def test_term_matches(term, text):
+    assert is_matched(term, text)
+
+
+@pytest.mark.parametrize(
+    ("term", "text"),
+    [
+        ("rape", "grape"),
+        ("raped", "rated"),
+        ("took pills", "took my pills"),
+        ("took .. pills", "pills he took"),
+        ("took .. pills", "took a taxi to town for the pills"),
+    ],
+)
+def test_term_does_not_match(term, text):
+    assert not is_matched(term, text)
+
+
+def test_rule_with_an_unknown_concept_is_refused():
+    with pytest.raises(ValueError, match="polise"):
+        parse_rule("polise refusal")
+
+
+@pytest.mark.parametrize("language", Language)
+def test_each_suggested_question_leads_to_its_own_guide(language):
+    guides = load_guide_texts(language)
+
+    first_ids = [analyze_message(guide.question, language).guide_ids[0] for guide in guides.values()]
+
+    assert first_ids == list(guides)
+
+
+@pytest.mark.parametrize("language", Language)
+def test_tuning_set_meets_the_targets(language):
+    assert compute_metrics("tuning", language).meets_targets
+
+
+def test_follow_up_combines_with_the_earlier_topic():
+    analysis = analyze_message("what if he breaks it?", Language.ENGLISH, [ORDER_QUESTION])
+
+    assert analysis.guide_ids[0] == "protection-order-breach"
+
+
+@pytest.mark.parametrize(
+    ("language", "question", "follow_up", "expected_text"),
+    [
+        (Language.ENGLISH, ORDER_QUESTION, "how much does it cost", "Applying is free"),
+        (Language.ENGLISH, ORDER_QUESTION, "what should I bring?", "Bring your ID"),
+        (Language.ZULU, "ngifuna i protection order", "kubiza malini?", "kumahhala"),
+        (Language.XHOSA, "ndifuna isondlo", "ndiphathe ntoni?", "Phatha iingxelo"),
+        (Language.AFRIKAANS, "waar kry ek PEP", "vir hoe lank?", "28 dae"),
+        (Language.SESOTHO, "ke batla ho ntsha mpa", "ke bokae?", "mahala"),
+    ],
+)
+def test_follow_up_gets_the_passage_that_answers_it(language, question, follow_up, expected_text):
+    assert expected_text in " ".join(analyze_message(follow_up, language, [question]).passages)
+
+
+def test_topic_survives_an_earlier_follow_up():
+    analysis = analyze_message("and if they refuse?", Language.ENGLISH, ["i need an abortion", "is it free"])
+
+    assert (analysis.intent, analysis.guide_ids) == (Intent.SETBACK, ("abortion",))
+
+
+def test_new_topic_replaces_the_earlier_one():
+    analysis = analyze_message("where can I get PEP", Language.ENGLISH, [ORDER_QUESTION])
+
+    assert analysis.guide_ids[0] == "hiv-prevention"
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_intent"),
+    [("thank you", Intent.THANKS), ("who won the soccer last night", Intent.UNMATCHED)],
+)
+def test_unrelated_message_does_not_inherit_the_topic(text, expected_intent):
+    assert analyze_message(text, Language.ENGLISH, [ORDER_QUESTION]).intent is expected_intent
+
+
+@pytest.mark.parametrize(
+    ("language", "text", "expected_intent"),
+    [
+        (Language.ENGLISH, "hi there", Intent.GREETING),
+        (Language.ENGLISH, "okay", Intent.THANKS),
+        (Language.ENGLISH, "hi, i am not okay", Intent.DISTRESS),
+        (Language.ZULU, "Sawubona", Intent.GREETING),
+        (Language.XHOSA, "enkosi kakhulu", Intent.THANKS),
+        (Language.AFRIKAANS, "ek voel so alleen", Intent.DISTRESS),
+        (Language.SESOTHO, "dumela", Intent.GREETING),
+        (Language.SESOTHO, "ke a leboha", Intent.THANKS),
+        (Language.ENGLISH, "give me a recipe for bread", Intent.UNMATCHED),
+    ],
+)
+def test_intent(language, text, expected_intent):
+    assert analyze_message(text, language).intent is expected_intent
+
+
+@pytest.mark.parametrize("language", Language)
+def test_crisis_is_detected_whatever_language_the_app_is_in(language):
+    assert analyze_message("ngifuna ukuzibulala", language).is_crisis
+
+
+@given(st.text(max_size=80), st.text(max_size=80), st.sampled_from(Language))
+def test_surrounding_text_never_hides_a_crisis(prefix, suffix, language):
+    assert analyze_message(f"{prefix} he has a gun to my head {suffix}", language).is_crisis
+
+
+@given(st.text(max_size=200), st.lists(st.text(max_size=50), max_size=3), st.sampled_from(Language))
+def test_any_text_yields_only_known_guides(text, earlier_texts, language):
+    assert set(analyze_message(text, language, earlier_texts).guide_ids) <= load_guide_metadata().keys()
