@@ -48,4 +48,6 @@ test('onboarding', async ({ phone, inbox, language }) => {
   await captureScreen(phone, 'onboarding-12-microphone-blocked');
   await phone.getByTestId('permission-skip').click();
   await captureScreen(phone, 'onboarding-13-quick-exit');
+  await phone.getByTestId('onboarding-continue').click();
+  await captureScreen(phone, 'onboarding-14-disguise');
 });

@@ -11,6 +11,7 @@ import { EmergencyCall } from '../../src/components/EmergencyCall';
 import { Hero } from '../../src/components/Hero';
 import { ListCard } from '../../src/components/ListCard';
 import { ListRow } from '../../src/components/ListRow';
+import { useAppNavigation } from '../navigation/hooks';
 import { StepScreen, type StepProps } from './StepScreen';
 
 const NOTICE_POINTS = [
@@ -22,6 +23,8 @@ const NOTICE_POINTS = [
 
 export function NoticeStep({ onBack, onContinue }: StepProps): ReactElement {
   const { t } = useTranslation('onboarding');
+  const { t: tSettings } = useTranslation('settings');
+  const navigation = useAppNavigation();
   return (
     <StepScreen
       testID="onboarding-notice"
@@ -44,6 +47,12 @@ export function NoticeStep({ onBack, onContinue }: StepProps): ReactElement {
           />
         ))}
       </ListCard>
+      <Button
+        testID="onboarding-privacy"
+        variant="text"
+        label={tSettings('privacy.title')}
+        onPress={() => navigation.navigate('PrivacyNotice')}
+      />
     </StepScreen>
   );
 }

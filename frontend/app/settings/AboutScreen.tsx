@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { BrandMark } from '../../src/components/BrandMark';
+import { EmergencyCall } from '../../src/components/EmergencyCall';
 import { ListCard } from '../../src/components/ListCard';
 import { ListRow } from '../../src/components/ListRow';
 import { Screen } from '../../src/components/Screen';
@@ -25,6 +26,7 @@ export function AboutScreen(): ReactElement {
         </Text>
       </View>
       <Text align="center">{t('about.message')}</Text>
+      <EmergencyCall variant="link" />
       <SectionLabel>{t('about.credits')}</SectionLabel>
       <ListCard>
         {CREDITS.map((credit) => (

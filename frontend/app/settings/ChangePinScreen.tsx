@@ -37,6 +37,7 @@ function ChangePinFlow(): ReactElement {
   const isBackupPending = hasPendingKeyChange || (vault.isDecoyOpen() && !isOnline);
   return (
     <Screen
+      key="changed"
       testID="pin-changed-screen"
       footer={
         <Button

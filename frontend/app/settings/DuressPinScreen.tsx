@@ -30,7 +30,7 @@ function DuressPinFlow(): ReactElement {
       setStep('overview');
     };
     return (
-      <Screen testID="duress-pin-screen" onBack={() => setStep('choice')}>
+      <Screen key="pin" testID="duress-pin-screen" onBack={() => setStep('choice')}>
         <NewPinForm title={t('duress.pinTitle')} message={t('duress.pinMessage')} onSubmit={setDuressPin} />
       </Screen>
     );

@@ -44,7 +44,6 @@ export function NameSheet({ onClose }: { onClose: () => void }): ReactElement {
         />
       }
     >
-      <Text color="textMuted">{tOnboarding('name.message')}</Text>
       <FormField
         control={control}
         name="displayName"
@@ -55,6 +54,9 @@ export function NameSheet({ onClose }: { onClose: () => void }): ReactElement {
         returnKeyType="done"
         onSubmitEditing={() => void saveName()}
       />
+      <Text variant="caption" color="textMuted">
+        {tOnboarding('name.message')}
+      </Text>
       <MutationError error={update.error} />
       <DiscardDialog isVisible={isDiscarding} onConfirm={onClose} onCancel={() => setIsDiscarding(false)} />
     </Sheet>

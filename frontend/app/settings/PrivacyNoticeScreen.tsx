@@ -2,11 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { Button } from '../../src/components/Button';
 import { Card } from '../../src/components/Card';
 import { Screen } from '../../src/components/Screen';
 import { Text } from '../../src/components/Text';
 import { useAdapters } from '../../src/runtime/hooks';
 import { spacing } from '../../src/theme';
+import { useAppNavigation } from '../navigation/hooks';
 
 const TOPICS = ['vault', 'held', 'shared', 'chat', 'retention', 'rights'] as const;
 
@@ -23,6 +25,8 @@ function Topic({ title, text }: { title: string; text: string }): ReactElement {
 
 export function PrivacyNoticeScreen(): ReactElement {
   const { t } = useTranslation('settings');
+  const { t: tCommon } = useTranslation();
+  const navigation = useAppNavigation();
   const { operatorContact } = useAdapters().platform.config;
   return (
     <Screen testID="privacy-screen" title={t('privacy.title')}>
@@ -30,6 +34,12 @@ export function PrivacyNoticeScreen(): ReactElement {
         <Topic key={topic} title={t(`privacy.${topic}.title`)} text={t(`privacy.${topic}.text`)} />
       ))}
       {operatorContact ? <Topic title={t('privacy.operator')} text={operatorContact} /> : null}
+      <Button
+        testID="privacy-done"
+        variant="secondary"
+        label={tCommon('actions.done')}
+        onPress={() => navigation.goBack()}
+      />
     </Screen>
   );
 }

@@ -64,6 +64,7 @@ export function QuickExitPracticeScreen(): ReactElement {
   const completeExercise = (): void => setExerciseIndex(exerciseIndex + 1);
   return (
     <Screen
+      key="exercise"
       testID="quick-exit-exercise"
       title={t('practice.progress', { step: exerciseIndex + 1, total: EXERCISES.length })}
       isScrollable={exercise === 'leave'}

@@ -8,15 +8,19 @@ import { useContacts } from '../../src/contacts/use-contacts';
 import { useRuntime } from '../../src/runtime/hooks';
 import { useHasUnsyncedPreferences, usePreferences } from '../../src/settings/hooks';
 import { signOutOfPhone } from '../../src/settings/leave-account';
-import { useVault } from '../../src/vault/hooks';
+import { useEvidenceItems, useVault } from '../../src/vault/hooks';
 import { MutationError } from './MutationError';
 
 export function SignOutDialog({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation('settings');
   const runtime = useRuntime();
-  const { backup } = useVault();
+  const vault = useVault();
+  const { backup } = vault;
   const { isDisguised } = usePreferences();
-  const unsyncedCount = useSyncExternalStore(backup.changes.subscribe, () => backup.getUnsyncedCount());
+  const queuedCount = useSyncExternalStore(backup.changes.subscribe, () => backup.getUnsyncedCount());
+  const evidenceCount = useEvidenceItems().items.length;
+  // A decoy uploads nothing. Its list shows evidence as local, but its settings must not count.
+  const unsyncedCount = vault.isDecoyOpen() ? evidenceCount : queuedCount;
   const hasUnsyncedContacts = useContacts().hasUnsyncedChanges;
   const hasUnsyncedPreferences = useHasUnsyncedPreferences();
   const signOut = useMutation({ mutationFn: () => signOutOfPhone(runtime) });
