@@ -1,3 +1,4 @@
 import type { StartFeature } from '../runtime/runtime';
+import { getReportSender } from './report-sender';
 
-export const startReports: StartFeature = () => () => undefined;
+export const startReports: StartFeature = (runtime) => getReportSender(runtime).start();

@@ -1,3 +1,0 @@
-import { createSlice } from '@reduxjs/toolkit';
-
-export const reportsSlice = createSlice({ name: 'reports', initialState: {}, reducers: {} });
