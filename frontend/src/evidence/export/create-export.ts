@@ -44,7 +44,7 @@ interface ExportControls {
   onProgress: ProgressListener;
 }
 
-export function getTotalSize(items: readonly EvidenceItem[]): number {
+function getTotalSize(items: readonly EvidenceItem[]): number {
   return items.reduce((total, { sizeBytes }) => total + sizeBytes, 0);
 }
 
