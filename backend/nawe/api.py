@@ -11,7 +11,9 @@ from nawe.body_limits import BodyLimitMiddleware
 from nawe.chat.router import router as chat_router
 from nawe.errors import ErrorResponse, add_error_handlers
 from nawe.health import router as health_router
+from nawe.operations.router import router as operations_router
 from nawe.reports.router import router as reports_router
+from nawe.response_headers import DefaultHeadersMiddleware
 from nawe.service_directory.router import router as service_directory_router
 from nawe.sms.router import router as sms_router
 from nawe.staff.router import router as staff_router
@@ -28,6 +30,7 @@ ROUTERS = (
     service_directory_router,
     chat_router,
     reports_router,
+    operations_router,
     # Last, because the console serves its page for every path under /console that is not a route.
     web_pages_router,
 )
@@ -48,6 +51,7 @@ def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
     )
     add_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(DefaultHeadersMiddleware)
     app.add_middleware(
         GZipMiddleware,
         minimum_size=1000,

@@ -8,6 +8,7 @@ import typer
 from nawe.logs import configure_logging
 from nawe.main import create_production_app, serve_app
 from nawe.migrations import migrate_database
+from nawe.operations.commands import commands as operations_commands
 from nawe.providers.container import create_providers
 from nawe.secret_values import generate_secrets
 from nawe.service_directory.commands import commands as service_directory_commands
@@ -21,6 +22,7 @@ cli = typer.Typer(
 )
 cli.add_typer(staff_commands, name="staff")
 cli.add_typer(service_directory_commands)
+cli.add_typer(operations_commands)
 
 
 @cli.command("migrate")

@@ -11,11 +11,12 @@ import traceback
 import structlog
 from structlog.typing import EventDict, Processor, WrappedLogger
 
-# At INFO these log URLs, client addresses and task arguments.
+# At INFO these log URLs, client addresses, task arguments or each readiness check.
 _WARNING_ONLY_LOGGERS = (
     "uvicorn",
     "uvicorn.error",
     "uvicorn.access",
+    "alembic",
     "httpx",
     "httpcore",
     "websockets",
@@ -81,4 +82,5 @@ def configure_logging(level: str) -> None:
     handler = logging.StreamHandler()
     handler.setFormatter(create_log_formatter())
     logging.basicConfig(level=level, handlers=[handler], force=True)
+    logging.captureWarnings(True)
     route_logs_to_standard_library()

@@ -1,9 +1,13 @@
 """Runs the Alembic migrations from Python."""
 
+from functools import cache
 from pathlib import Path
 
 from alembic import command
 from alembic.config import Config
+from alembic.runtime.migration import MigrationContext
+from alembic.script import ScriptDirectory
+from sqlalchemy import Connection
 
 _MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 
@@ -16,3 +20,15 @@ def create_alembic_config(database_url: str) -> Config:
 
 def migrate_database(database_url: str) -> None:
     command.upgrade(create_alembic_config(database_url), "head")
+
+
+@cache
+def _list_revisions() -> list[str]:
+    """Newest first."""
+    return [script.revision for script in ScriptDirectory(_MIGRATIONS_DIRECTORY).walk_revisions()]
+
+
+def has_pending_migrations(connection: Connection) -> bool:
+    """An unknown revision is a newer one, as an old process sees during an upgrade."""
+    revision = MigrationContext.configure(connection).get_current_revision()
+    return revision is None or revision in _list_revisions()[1:]

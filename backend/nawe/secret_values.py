@@ -17,6 +17,7 @@ _GENERATED_VARIABLES = (
     "LOOKUP_HASH_KEY",
     "SIGNING_KEY",
     "SMS_WEBHOOK_SECRET",
+    "METRICS_TOKEN",
 )
 _INVALID_KEY_MESSAGE = (
     f"must be {KEY_SIZE_BYTES} random bytes in base64url, as `nawe generate-secrets` prints them"

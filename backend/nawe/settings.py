@@ -10,6 +10,7 @@ from pydantic_settings import BaseSettings, SettingsConfigDict
 from nawe.accounts.settings import AccountsSettings
 from nawe.alerts.settings import AlertsSettings
 from nawe.chat.settings import ChatSettings
+from nawe.operations.settings import OperationsSettings
 from nawe.reports.settings import ReportsSettings
 from nawe.secret_values import SecretKey, SecretKeyList
 from nawe.sms.settings import SmsSettings
@@ -65,6 +66,7 @@ class Settings(
     VaultSettings,
     ChatSettings,
     ReportsSettings,
+    OperationsSettings,
 ):
     model_config = DatabaseSettings.model_config
 

@@ -1,6 +1,7 @@
 """Celery's configuration, and publishing tasks without blocking the event loop."""
 
 import asyncio
+import ssl
 from concurrent.futures import ThreadPoolExecutor
 from enum import StrEnum
 from functools import partial
@@ -30,6 +31,9 @@ def create_celery_client(settings: Settings, transport_options: dict[str, int]) 
         task_ignore_result=True,
         task_publish_retry=False,
     )
+    if settings.redis_url.startswith("rediss://"):
+        # Without these options, Kombu accepts any certificate.
+        celery.conf.broker_use_ssl = {"ssl_cert_reqs": ssl.CERT_REQUIRED, "ssl_check_hostname": True}
     return celery
 
 

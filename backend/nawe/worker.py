@@ -11,9 +11,11 @@ import structlog
 from celery import Celery
 from celery.beat import Scheduler
 from celery.beat import Service as BeatService
+from celery.signals import setup_logging
 
 from nawe.accounts.tasks import TASKS as ACCOUNTS_TASKS
 from nawe.alerts.tasks import TASKS as ALERTS_TASKS
+from nawe.operations.heartbeat import TASKS as HEARTBEAT_TASKS
 from nawe.providers.container import Providers
 from nawe.reports.tasks import TASKS as REPORTS_TASKS
 from nawe.runtime import Runtime, open_runtime
@@ -23,7 +25,7 @@ from nawe.task_queue import TaskQueue, create_celery_client
 from nawe.tasks import TaskDefinition
 from nawe.vault.tasks import TASKS as VAULT_TASKS
 
-TASKS = (*ACCOUNTS_TASKS, *SMS_TASKS, *ALERTS_TASKS, *VAULT_TASKS, *REPORTS_TASKS)
+TASKS = (*ACCOUNTS_TASKS, *SMS_TASKS, *ALERTS_TASKS, *VAULT_TASKS, *REPORTS_TASKS, *HEARTBEAT_TASKS)
 
 _THREAD_COUNT = 8
 _BROKER_TIMEOUT_SECONDS = 5
@@ -58,6 +60,11 @@ class _TaskRunner:
         return asyncio.run_coroutine_threadsafe(coroutine, self._loop).result()
 
 
+@setup_logging.connect
+def _keep_logging_configuration(**_arguments: object) -> None:
+    """While this signal has a receiver, Celery leaves the log handlers and LOG_LEVEL alone."""
+
+
 def _create_schedule_entry(definition: TaskDefinition) -> dict[str, object]:
     options: dict[str, object] = {"queue": definition.queue.value}
     if isinstance(definition.schedule, timedelta):
@@ -79,7 +86,6 @@ def create_celery(settings: Settings, providers: Providers) -> Celery:
         # With a prefetch limit, the threads pool waits up to 2 s before it fetches the next tasks.
         worker_prefetch_multiplier=0,
         worker_enable_remote_control=False,
-        worker_hijack_root_logger=False,
         worker_redirect_stdouts=False,
         beat_schedule={
             task.name: _create_schedule_entry(task) for task in TASKS if task.schedule is not None
@@ -101,6 +107,7 @@ def run_worker(celery: Celery, queues: Sequence[TaskQueue] = tuple(TaskQueue)) -
     """Consume `queues` until SIGTERM. Every worker also schedules, which idempotent tasks allow."""
     beat = BeatService(celery, scheduler_cls=Scheduler)
     threading.Thread(target=beat.start, name="beat", daemon=True).start()
+    logger.info("worker_started", queues=list(queues))
     celery.Worker(
         queues=[queue.value for queue in queues],
         quiet=True,

@@ -75,7 +75,7 @@ async def list_alert_handovers(
 async def download_alert_audio(alert_id: UUID, user: CurrentUser, db: DbSession) -> Response:
     """8 kHz mu-law samples with no header."""
     audio = await load_own_audio(db, user.id, alert_id)
-    return Response(audio, media_type=MU_LAW_MEDIA_TYPE, headers={"Cache-Control": "no-store"})
+    return Response(audio, media_type=MU_LAW_MEDIA_TYPE)
 
 
 @router.post("/{alert_id}/handover", status_code=HTTPStatus.NO_CONTENT)

@@ -3,7 +3,7 @@
 import asyncio
 from uuid import UUID
 
-from fastapi import APIRouter, Response, WebSocket
+from fastapi import APIRouter, WebSocket
 
 from nawe.alerts.access import create_not_found_error, find_tracked_alert_id
 from nawe.alerts.media import load_trail
@@ -23,9 +23,8 @@ router = APIRouter(prefix="/tracking", tags=["tracking"])
 
 @router.post("/alert")
 async def get_tracked_alert(
-    request: TrackingRequest, response: Response, runtime: CurrentRuntime, db: DbSession
+    request: TrackingRequest, runtime: CurrentRuntime, db: DbSession
 ) -> TrackingUpdateFrame:
-    response.headers["Cache-Control"] = "no-store"
     alert_id = await find_tracked_alert_id(runtime, db, request.token)
     trail = await load_trail(db, alert_id, TRACKING_TRAIL_LENGTH)
     return build_tracking_update(

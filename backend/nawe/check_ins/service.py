@@ -113,8 +113,11 @@ async def find_current_timer(db: AsyncSession, caller: Caller) -> CheckInTimer |
     return timers.first()
 
 
-async def expire_check_ins(runtime: Runtime) -> None:
-    """Every API process and the worker run this; the row lock makes one of them raise each alert."""
+async def expire_check_ins(runtime: Runtime, *, notifies_contacts: bool = True) -> int:
+    """Return the number of timers that expired.
+
+    Every API process and the worker run this; the row lock makes one of them raise each alert.
+    """
     async with runtime.sessions.begin() as db:
         result = await db.scalars(
             select(CheckInTimer)
@@ -124,9 +127,10 @@ async def expire_check_ins(runtime: Runtime) -> None:
             .with_for_update(skip_locked=True)
         )
         if timers := result.all():
-            await _raise_alerts(runtime, db, timers, is_duress=False)
+            await _raise_alerts(runtime, db, timers, is_duress=False, notifies_contacts=notifies_contacts)
         for timer in timers:
             timer.state, timer.location = CheckInState.EXPIRED, None
+    return len(timers)
 
 
 async def purge_finished_check_ins(runtime: Runtime) -> None:
@@ -140,12 +144,22 @@ async def purge_finished_check_ins(runtime: Runtime) -> None:
 
 
 async def _raise_alerts(
-    runtime: Runtime, db: AsyncSession, timers: Sequence[CheckInTimer], *, is_duress: bool
+    runtime: Runtime,
+    db: AsyncSession,
+    timers: Sequence[CheckInTimer],
+    *,
+    is_duress: bool,
+    notifies_contacts: bool = True,
 ) -> None:
     starts = [
         AlertStart(
             timer.session_id,
-            StartAlertRequest(alert_id=timer.id, location=timer.location, is_duress=is_duress),
+            StartAlertRequest(
+                alert_id=timer.id,
+                location=timer.location,
+                is_duress=is_duress,
+                contacts=None if notifies_contacts else [],
+            ),
             get_current_time(),
             AlertSource.CHECK_IN,
             check_in_note=timer.note or None,

@@ -13,6 +13,7 @@ from nawe.alerts.sms_status import handle_sms_status_changes
 from nawe.clock import get_current_time
 from nawe.providers.sms import SmsFailureReason, SmsGatewayError, SmsOutcome, SmsStatus, SmsSubmission
 from nawe.runtime import Runtime
+from nawe.sms.deduplication import derive_deduplication_id
 from nawe.sms.models import SmsMessage
 
 BATCH_SIZE = 50
@@ -21,7 +22,6 @@ BATCH_SIZE = 50
 CLAIM_DURATION = timedelta(seconds=15)
 MAX_RETRY_DELAY_SECONDS = 60
 
-_DEDUPLICATION_ID_RANGE = 2**31
 # Delivery reports arrive duplicated and out of order, so a status only moves forward.
 _PRECEDING_STATUSES = {
     SmsStatus.SENT: [SmsStatus.QUEUED],
@@ -94,8 +94,7 @@ async def _submit_message(runtime: Runtime, message: SmsMessage) -> SmsOutcome |
     submission = SmsSubmission(
         to=message.recipient,
         body=message.body,
-        deduplication_id=(runtime.settings.sms_deduplication_offset + message.sequence_number)
-        % _DEDUPLICATION_ID_RANGE,
+        deduplication_id=derive_deduplication_id(message.created_at, message.sequence_number),
         reference=message.reference,
     )
     try:

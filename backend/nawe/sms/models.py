@@ -17,7 +17,7 @@ class SmsMessage(Base):
 
     id: Mapped[UUID] = mapped_column(primary_key=True)
     sequence_number: Mapped[int] = mapped_column(BigInteger, Identity())
-    """The source of the provider's deduplication id."""
+    """With `created_at`, the source of the provider's deduplication id."""
     reference: Mapped[str] = mapped_column(unique=True)
     """Random; identifies the message in delivery reports."""
     user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)

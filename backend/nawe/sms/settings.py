@@ -11,5 +11,4 @@ class SmsSettings(BaseSettings):
     bulksms_token_id: Credential
     bulksms_token_secret: Credential
     sms_webhook_secret: SecretKey
-    sms_deduplication_offset: int = Field(default=0, ge=0)
     sms_overdue_after_seconds: float = Field(default=2, ge=0)

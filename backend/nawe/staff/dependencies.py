@@ -4,7 +4,7 @@ from collections.abc import Awaitable, Callable
 from http import HTTPStatus
 from typing import Annotated
 
-from fastapi import Depends, Request, Response, WebSocket
+from fastapi import Depends, Request, WebSocket
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from nawe.dependencies import CurrentRuntime, DbSession
@@ -21,7 +21,6 @@ async def reject_cross_site_request(request: Request, runtime: CurrentRuntime) -
 
 async def _authenticate_staff(
     request: Request,
-    response: Response,
     db: DbSession,
     _same_origin: Annotated[None, Depends(reject_cross_site_request)],
 ) -> StaffMember:
@@ -31,8 +30,6 @@ async def _authenticate_staff(
         raise ApiError(
             HTTPStatus.UNAUTHORIZED, "staff_session_invalid", "the staff session is missing or has ended"
         )
-    # Control room computers are shared, so no response may stay in the browser's cache.
-    response.headers["Cache-Control"] = "no-store"
     return member
 
 

@@ -3,8 +3,10 @@
 import hashlib
 import secrets
 from datetime import timedelta
+from functools import partial
 from http import HTTPStatus
 
+import structlog
 from sqlalchemy import delete, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -26,6 +28,8 @@ SESSION_LIFETIME = timedelta(hours=16)
 _ADDRESS_LIMIT = RateLimit("staff-sign-in-address", "200/15 minutes")
 _PASSWORD_LIMIT = RateLimit("staff-sign-in-password", "10/15 minutes")
 _CODE_LIMIT = RateLimit("staff-sign-in-code", "20/hour")
+
+logger = structlog.get_logger()
 
 
 def _hash_token(token: str) -> bytes:
@@ -51,6 +55,13 @@ async def _consume_code(db: AsyncSession, member: StaffMember, code: str) -> boo
     return updated_id is not None
 
 
+async def _record_failed_sign_in(runtime: Runtime, member: StaffMember | None, reason: str) -> None:
+    logger.warning("staff_sign_in_failed", reason=reason)
+    if member is not None:
+        async with runtime.sessions.begin() as db:
+            record_audit_entry(db, staff_id=member.id, action=f"session.{reason}")
+
+
 async def verify_credentials(
     runtime: Runtime, db: AsyncSession, request: StaffSignInRequest, client_address: str
 ) -> StaffMember:
@@ -62,16 +73,24 @@ async def verify_credentials(
     async with runtime.sessions() as lookup_db:
         member = await find_member(lookup_db, request.username)
     is_password_valid = await verify_password(request.password, member.password_hash if member else None)
-    if (
-        member is None
-        or not is_password_valid
-        or not await limiter.try_acquire(_CODE_LIMIT, str(member.id))
-        or not await _consume_code(db, member, request.code)
-    ):
-        raise ApiError(
-            HTTPStatus.UNAUTHORIZED, "staff_credentials_invalid", "username, password or code is invalid"
-        )
-    return member
+    if member is None:
+        # The username is not recorded: it may be a password typed into the wrong field.
+        reason = "unknown_username"
+    elif not is_password_valid:
+        reason = "wrong_password"
+    elif member.disabled_at is not None:
+        reason = "account_disabled"
+    elif not await limiter.try_acquire(_CODE_LIMIT, str(member.id)):
+        reason = "code_limit_reached"
+    elif not await _consume_code(db, member, request.code):
+        reason = "wrong_code"
+    else:
+        return member
+    # In the background, so that the time of the response does not reveal whether the username exists.
+    runtime.background_calls.start_call(partial(_record_failed_sign_in, runtime, member, reason))
+    raise ApiError(
+        HTTPStatus.UNAUTHORIZED, "staff_credentials_invalid", "username, password or code is invalid"
+    )
 
 
 async def create_session(db: AsyncSession, member: StaffMember) -> str:

@@ -114,7 +114,7 @@ async def download_evidence(
 ) -> FileResponse:
     """Return the ciphertext, or the bytes that the Range header selects."""
     path = await files.get_download_path(runtime, db, user.id, evidence_id)
-    return FileResponse(path, media_type=_BINARY_MEDIA_TYPE, headers={"Cache-Control": "no-store"})
+    return FileResponse(path, media_type=_BINARY_MEDIA_TYPE)
 
 
 @router.delete("/evidence/{evidence_id}", status_code=HTTPStatus.NO_CONTENT)

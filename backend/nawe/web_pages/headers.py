@@ -40,9 +40,7 @@ def build_page_headers(nonce: str, public_url: str, *, allow_google_maps: bool) 
         ),
         # Google checks a restricted key against the origin. Neither policy sends the tracking token.
         "Referrer-Policy": "origin" if allow_google_maps else "no-referrer",
-        "Cache-Control": "no-store",
         "X-Robots-Tag": "noindex, nofollow",
-        "X-Content-Type-Options": "nosniff",
         "X-Frame-Options": "DENY",
         "Cross-Origin-Opener-Policy": "same-origin",
         "Permissions-Policy": "camera=(), microphone=(), geolocation=()",

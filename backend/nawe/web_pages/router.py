@@ -6,9 +6,7 @@ from http import HTTPStatus
 
 from fastapi import APIRouter, Request, Response
 from fastapi.responses import HTMLResponse
-from starlette.middleware.gzip import GZipMiddleware
 from starlette.staticfiles import StaticFiles
-from starlette.types import Receive, Scope, Send
 
 from nawe.dependencies import CurrentRuntime
 from nawe.errors import ApiError
@@ -16,17 +14,6 @@ from nawe.settings import Settings
 from nawe.web_pages.headers import build_page_headers
 
 router = APIRouter(include_in_schema=False)
-
-
-class _CompressedResponse(Response):
-    """Compresses one response. API responses stay uncompressed: they hold secrets and ciphertext."""
-
-    def __init__(self, response: Response) -> None:
-        super().__init__(status_code=response.status_code)
-        self._middleware = GZipMiddleware(response, compresslevel=6)
-
-    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
-        await self._middleware(scope, receive, send)
 
 
 def _render_page(settings: Settings, file_name: str) -> Response:
@@ -42,7 +29,7 @@ def _render_page(settings: Settings, file_name: str) -> Response:
     maps_key = settings.google_maps_api_key
     page = template.replace("__CSP_NONCE__", nonce).replace("__GOOGLE_MAPS_API_KEY__", html.escape(maps_key))
     headers = build_page_headers(nonce, settings.public_url, allow_google_maps=bool(maps_key))
-    return _CompressedResponse(HTMLResponse(page, headers=headers))
+    return HTMLResponse(page, headers=headers)
 
 
 @router.get("/t/{tracking_token}")
@@ -57,8 +44,7 @@ async def get_console_asset(file_name: str, request: Request, runtime: CurrentRu
     response = await files.get_response(file_name, request.scope)
     # Each file name holds a hash of its content.
     response.headers["Cache-Control"] = "public, max-age=31536000, immutable"
-    response.headers["X-Content-Type-Options"] = "nosniff"
-    return _CompressedResponse(response)
+    return response
 
 
 @router.get("/console")

@@ -3,11 +3,11 @@ from datetime import timedelta
 
 import pyotp
 import pytest
-from sqlalchemy import update
+from sqlalchemy import select, update
 
 from nawe.clock import get_current_time
 from nawe.staff.accounts import Credentials, create_member, disable_member, reset_member
-from nawe.staff.models import StaffRole, StaffSession
+from nawe.staff.models import AuditEntry, StaffRole, StaffSession
 from tests.support.database import dump_database
 
 CREDENTIALS = Credentials()
@@ -128,3 +128,28 @@ async def test_database_holds_no_password_secret_or_token(client, runtime):
     for secret in (CREDENTIALS.password, CREDENTIALS.totp_secret, token):
         assert secret not in dump
         assert secret.encode().hex() not in dump
+
+
+@pytest.mark.parametrize(
+    ("overrides", "expected_actions"),
+    [
+        ({"password": "wrong"}, ["session.wrong_password"]),
+        ({"code": "wrong"}, ["session.wrong_code"]),
+        ({"username": "nobody"}, []),
+    ],
+)
+async def test_failed_sign_in_of_an_account_is_audited(client, runtime, overrides, expected_actions):
+    await sign_in(client, **overrides)
+    await runtime.background_calls.wait_until_idle()
+
+    async with runtime.sessions() as db:
+        actions = await db.scalars(select(AuditEntry.action).where(AuditEntry.action.startswith("session.")))
+        assert list(actions) == expected_actions
+
+
+async def test_unknown_username_is_logged_without_its_text(client, runtime, production_log):
+    await sign_in(client, username=CREDENTIALS.password)
+    await runtime.background_calls.wait_until_idle()
+
+    assert "unknown_username" in production_log.text
+    assert CREDENTIALS.password.lower() not in production_log.text.lower()

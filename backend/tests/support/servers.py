@@ -26,6 +26,8 @@ async def run_server(app: FastAPI) -> AsyncIterator[LiveServer]:
     config.lifespan = "off"
     server = uvicorn.Server(config)
     with socket.create_server(("127.0.0.1", 0)) as listener:
+        # asyncio sets this only on sockets of its own. Without it, each exchange can wait 40 ms.
+        listener.setsockopt(socket.IPPROTO_TCP, socket.TCP_NODELAY, 1)
         port = listener.getsockname()[1]
         task = asyncio.create_task(server.serve([listener]))
         await wait_until(lambda: server.started or task.done())
