@@ -24,8 +24,8 @@ function trackUploadedRecords(page: Page) {
   const ids = new Set<string>();
   page.on('response', (response) => {
     if (!response.ok() || !response.url().endsWith('/vault/records')) return;
-    const body = response.request().postDataJSON() as { records: { id: string }[] } | null;
-    body?.records.forEach(({ id }) => ids.add(id));
+    const body = response.request().postDataJSON() as { id: string }[] | null;
+    body?.forEach(({ id }) => ids.add(id));
   });
   return ids;
 }
