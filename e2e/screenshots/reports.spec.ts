@@ -1,7 +1,16 @@
 import { randomUUID } from 'node:crypto';
+import { copyFile } from 'node:fs/promises';
+import { resolve } from 'node:path';
 
+import { REPOSITORY_DIRECTORY } from '../../dev/scripts/processes';
 import { signInToConsole } from '../support/console';
-import { createGpsPhoto, importFiles, writeEntry } from '../support/evidence';
+import {
+  createGpsPhoto,
+  downloadShare,
+  enablePdfRendering,
+  importFiles,
+  writeEntry,
+} from '../support/evidence';
 import { expect, test } from '../support/fixtures';
 import { completeOnboarding, getVisible } from '../support/onboarding';
 import { attachAllEvidence, fillReport, waitForReference } from '../support/reports';
@@ -17,9 +26,9 @@ const OTHER_REPORTS = [
 
 test('reports', async ({ phone, page, servers, inbox, language }) => {
   test.slow();
-  const press = (testId: string) => getVisible(phone, testId).first().click();
+  const press = (testId: string) => getVisible(phone, testId).click();
   const capture = async (testId: string, name: string) => {
-    await getVisible(phone, testId).first().scrollIntoViewIfNeeded();
+    await getVisible(phone, testId).scrollIntoViewIfNeeded();
     await captureScreen(phone, `reports-${name}`);
   };
   const captureConsole = async (testId: string, name: string) => {
@@ -48,6 +57,11 @@ test('reports', async ({ phone, page, servers, inbox, language }) => {
   await capture('report-attachment', 'review-attachments');
   await press('report-complaint-bodies');
   await capture('complaint-letter', 'complaint-bodies');
+  await enablePdfRendering(phone);
+  await copyFile(
+    await downloadShare(phone, () => press('complaint-letter')),
+    resolve(REPOSITORY_DIRECTORY, 'screenshots', language, 'reports-letter.pdf'),
+  );
   await press('header-back');
 
   await phone.evaluate(() => window.nawePreview.setOnline(false));

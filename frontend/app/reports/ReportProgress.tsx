@@ -119,6 +119,11 @@ function SentStatus({ report }: { report: SentReport }): ReactElement {
             onPress={() => check.mutate()}
           />
         )}
+        {status === 'submitted' && check.isSuccess && (
+          <Text variant="caption" color="textMuted" align="center" aria-live="polite">
+            {t('progress.notReceivedYet')}
+          </Text>
+        )}
         {check.error && (
           <Banner testID="report-check-failed" tone="warning" message={getErrorMessage(check.error)} />
         )}

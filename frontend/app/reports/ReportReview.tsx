@@ -13,6 +13,7 @@ import { ListRow } from '../../src/components/ListRow';
 import { OfflineBanner } from '../../src/components/OfflineBanner';
 import { Screen } from '../../src/components/Screen';
 import { SectionLabel } from '../../src/components/SectionLabel';
+import { Text } from '../../src/components/Text';
 import { EVIDENCE_ICONS } from '../../src/evidence/components/evidence-icons';
 import { getEvidenceTitle } from '../../src/evidence/presentation';
 import { isImage } from '../../src/reports/attachment-upload';
@@ -94,6 +95,7 @@ export function ReportReview({ report }: { report: DraftReport }): ReactElement 
     >
       <RefusalBanner report={report} />
       <OfflineBanner message={t('progress.queuedMessage')} />
+      <OfficialComplaintCard report={report} />
       <SectionLabel>{t('review.who')}</SectionLabel>
       <ListCard testID="report-audience">
         <ListRow icon={Users} title={t('review.reviewers')} subtitle={t('review.reviewersMessage')} />
@@ -112,8 +114,12 @@ export function ReportReview({ report }: { report: DraftReport }): ReactElement 
           ))}
         </ListCard>
       )}
+      {items.length > 0 && (
+        <Text variant="caption" color="textMuted">
+          {t('review.attachmentsNote')}
+        </Text>
+      )}
       <Button testID="report-edit" variant="secondary" label={tCommon('actions.edit')} onPress={openForm} />
-      <OfficialComplaintCard report={report} />
     </Screen>
   );
 }
