@@ -12,8 +12,9 @@ import {
 } from '../support/alerts';
 import { expect, test } from '../support/fixtures';
 import { createPhoneNumber } from '../support/inbox';
-import { completeOnboarding, enterPin, getVisible } from '../support/onboarding';
+import { completeOnboarding, enterCalculatorPin, enterPin, getVisible } from '../support/onboarding';
 import { captureScreen } from '../support/screenshots';
+import { DURESS_PIN, setDuressPin } from '../support/settings';
 
 const ESCALATION_TIMEOUT_MS = 60_000;
 
@@ -121,4 +122,19 @@ test('practice and readiness', async ({ phone, inbox, language }) => {
   await captureState(phone, 'battery-guidance-screen', 'practice-battery');
   await phone.getByTestId('battery-open-settings').click();
   await captureState(phone, 'battery-exempt', 'practice-battery-done');
+});
+
+test('an alert that the duress PIN hides', async ({ phone, inbox, language }) => {
+  await onboardWithContacts(phone, inbox, 'Palesa', language);
+  await setDuressPin(phone);
+  await holdUntilVisible(phone);
+  await phone.getByTestId('declare-safe').click();
+  await enterPin(phone, DURESS_PIN);
+  await captureState(phone, 'ending-confirmed', 'panic-duress-ending');
+  await phone.getByTestId('alert-done').click();
+  await captureState(phone, 'panic-button', 'panic-duress-home');
+  await getVisible(phone, 'quick-exit').click();
+  await enterCalculatorPin(phone);
+  await phone.getByTestId('hidden-alert-notice').scrollIntoViewIfNeeded();
+  await captureScreen(phone, 'panic-duress-revealed');
 });
