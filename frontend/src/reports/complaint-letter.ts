@@ -18,6 +18,9 @@ export function renderComplaintLetter(i18n: I18n, report: ReportFields, body: Co
   const translate = (key: ParseKeys<'reports'>): string =>
     formatBilingual(i18n, (language) => i18n.getFixedT(language, 'reports')(key));
   const { officialType, institution, incidentAt, place, description } = report;
+  const incidentDate = formatBilingual(i18n, (lng) =>
+    createFormatters(i18n.cloneInstance({ lng, initAsync: false })).formatDate(incidentAt),
+  );
   const incidentFacts = renderFacts([
     { label: translate('letter.to'), value: [body.name, body.email].filter(Boolean).join('\n') },
     { label: translate('fields.institution'), value: institution.trim() },
@@ -25,7 +28,7 @@ export function renderComplaintLetter(i18n: I18n, report: ReportFields, body: Co
       label: translate('fields.officialType'),
       value: officialType ? translate(`officialTypes.${officialType}`) : '',
     },
-    { label: translate('fields.incidentAt'), value: createFormatters(i18n).formatDate(incidentAt) },
+    { label: translate('fields.incidentAt'), value: incidentDate },
     { label: translate('fields.place'), value: place.trim() },
   ]);
   const senderFacts = renderFacts(

@@ -24,7 +24,7 @@ import { ReportStore } from './report-store';
 
 const TRANSIENT_STATUSES = [408, 429];
 
-export interface SendingActivity {
+interface SendingActivity {
   reportId: string;
   /** From 0 to 1, over the report's attachments. */
   progress: number;
@@ -44,7 +44,7 @@ function isRefusal(error: unknown): boolean {
 }
 
 /** Sends the open vault's queued reports. Their text needs the PIN, so nothing is sent while locked. */
-export class ReportSender {
+class ReportSender {
   readonly activity = new ObservableValue<SendingActivity | null>(null);
   private readonly vault: Vault;
   private readonly worker = new RetryingWorker('sendReports', () => this.sendAll());

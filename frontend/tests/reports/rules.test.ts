@@ -81,5 +81,7 @@ it('dates the incident in SAST in the letter', async () => {
 });
 
 it('writes the letter in English and her language', async () => {
-  expect(await renderLetter({}, 'zu')).toContain('Complaint / Isikhalazo');
+  const letter = await renderLetter({}, 'zu');
+  expect(letter).toContain('Complaint / Isikhalazo');
+  expect(letter).toContain('2 March 2026 / 2 Mashi 2026');
 });
