@@ -158,6 +158,7 @@ test('a duress unlock followed by delete account leaves the real vault whole, an
   await phone.reload();
   await signIn(phone, { inbox, phoneNumber });
   await enterPin(phone, TEST_PIN + TEST_PIN);
+  await phone.getByTestId('recovery-code-postpone').click();
   await finishOnboarding(phone);
   await phone.getByTestId('tab-vault').click();
   await expect(getVisible(phone, 'evidence-row')).toContainText('Clinic letter');

@@ -5,10 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../src/components/Banner';
 import { Dialog } from '../../src/components/Dialog';
 import { useContacts } from '../../src/contacts/use-contacts';
+import { hasDataToSend, REPORT_RECORD } from '../../src/reports/records';
 import { useRuntime } from '../../src/runtime/hooks';
 import { useHasUnsyncedPreferences, usePreferences } from '../../src/settings/hooks';
 import { signOutOfPhone } from '../../src/settings/leave-account';
-import { useEvidenceItems, useVault } from '../../src/vault/hooks';
+import { useEvidenceItems, useVault, useVaultRecords } from '../../src/vault/hooks';
 import { MutationError } from './MutationError';
 
 export function SignOutDialog({ onClose }: { onClose: () => void }): ReactElement {
@@ -23,8 +24,9 @@ export function SignOutDialog({ onClose }: { onClose: () => void }): ReactElemen
   const unsyncedCount = vault.isDecoyOpen() ? evidenceCount : queuedCount;
   const hasUnsyncedContacts = useContacts().hasUnsyncedChanges;
   const hasUnsyncedPreferences = useHasUnsyncedPreferences();
+  const hasUnsentReport = useVaultRecords(REPORT_RECORD).records.some(hasDataToSend);
   const signOut = useMutation({ mutationFn: () => signOutOfPhone(runtime) });
-  const hasWarning = unsyncedCount > 0 || hasUnsyncedContacts || hasUnsyncedPreferences;
+  const hasWarning = unsyncedCount > 0 || hasUnsentReport || hasUnsyncedContacts || hasUnsyncedPreferences;
 
   return (
     <Dialog
@@ -47,6 +49,9 @@ export function SignOutDialog({ onClose }: { onClose: () => void }): ReactElemen
       )}
       {(hasUnsyncedContacts || hasUnsyncedPreferences) && (
         <Banner testID="sign-out-unsynced-settings" tone="warning" message={t('signOut.unsyncedSettings')} />
+      )}
+      {hasUnsentReport && (
+        <Banner testID="sign-out-unsent-report" tone="warning" message={t('signOut.unsentReport')} />
       )}
       {isDisguised && <Banner message={t('signOut.disguised')} />}
       <MutationError error={signOut.error} />

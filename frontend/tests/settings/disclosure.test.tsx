@@ -23,9 +23,9 @@ describe('while locked', () => {
     .filter(([, { access }]) => access === 'pin')
     .map(([name]) => name);
 
-  it('requires the PIN for the vault, cases and Settings', () => {
+  it('requires the PIN for the vault, cases, reports and Settings', () => {
     expect(pinRouteNames).toEqual(
-      expect.arrayContaining(['Vault', 'Cases', 'SafetyPlan', 'Settings', 'Contacts']),
+      expect.arrayContaining(['Vault', 'Cases', 'Reports', 'SafetyPlan', 'Settings', 'Contacts']),
     );
   });
 

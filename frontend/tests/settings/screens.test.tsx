@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { stepChanged } from '../../src/onboarding/slice';
 import type { Runtime } from '../../src/runtime/runtime';
 import { updatePreferences } from '../../src/settings/preferences';
 import { saveEmergencyProfile } from '../../src/settings/records';
@@ -118,6 +119,14 @@ it('counts a wrong PIN in the calculator practice toward the lockout, and raises
   for (const key of [...NEW_PIN, 'equals']) await pressControl(`calculator-key-${key}`);
   await waitFor(() => expect(vault.lockout.getRemainingAttemptCount()).toBe(4));
   expect(runtime.store.getState().alerts.items).toEqual([]);
+});
+
+it('offers the disguise as the last step of onboarding', async () => {
+  const { adapters } = await renderApp({ prepare: ({ store }) => store.dispatch(stepChanged('quick-exit')) });
+  await pressControl('onboarding-continue');
+  await pressControl('disguise-enable');
+  expect(await screen.findByTestId('home-screen')).toBeOnTheScreen();
+  expect(adapters.launcher.isDisguised).toBe(true);
 });
 
 describe('duress PIN', () => {
