@@ -31,7 +31,7 @@ _CODE_TEXTS = {
     Language.ZULU: "Ikhodi yakho ithi {code}. Iphelelwa yisikhathi emizuzwini engu-10.",
     Language.XHOSA: "Ikhowudi yakho ithi {code}. Iphelelwa kwimizuzu eli-10.",
     Language.AFRIKAANS: "Jou kode is {code}. Dit verval oor 10 minute.",
-    Language.SESOTHO: "Khoutu ya hao ke {code}. E fellwa ke nako ka mora metsotso e 10.",
+    Language.SESOTHO: "Khoutu ya hao ke {code}. E fellwa ke nako kamora metsotso e 10.",
 }
 
 logger = structlog.get_logger()
