@@ -29,6 +29,7 @@ function createNodeFiles(directory: string): FilesAdapter {
     cacheDirectory: `${directory}/cache`,
     getAvailableBytes: () => statfs(directory).then(({ bavail, bsize }) => bavail * bsize),
     getSize: (path) => stat(path).then(({ size }) => size, handleMissingPath(null)),
+    getModificationTimeMs: (path) => stat(path).then(({ mtimeMs }) => mtimeMs),
     listDirectory: (path) => readdir(path).catch(handleMissingPath([])),
     async openReader(path) {
       const handle = await open(path);

@@ -63,6 +63,7 @@ export function createPreviewAudioPlayer(
         isPlaying: !audio.paused,
         positionMs: audio.currentTime * 1000,
         durationMs: Number.isFinite(audio.duration) ? audio.duration * 1000 : 0,
+        isSeekable: true,
         hasFailed: audio.error !== null,
       });
     audio.addEventListener(eventName, reportStatus, { signal: listeners.signal });

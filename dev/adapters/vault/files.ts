@@ -14,7 +14,7 @@ export async function readPreviewFile(uri: string): Promise<Blob> {
 }
 
 export function writePreviewFile(uri: string, blob: Blob): Promise<void> {
-  return set(uri, blob, store);
+  return set(uri, new File([blob], 'file', { type: blob.type }), store);
 }
 
 function listDescendants(uri: string): Promise<string[]> {
@@ -32,6 +32,7 @@ export function createPreviewFiles(): FilesAdapter {
       return quota - usage;
     },
     getSize: async (uri) => (await get<Blob>(uri, store))?.size ?? null,
+    getModificationTimeMs: async (uri) => (await get<File>(uri, store))?.lastModified ?? null,
     async listDirectory(uri) {
       const descendants = await listDescendants(uri);
       return [...new Set(descendants.map((key) => key.slice(uri.length + 1).replace(/\/.*/, '')))];

@@ -18,7 +18,13 @@ import { useVault } from '../../src/vault/hooks';
 
 const SKIP_MS = 10_000;
 const END_TOLERANCE_MS = 250;
-const INITIAL_STATUS: PlaybackStatus = { isPlaying: false, positionMs: 0, durationMs: 0, hasFailed: false };
+const INITIAL_STATUS: PlaybackStatus = {
+  isPlaying: false,
+  positionMs: 0,
+  durationMs: 0,
+  isSeekable: true,
+  hasFailed: false,
+};
 
 /** Makes no sound until she presses play. */
 export function AudioPreview({ uri, label, onError }: MediaViewProps): ReactElement {
@@ -27,7 +33,7 @@ export function AudioPreview({ uri, label, onError }: MediaViewProps): ReactElem
   const { createAudioPlayer } = useAdapters().evidence;
   const vault = useVault();
   const playerRef = useRef<AudioPlayer>(null);
-  const [{ isPlaying, positionMs, durationMs }, setStatus] = useState(INITIAL_STATUS);
+  const [{ isPlaying, positionMs, durationMs, isSeekable }, setStatus] = useState(INITIAL_STATUS);
 
   const handleStatus = useEffectEvent((status: PlaybackStatus) => {
     if (status.isPlaying) vault.autoLock.recordActivity();
@@ -62,12 +68,14 @@ export function AudioPreview({ uri, label, onError }: MediaViewProps): ReactElem
         </Text>
       </View>
       <View style={styles.controls}>
-        <IconButton
-          testID="audio-rewind"
-          icon={RotateCcw}
-          label={t('preview.rewind')}
-          onPress={() => seekTo(positionMs - SKIP_MS)}
-        />
+        {isSeekable && (
+          <IconButton
+            testID="audio-rewind"
+            icon={RotateCcw}
+            label={t('preview.rewind')}
+            onPress={() => seekTo(positionMs - SKIP_MS)}
+          />
+        )}
         <IconButton
           testID={isPlaying ? 'audio-pause' : 'audio-play'}
           variant="primary"
@@ -75,12 +83,14 @@ export function AudioPreview({ uri, label, onError }: MediaViewProps): ReactElem
           label={t(isPlaying ? 'preview.pause' : 'preview.play')}
           onPress={togglePlayback}
         />
-        <IconButton
-          testID="audio-forward"
-          icon={RotateCw}
-          label={t('preview.forward')}
-          onPress={() => seekTo(positionMs + SKIP_MS)}
-        />
+        {isSeekable && (
+          <IconButton
+            testID="audio-forward"
+            icon={RotateCw}
+            label={t('preview.forward')}
+            onPress={() => seekTo(positionMs + SKIP_MS)}
+          />
+        )}
       </View>
     </Card>
   );

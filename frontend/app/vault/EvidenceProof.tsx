@@ -28,6 +28,8 @@ export function EvidenceProof({ item }: { item: EvidenceItem }): ReactElement {
   const { isWifiOnly } = useVaultState();
   const getErrorMessage = useVaultErrorMessage();
   const { syncState, failure, progress, label, icon, tone } = useBackupStatus(item.id);
+  // A decoy's item has a backup time but no receipt, and must look the same.
+  const receivedAt = item.receipt?.receivedAt ?? item.backedUpAt;
   const check = useMutation({
     mutationFn: () => vault.evidence.verifyIntegrity(item.id, () => vault.autoLock.recordActivity()),
   });
@@ -61,14 +63,12 @@ export function EvidenceProof({ item }: { item: EvidenceItem }): ReactElement {
           )}
         </ListRow>
         <ListRow
-          testID={item.receipt ? 'receipt' : 'receipt-pending'}
+          testID={receivedAt ? 'receipt' : 'receipt-pending'}
           icon={Stamp}
-          tone={item.receipt ? 'success' : 'neutral'}
+          tone={receivedAt ? 'success' : 'neutral'}
           title={t('receipt.title')}
           subtitle={
-            item.receipt
-              ? t('receipt.signed', { time: formatDateTime(item.receipt.receivedAt) })
-              : t('receipt.pending')
+            receivedAt ? t('receipt.signed', { time: formatDateTime(receivedAt) }) : t('receipt.pending')
           }
         />
       </ListCard>

@@ -60,6 +60,7 @@ export interface PlaybackStatus {
   isPlaying: boolean;
   positionMs: number;
   durationMs: number;
+  isSeekable: boolean;
   hasFailed: boolean;
 }
 
@@ -75,7 +76,7 @@ export interface Printer {
   printToFile(html: string): Promise<string>;
 }
 
-/** Both resolve once the user is back in the app, after which the file can be deleted. */
+/** Both resolve once the user is back in the app. */
 export interface Sharing {
   shareFile(file: LocalFile): Promise<void>;
   /** Rejects if no installed app can show the file. */

@@ -46,7 +46,7 @@ export interface AppStateMonitor {
 export interface Clock {
   /** Milliseconds since the Unix epoch. The user can change this clock. */
   getWallTimeMs(): number;
-  /** Milliseconds since an arbitrary origin that is valid for this process only. */
+  /** Milliseconds since boot on a phone, without deep sleep. The user cannot change this clock. */
   getMonotonicTimeMs(): number;
 }
 

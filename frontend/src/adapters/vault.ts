@@ -52,6 +52,8 @@ export interface FilesAdapter {
   getAvailableBytes(): Promise<number>;
   /** Returns null if no file exists at `uri`. */
   getSize(uri: string): Promise<number | null>;
+  /** Milliseconds since the Unix epoch, or null if the platform cannot tell. */
+  getModificationTimeMs(uri: string): Promise<number | null>;
   /** Returns the last URI segment of each child, or an empty list for a missing directory. */
   listDirectory(uri: string): Promise<string[]>;
   openReader(uri: string): Promise<FileReader>;

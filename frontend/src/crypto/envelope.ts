@@ -59,6 +59,16 @@ function buildSegmentNonce(prefix: Uint8Array, index: number, isFinal: boolean):
   return nonce;
 }
 
+async function readSegment(source: ByteSource, index: number): Promise<Uint8Array> {
+  const offset = index * SEGMENT_SIZE_BYTES;
+  const expectedLength = Math.min(SEGMENT_SIZE_BYTES, source.sizeBytes - offset);
+  const plaintext = await source.read(offset, expectedLength);
+  if (plaintext.length !== expectedLength) {
+    throw new Error(`read ${plaintext.length} bytes at offset=${offset}, expected ${expectedLength}`);
+  }
+  return plaintext;
+}
+
 /** Yields the header, then each segment's ciphertext and tag. Needs no private key. */
 export async function* encryptEnvelope(
   crypto: CryptoAdapter,
@@ -85,17 +95,23 @@ export async function* encryptEnvelope(
   ]);
 
   const segmentCount = countSegments(source.sizeBytes);
-  for (let index = 0; index < segmentCount; index += 1) {
-    const offset = index * SEGMENT_SIZE_BYTES;
-    const expectedLength = Math.min(SEGMENT_SIZE_BYTES, source.sizeBytes - offset);
-    const plaintext = await source.read(offset, expectedLength);
-    if (plaintext.length !== expectedLength) {
-      throw new Error(`read ${plaintext.length} bytes at offset=${offset}, expected ${expectedLength}`);
+  let pendingRead = readSegment(source, 0);
+  let settledRead: Promise<unknown> | undefined;
+  try {
+    for (let index = 0; index < segmentCount; index += 1) {
+      const plaintext = await pendingRead;
+      const isFinal = index === segmentCount - 1;
+      // The next read overlaps this segment's encryption. `settledRead` marks its rejection as handled.
+      if (!isFinal) pendingRead = readSegment(source, index + 1);
+      settledRead = Promise.allSettled([pendingRead]);
+      const nonce = buildSegmentNonce(noncePrefix, index, isFinal);
+      const { ciphertext, tag } = crypto.encryptAesGcm({ key, nonce, associatedData }, plaintext);
+      yield ciphertext;
+      yield tag;
     }
-    const nonce = buildSegmentNonce(noncePrefix, index, index === segmentCount - 1);
-    const { ciphertext, tag } = crypto.encryptAesGcm({ key, nonce, associatedData }, plaintext);
-    yield ciphertext;
-    yield tag;
+  } finally {
+    // The caller closes `source` next.
+    await settledRead;
   }
 }
 

@@ -18,6 +18,8 @@ export interface FileStream {
 }
 
 export interface TemporaryFile extends LocalFile {
+  share: () => Promise<void>;
+  /** Leaves a shared file until its retention period ends. */
   remove: () => Promise<void>;
 }
 
@@ -51,7 +53,13 @@ export async function writeTemporaryFile(
   const vaultId = vault.state.get().openVaultId;
   const directory = `${getTemporaryDirectory(files)}/${createUuid(crypto)}`;
   const uri = `${directory}/${fileName}`;
-  const remove = (): Promise<void> => files.remove(directory);
+  const remove = (): Promise<void> => vault.temporaryFiles.remove(directory);
+  const share = (): Promise<void> =>
+    vault.temporaryFiles.retainWhileShared(directory, () =>
+      vault.autoLock.runSuspended(() =>
+        runtime.adapters.evidence.sharing.shareFile({ uri, fileName, mimeType }),
+      ),
+    );
 
   function assertUnlocked(): void {
     if (vaultId === null || vault.state.get().openVaultId !== vaultId) {
@@ -73,17 +81,13 @@ export async function writeTemporaryFile(
     await remove();
     throw error;
   }
-  return { uri, fileName, mimeType, remove };
-}
-
-export function shareFile(runtime: Runtime, file: LocalFile): Promise<void> {
-  return getVault(runtime).autoLock.runSuspended(() => runtime.adapters.evidence.sharing.shareFile(file));
+  return { uri, fileName, mimeType, share, remove };
 }
 
 export async function shareStream(runtime: Runtime, stream: FileStream): Promise<void> {
   const file = await writeTemporaryFile(runtime, stream);
   try {
-    await shareFile(runtime, file);
+    await file.share();
   } finally {
     await file.remove();
   }

@@ -5,6 +5,7 @@ import { VaultAccount } from './account/vault-account';
 import { VaultRestore } from './account/vault-restore';
 import { BackupEngine } from './backup/backup-engine';
 import type { VaultEnvironment } from './environment';
+import { saveLeftoverCaptures } from './evidence/leftover-captures';
 import { EvidenceReader } from './evidence/evidence-reader';
 import { EvidenceStore } from './evidence/evidence-store';
 import { Credentials } from './keys/credentials';
@@ -18,8 +19,9 @@ import { importAlerts } from './panic/alert-import';
 import { PanicRecordings } from './panic/panic-recordings';
 import { RecordStore } from './records/record-store';
 import { recoverFromPreviousRun } from './start-up-recovery';
-import { getTemporaryDirectory, listLeftoverPaths } from './storage/plaintext-files';
+import { listLeftoverPaths } from './storage/plaintext-files';
 import { StorageRegistry } from './storage/storage-registry';
+import { TemporaryFiles } from './storage/temporary-files';
 import { buildVaultState, type VaultState } from './vault-state';
 
 /** The vault engine: it composes the parts and runs their background work. */
@@ -34,6 +36,7 @@ export class Vault {
   readonly backup: BackupEngine;
   readonly account: VaultAccount;
   readonly restore: VaultRestore;
+  readonly temporaryFiles: TemporaryFiles;
 
   private readonly keyring: Keyring;
   private readonly storages: StorageRegistry;
@@ -53,6 +56,7 @@ export class Vault {
     this.vaultLock = lock;
     this.records = records;
     this.pendingRequests = new PendingRequests(environment);
+    this.temporaryFiles = new TemporaryFiles(environment.files);
     this.autoLock = new AutoLock(environment, lock);
     this.credentials = new Credentials(environment, keyring, storages, lock);
     this.evidence = new EvidenceStore({ environment, lock, records, reader });
@@ -75,6 +79,7 @@ export class Vault {
       this.pendingRequests.start(),
       this.vaultLock.session.subscribe((session) => this.handleSession(session)),
       () => this.lockout.stop(),
+      () => this.temporaryFiles.releaseAll(),
     ];
     const unsubscribeFromStatus = this.storages.status.subscribe((status) => {
       if (status === 'error') return;
@@ -149,14 +154,15 @@ export class Vault {
       this.storages.waitUntilLoaded(),
     ]);
     const storages = this.keyring.getEntries().map(({ id }) => this.storages.getStorage(id));
-    await recoverFromPreviousRun(this.environment, storages, leftoverPaths);
+    const captures = await recoverFromPreviousRun(this.environment, storages, leftoverPaths);
+    const primaryVaultId = this.keyring.findPrimaryEntry()?.id;
+    await saveLeftoverCaptures(this.environment, this.evidence, primaryVaultId, captures);
   }
 
   private handleSession(session: VaultSession | null): void {
-    const { files } = this.environment;
-    files
-      .remove(getTemporaryDirectory(files))
-      .catch((error: unknown) => logError('removeTemporaryFiles', error));
+    // An account deletion sets this mode and then locks.
+    if (this.keyring.getMode() === 'concealed') this.temporaryFiles.releaseAll();
+    this.temporaryFiles.removeAll().catch((error: unknown) => logError('removeTemporaryFiles', error));
     if (!session) return;
     this.importPanicEvidence();
     this.runMaintenance('refreshUsage', () => this.backup.refreshUsage());

@@ -129,3 +129,12 @@ it('refuses a source that ends before its stated size', async () => {
     'expected 6',
   );
 });
+
+it('rejects with the error of a read that fails while the previous segment is being written', async () => {
+  const source = createByteSource(plaintext);
+  const read = (offset: number, length: number) =>
+    offset === 0 ? source.read(offset, length) : Promise.reject(new Error('EIO'));
+  await expect(
+    collectBytes(encryptEnvelope(crypto, key.publicKey, 'file:a', { ...source, read })),
+  ).rejects.toThrow('EIO');
+});

@@ -17,12 +17,14 @@ const mockCamera = {
   stopRecording: jest.fn(),
 };
 const mockRecorder = {
-  uri: 'file:///Audio/1.m4a',
+  uri: 'file:///Audio/1.aac',
   prepareToRecordAsync: jest.fn(),
   record: jest.fn(),
   stop: jest.fn(),
   release: jest.fn(),
 };
+const mockInbox = { name: 'app.nawe-Inbox', delete: jest.fn() };
+const mockOtherDirectory = { name: 'other', delete: jest.fn() };
 const mockImage = {
   width: 3000,
   height: 4000,
@@ -63,7 +65,11 @@ jest.mock('expo-video', () => ({
   useVideoPlayer: () => ({ addListener: () => ({ remove: jest.fn() }) }),
 }));
 jest.mock('react-native-image-viewing', () => () => null);
-jest.mock('expo-file-system', () => ({ File: jest.fn(() => ({ contentUri: 'content://letter' })) }));
+jest.mock('expo-file-system', () => ({
+  File: jest.fn(() => ({ contentUri: 'content://letter' })),
+  Directory: jest.fn(() => ({ list: () => [mockInbox, mockOtherDirectory] })),
+  Paths: { document: {} },
+}));
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: () => mockContext },
   SaveFormat: { JPEG: 'jpeg' },
@@ -112,6 +118,23 @@ it('releases the recorder and the wake lock after a recording', async () => {
   expect(deactivateKeepAwake).toHaveBeenCalled();
 });
 
+it('records in a container that plays even if the recording is cut off', async () => {
+  await adapters.audioRecorder.startRecording();
+  expect(mockRecorder.prepareToRecordAsync).toHaveBeenCalledWith(
+    expect.objectContaining({
+      extension: '.aac',
+      android: { outputFormat: 'aac_adts', audioEncoder: 'aac' },
+    }),
+  );
+});
+
+it("removes iOS's second copy of a picked document", async () => {
+  jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: false, assets: [] });
+  await adapters.pickers.pickDocuments();
+  expect(mockInbox.delete).toHaveBeenCalled();
+  expect(mockOtherDirectory.delete).not.toHaveBeenCalled();
+});
+
 it('releases a recorder that fails to start', async () => {
   mockRecorder.prepareToRecordAsync.mockRejectedValueOnce(new Error('busy'));
   await expect(adapters.audioRecorder.startRecording()).rejects.toThrow('busy');
@@ -134,17 +157,16 @@ it('reports playback in milliseconds', () => {
     isPlaying: true,
     positionMs: 1500,
     durationMs: 20_000,
+    isSeekable: true,
     hasFailed: false,
   });
 });
 
 it('asks the gallery for the original bytes of several files', async () => {
-  jest
-    .mocked(launchImageLibraryAsync)
-    .mockResolvedValue({
-      canceled: false,
-      assets: [{ uri: 'file:///ImagePicker/1.mp4', type: 'video', width: 1, height: 1 }],
-    });
+  jest.mocked(launchImageLibraryAsync).mockResolvedValue({
+    canceled: false,
+    assets: [{ uri: 'file:///ImagePicker/1.mp4', type: 'video', width: 1, height: 1 }],
+  });
   expect(await adapters.pickers.pickMedia()).toMatchObject([{ fileName: '1.mp4', mimeType: 'video/*' }]);
   expect(launchImageLibraryAsync).toHaveBeenCalledWith(
     expect.objectContaining({

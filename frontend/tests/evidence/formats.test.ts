@@ -5,7 +5,7 @@ import { concatBytes } from '../../src/crypto/bytes';
 import { html } from '../../src/documents/html';
 import { createSafeFileName, generateZip } from '../../src/documents/zip';
 import { parseAlertTimeline } from '../../src/evidence/alert-timeline';
-import { collectBytes } from '../../src/evidence/collect-bytes';
+import { collectBytes } from '../../src/crypto/envelope';
 import { GpsDetector } from '../../src/evidence/export/gps-detector';
 
 const PROPERTY_OPTIONS = { seed: 3, numRuns: 200 };

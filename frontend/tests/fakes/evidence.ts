@@ -56,14 +56,20 @@ export function createFakeEvidenceAdapters(files: FakeFiles) {
     Camera,
     audioRecorder: {
       startRecording: () =>
-        Promise.resolve({ stop: () => Promise.resolve(createFile('Audio', 'recording.m4a', 'audio/mp4')) }),
+        Promise.resolve({ stop: () => Promise.resolve(createFile('Audio', 'recording.aac', 'audio/aac')) }),
     },
     pickers,
     Photo: ({ uri }: MediaViewProps) => createElement(View, { testID: 'fake-photo', id: uri }),
     ImageViewer: ({ Header }: ImageViewerProps) => createElement(Header),
     VideoPlayer: ({ uri }: MediaViewProps) => createElement(View, { testID: 'fake-video', id: uri }),
     createAudioPlayer(_uri: string, onStatus: (status: PlaybackStatus) => void) {
-      let status = { isPlaying: false, positionMs: 0, durationMs: 20_000, hasFailed: false };
+      let status = {
+        isPlaying: false,
+        positionMs: 0,
+        durationMs: 20_000,
+        isSeekable: true,
+        hasFailed: false,
+      };
       const update = (changes: Partial<PlaybackStatus>) => onStatus((status = { ...status, ...changes }));
       return {
         play: () => update({ isPlaying: true }),

@@ -41,6 +41,7 @@ export class FakeVaultServer {
   beforePart = async (_id: string, _offset: number) => {};
   afterPart = async (_id: string, _offset: number) => {};
   afterKeyUpdate = () => {};
+  afterListing = async () => {};
   private readonly sessions = new Map<
     string,
     { account: FakeAccount; state: 'active' | 'replaced' | 'revoked' }
@@ -122,11 +123,14 @@ export class FakeVaultServer {
       },
       deleteRecord: async (token, id) =>
         setDeleted(authenticate(token, 'deleteRecord').records.get(id), true),
-      listRecords: async (token, afterId) =>
-        [...authenticate(token, 'listRecords').records.values()]
+      listRecords: async (token, afterId) => {
+        const page = [...authenticate(token, 'listRecords').records.values()]
           .filter(({ id }) => id > (afterId ?? ''))
           .sort((first, second) => (first.id < second.id ? -1 : 1))
-          .slice(0, 2),
+          .slice(0, 2);
+        await this.afterListing();
+        return page;
+      },
       createReceipt: async (token, commitment) => {
         authenticate(token, 'createReceipt');
         return {

@@ -39,6 +39,10 @@ export class FakeFiles implements FilesAdapter {
     return Promise.resolve(this.contents.get(uri)?.length ?? null);
   }
 
+  getModificationTimeMs(_uri: string): Promise<number | null> {
+    return Promise.resolve(null);
+  }
+
   listDirectory(uri: string) {
     const names = this.listDescendants(uri).map((child) => child.slice(uri.length + 1).replace(/\/.*/, ''));
     return Promise.resolve([...new Set(names)]);

@@ -1,7 +1,9 @@
 import { shareDataExport } from '../../src/settings/export/share-data-export';
 import { updatePreferences } from '../../src/settings/preferences';
 import { saveEmergencyProfile } from '../../src/settings/records';
+import { getVault } from '../../src/vault/get-vault';
 import { defineRecordKind } from '../../src/vault/records/record-kind';
+import { restartRuntime } from '../support/runtime';
 import { CONTACT, createOpenRuntime, exportData, openDecoy, PROFILE, saveEntry } from './support';
 
 const NOTE_RECORD = defineRecordKind<{ id: string; summary: string; createdAt: string }>('court-note');
@@ -71,10 +73,11 @@ it('leaves out and reports a damaged file, and keeps the others', async () => {
   expect(Object.keys(files).filter((path) => path.startsWith('evidence/'))).toEqual(['evidence/1-whole.txt']);
 });
 
-it('leaves no plaintext on the phone', async () => {
+it('leaves no plaintext on the phone after the next start', async () => {
   const { runtime, adapters } = await createOpenRuntime();
   await saveEntry(runtime, 'PLAINTEXT-MARKER');
   await exportData(runtime);
+  await getVault((await restartRuntime(runtime)).runtime).waitUntilIdle();
   expect(
     [...adapters.vault.files.contents.values()].map((bytes) => Buffer.from(bytes).toString('latin1')).join(),
   ).not.toContain('MARKER');

@@ -56,6 +56,11 @@ describe('files', () => {
     expect(await files.getSize(uri)).toBe(5);
   });
 
+  it('writes a range of the Buffer that a cipher returns', async () => {
+    await writeFile(files, uri, [Buffer.of(1, 2, 3).subarray(1)]);
+    expect(await readFile(files, uri)).toEqual(Uint8Array.of(2, 3));
+  });
+
   it('replaces an existing file', async () => {
     await writeFileAtomically(files, uri, [Uint8Array.of(9)]);
     expect(await readFile(files, uri)).toEqual(Uint8Array.of(9));

@@ -24,6 +24,34 @@ it('opens an empty, working vault that sends nothing to the server', async () =>
   expect(phone.server.calls).toEqual([]);
 });
 
+it('shows an item as backed up once the phone is online, without a request or a receipt', async () => {
+  const { phone } = await createDuressPhone();
+  await phone.unlock(DURESS_PIN);
+  phone.platform.network.setOnline(false);
+  phone.server.calls.length = 0;
+  const id = await phone.saveFile(createBytes(10));
+  expect(phone.getSyncState(id)).toBe('local');
+
+  phone.platform.network.setOnline(true);
+  await phone.waitUntilSynced(id);
+  expect(await phone.vault.evidence.getItem(id)).toMatchObject({
+    backedUpAt: expect.any(String),
+    receipt: null,
+  });
+  expect(phone.vault.backup.getUnsyncedCount()).toBe(0);
+  expect(phone.server.calls).toEqual([]);
+});
+
+it('shows items as backed up in a decoy that was deleted and reopened', async () => {
+  const { phone } = await createDuressPhone();
+  await phone.unlock(DURESS_PIN);
+  await phone.vault.account.deleteAccount();
+  await phone.createVault(DURESS_PIN);
+  const id = await phone.saveFile(createBytes(10));
+  await phone.waitUntilSynced(id);
+  expect(phone.vault.isDecoyOpen()).toBe(true);
+});
+
 it('shows the state of a vault with no duress PIN, and another recovery code', async () => {
   const { phone, recoveryCode } = await createDuressPhone();
   await phone.unlock(PIN);

@@ -165,6 +165,23 @@ describe('crashes', () => {
     expect([...outcomes]).toEqual(['not started', 'saved']);
   });
 
+  it('has the whole item or none of it after the app is killed at any step of a deletion', async () => {
+    const phone = await createPhone();
+    phone.platform.network.setOnline(false);
+    let hasCrashed = true;
+    for (let mutationCount = 0; hasCrashed; mutationCount += 1) {
+      const id = await phone.saveFile(createBytes(10));
+      phone.files.remainingMutationCount = mutationCount;
+      const [{ status }] = await Promise.allSettled([phone.vault.evidence.delete(id)]);
+      hasCrashed = status === 'rejected';
+      phone.files.remainingMutationCount = Infinity;
+      await phone.start();
+      await phone.unlock();
+      const isListed = (await phone.vault.evidence.list()).some((item) => item.id === id);
+      expect(await phone.vault.evidence.isOnPhone(id)).toBe(isListed);
+    }
+  });
+
   it('leaves no marker plaintext in storage or on the server after a preview, a crash and a restart', async () => {
     const phone = await createPhone();
     const id = await phone.saveFile(encodeUtf8(MARKER), {

@@ -30,7 +30,11 @@ export class File {
       async readBytes(length: number) {
         return Uint8Array.from(bytes.slice(this.offset, this.offset + length));
       },
-      writeBytes: async (written: Uint8Array) => void bytes.push(...written),
+      async writeBytes(written: Uint8Array) {
+        const { name } = written.constructor;
+        if (name !== 'Uint8Array') throw new Error(`name=${name} is not a known typed array`);
+        bytes.push(...written);
+      },
       close() {},
     };
   }

@@ -36,6 +36,19 @@ it('stays locked out after a restart and a clock change', async () => {
   expect(await phone.unlock()).toMatchObject({ outcome: 'locked-out' });
 });
 
+it.each([
+  ['the app was closed', 1_000_000 + LOCKOUT_DURATION_MS],
+  ['the phone rebooted', LOCKOUT_DURATION_MS],
+])('ends a lockout that ran out after %s', async (_name, monotonicTimeMs) => {
+  const phone = await createLockedPhone();
+  const getTime = jest.spyOn(phone.platform.clock, 'getMonotonicTimeMs').mockReturnValue(1_000_000);
+  await enterWrongPins(phone, 5);
+  phone.stop();
+  getTime.mockReturnValue(monotonicTimeMs);
+  await phone.start();
+  expect(await phone.unlock()).toEqual({ outcome: 'correct' });
+});
+
 it('checks only 5 of 8 concurrent guesses', async () => {
   const phone = await createLockedPhone();
   const derive = jest.spyOn(phone.adapters.crypto, 'derivePbkdf2Key');
@@ -61,18 +74,18 @@ it('does not let the duress PIN buy more guesses at the real PIN', async () => {
   expect(await phone.unlock()).toEqual({ outcome: 'correct' });
 });
 
-it('allows at most 5 guesses in any 5 minutes, whatever the restarts and clock changes', async () => {
+it('allows at most 5 guesses in any 5 minutes, whatever the restarts, reboots and clock changes', async () => {
   jest.useFakeTimers();
   const action = fc.oneof(
     { weight: 6, arbitrary: fc.constant('guess') },
-    { weight: 2, arbitrary: fc.constantFrom('restart', 'change-clock') },
+    { weight: 2, arbitrary: fc.constantFrom('restart', 'reboot', 'change-clock') },
     { weight: 2, arbitrary: fc.integer({ min: 0, max: LOCKOUT_DURATION_MS }) },
   );
   await fc.assert(
     fc.asyncProperty(fc.array(action, { minLength: 20, maxLength: 60 }), async (actions) => {
-      let [nowMs, processStartMs, wallOffsetMs] = [0, 0, 0];
+      let [nowMs, bootTimeMs, wallOffsetMs] = [0, 0, 0];
       const clock = {
-        getMonotonicTimeMs: () => nowMs - processStartMs,
+        getMonotonicTimeMs: () => nowMs - bootTimeMs,
         getWallTimeMs: () => nowMs + wallOffsetMs,
       };
       const environment = { secureStorage: new FakeStorage(), clock };
@@ -81,9 +94,9 @@ it('allows at most 5 guesses in any 5 minutes, whatever the restarts and clock c
       for (const step of actions) {
         if (typeof step === 'number') nowMs += step;
         if (step === 'change-clock') wallOffsetMs += 1e9;
-        if (step === 'restart') {
+        if (step === 'reboot') bootTimeMs = nowMs;
+        if (step === 'restart' || step === 'reboot') {
           lockout.stop();
-          processStartMs = nowMs;
           lockout = new Lockout(environment);
           await lockout.load();
         }

@@ -1,14 +1,8 @@
 import { mulaw } from 'alawmulaw';
 import { randomUUID } from 'node:crypto';
 
-import {
-  createBytes,
-  createPhone,
-  DURESS_PIN,
-  flushMicrotasks,
-  waitUntil,
-  type TestPhone,
-} from './test-phone';
+import { getServerCopyId } from '../../src/vault/panic/panic-evidence';
+import { createBytes, createPhone, DURESS_PIN, flushMicrotasks, TestPhone, waitUntil } from './test-phone';
 
 const STARTED_AT = '2027-01-10T19:42:00.000Z';
 const TIMELINE = { text: '{"events":[]}', signature: 'signature', publicKeyPem: 'key' };
@@ -22,8 +16,8 @@ async function appendChunks(phone: TestPhone, startSequence: number, endSequence
   }
 }
 
-async function getDurationSeconds(phone: TestPhone) {
-  const wav = Buffer.from(await phone.readFile(alertId));
+async function getDurationSeconds(phone: TestPhone, id: string = alertId) {
+  const wav = Buffer.from(await phone.readFile(id));
   return wav.readUInt32LE(40) / wav.readUInt32LE(28);
 }
 
@@ -138,6 +132,52 @@ describe('import at unlock', () => {
     phone.server.beforePart = async () => {};
     phone.vault.backup.retryNow();
     await waitUntil(() => phone.account.handovers.size === 0);
+  });
+
+  describe('after a restore of an item whose recording never left the earlier phone', () => {
+    async function restoreWithoutFile() {
+      const phone = await createPhone();
+      phone.server.beforePart = () => Promise.reject(new Error('reset'));
+      await appendChunks(phone, 0, 20);
+      await phone.vault.panicRecordings.finish(alertId);
+      await flushMicrotasks();
+      phone.stop();
+      addHandover(phone, true);
+      const newPhone = await new TestPhone(phone.server).start();
+      await newPhone.restore(phone.vault.credentials.getRecoveryCode());
+      newPhone.vault.importPanicEvidence();
+      await newPhone.vault.waitUntilIdle();
+      await flushMicrotasks();
+      return newPhone;
+    }
+
+    it("adds the server's audio", async () => {
+      expect(await getDurationSeconds(await restoreWithoutFile(), getServerCopyId(alertId))).toBe(5);
+    });
+
+    it('confirms the hand-over only after that copy is backed up', async () => {
+      const phone = await restoreWithoutFile();
+      expect(phone.account.handovers.size).toBe(1);
+      phone.server.beforePart = async () => {};
+      phone.vault.backup.retryNow();
+      await waitUntil(() => phone.account.handovers.size === 0);
+    });
+  });
+
+  it('imports later alerts if an earlier one fails', async () => {
+    const phone = await createPhone();
+    const handover = {
+      alertId: 'not-a-uuid',
+      startedAt: STARTED_AT,
+      hasAudio: false,
+      audio,
+      timeline: TIMELINE,
+    };
+    phone.account.handovers.set(handover.alertId, handover);
+    addHandover(phone, true);
+    await phone.start();
+    await phone.unlock();
+    expect(await getDurationSeconds(phone)).toBe(5);
   });
 
   it('does not import an alert whose item she deleted', async () => {

@@ -4,6 +4,7 @@ import {
   createPhone,
   flushMicrotasks,
   MEBIBYTE,
+  NOTE_RECORD,
   OTHER_PIN,
   PIN,
   TestPhone,
@@ -162,4 +163,37 @@ describe('changing credentials', () => {
     await expect(newPhone.restore(code)).rejects.toMatchObject({ code: 'credentials_refused' });
     await newPhone.restore(phone.vault.credentials.getRecoveryCode());
   });
+});
+
+it('keeps an edit that the backup delivers while a restore is downloading the older version', async () => {
+  const phone = await createPhone();
+  const id = await phone.saveNote('old');
+  await flushMicrotasks();
+  const oldRecord = { ...phone.account.records.get(id)! };
+  phone.platform.network.setOnline(false);
+  await phone.vault.records.save(NOTE_RECORD, { id, text: 'new' });
+  phone.server.afterListing = async () => {
+    phone.platform.network.setOnline(true);
+    await waitUntil(() => phone.account.records.get(id)!.ciphertext !== oldRecord.ciphertext);
+  };
+  await phone.vault.restore.downloadRecords();
+  expect(await phone.listNotes()).toEqual(['new']);
+});
+
+it('still uploads the file of an item that another phone deleted and she brings back', async () => {
+  const phone = await createPhone();
+  const code = phone.vault.credentials.getRecoveryCode();
+  phone.server.beforePart = () => Promise.reject(new Error('reset'));
+  const id = await phone.saveFile(createBytes(10));
+  await flushMicrotasks();
+  const newPhone = await new TestPhone(phone.server).start();
+  await newPhone.restore(code);
+  await newPhone.vault.evidence.delete(id);
+  await flushMicrotasks();
+
+  await phone.restore(code, { shouldUndelete: true });
+  phone.server.beforePart = async () => {};
+  phone.vault.backup.retryNow();
+  await flushMicrotasks();
+  expect(phone.account.files.get(id)).toMatchObject({ isComplete: true, isDeleted: false });
 });

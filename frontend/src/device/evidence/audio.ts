@@ -1,5 +1,12 @@
-import { AudioModule, createAudioPlayer, RecordingPresets, setAudioModeAsync } from 'expo-audio';
+import {
+  AudioModule,
+  createAudioPlayer,
+  RecordingPresets,
+  setAudioModeAsync,
+  type RecordingOptions,
+} from 'expo-audio';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { Platform } from 'react-native';
 
 import {
   AUDIO_BITS_PER_SECOND,
@@ -10,8 +17,13 @@ import {
 
 const KEEP_AWAKE_TAG = 'evidence-audio';
 const STATUS_INTERVAL_MS = 250;
-const RECORDING_OPTIONS = {
+const ADTS_EXTENSION = '.aac';
+/** ADTS plays up to its last frame if the app dies. MP4 needs an index that only `stop` writes. */
+const RECORDING_OPTIONS: RecordingOptions = {
   ...RecordingPresets.HIGH_QUALITY,
+  // iOS chooses the container by extension.
+  extension: ADTS_EXTENSION,
+  android: { outputFormat: 'aac_adts', audioEncoder: 'aac' },
   numberOfChannels: 1,
   bitRate: AUDIO_BITS_PER_SECOND,
 };
@@ -39,7 +51,7 @@ export const audioRecorder: AudioRecorder = {
           await deactivateKeepAwake(KEEP_AWAKE_TAG);
         }
         if (!uri) throw new Error('the recorder has no uri');
-        return { uri, fileName: 'recording.m4a', mimeType: 'audio/mp4' };
+        return { uri, fileName: 'recording.aac', mimeType: 'audio/aac' };
       },
     };
   },
@@ -53,11 +65,14 @@ export function createDeviceAudioPlayer(
     { uri },
     { updateInterval: STATUS_INTERVAL_MS, allowsExternalPlayback: false },
   );
+  // expo-audio leaves ExoPlayer's constant-bitrate seeking off, so a seek in ADTS returns to the start.
+  const isSeekable = Platform.OS !== 'android' || !uri.endsWith(ADTS_EXTENSION);
   const subscription = player.addListener('playbackStatusUpdate', (status) =>
     onStatus({
       isPlaying: status.playing && !status.didJustFinish,
       positionMs: status.currentTime * 1000,
       durationMs: status.duration * 1000,
+      isSeekable,
       hasFailed: Boolean(status.error),
     }),
   );

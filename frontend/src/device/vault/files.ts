@@ -11,6 +11,11 @@ function getDirectoryUri({ uri }: Directory): string {
   return uri.replace(/\/$/, '');
 }
 
+/** Expo's native code identifies a typed array by constructor name and throws on quick-crypto's Buffer. */
+function createPlainView({ buffer, byteOffset, byteLength }: Uint8Array): Uint8Array {
+  return new Uint8Array(buffer, byteOffset, byteLength);
+}
+
 export function createDeviceFiles(): FilesAdapter {
   return {
     documentDirectory: getDirectoryUri(Paths.document),
@@ -21,6 +26,7 @@ export function createDeviceFiles(): FilesAdapter {
         const file = new File(uri);
         return file.exists ? file.size : null;
       }),
+    getModificationTimeMs: (uri) => runAsync(() => new File(uri).lastModified),
     listDirectory: (uri) =>
       runAsync(() => {
         const directory = new Directory(uri);
@@ -46,7 +52,7 @@ export function createDeviceFiles(): FilesAdapter {
         if (!file.exists) file.create({ intermediates: true });
         const handle = file.open(options?.append ? FileMode.Append : FileMode.Truncate);
         return {
-          write: (bytes) => handle.writeBytes(bytes),
+          write: (bytes) => handle.writeBytes(createPlainView(bytes)),
           close: () => runAsync(() => handle.close()),
         };
       }),

@@ -1,6 +1,7 @@
 import { base64 } from '@scure/base';
 
 import { decodeUtf8 } from '../../crypto/bytes';
+import { collectBytes } from '../../crypto/envelope';
 import { generatePdf, PDF_MIME_TYPE, writeTemporaryFile, type TemporaryFile } from '../../documents/share';
 import { MAX_ZIP_CONTENT_BYTES } from '../../documents/zip';
 import { logError } from '../../runtime/log-error';
@@ -9,7 +10,6 @@ import { isVaultError } from '../../vault/errors';
 import type { EvidenceItem, ProgressListener } from '../../vault/evidence/types';
 import { getVault } from '../../vault/get-vault';
 import { assertFreeSpace, RESERVED_DISK_BYTES } from '../../vault/storage/file-io';
-import { collectBytes } from '../collect-bytes';
 import { generateMetadataFreeJpeg } from '../metadata-free-copy';
 import { generatePackage } from './evidence-package';
 import { buildExhibits } from './exhibits';

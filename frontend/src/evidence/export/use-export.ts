@@ -1,6 +1,5 @@
 import { useEffect, useState } from 'react';
 
-import { shareFile } from '../../documents/share';
 import { useRuntime } from '../../runtime/hooks';
 import { logError } from '../../runtime/log-error';
 import { getVault } from '../../vault/get-vault';
@@ -44,6 +43,6 @@ export function useShareExport({ items }: ExportRequest): (prepared: PreparedExp
   const runtime = useRuntime();
   return async ({ file }) => {
     for (const { id } of items) await getVault(runtime).evidence.recordExport(id);
-    await shareFile(runtime, file);
+    await file.share();
   };
 }

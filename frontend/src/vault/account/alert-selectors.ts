@@ -1,7 +1,10 @@
-import { selectHasOpenAlert } from '../../alerts/selectors';
+import { isVisiblyOpen } from '../../alerts/state';
 import type { RootState } from '../../store/store';
 
-/** An open alert or a running check-in timer belongs to the current account. */
+/**
+ * An open alert or a running check-in timer belongs to the current account. A refusal would
+ * disclose a hidden alert, so that one continues on its own session instead.
+ */
 export function selectCanSwitchAccount(state: RootState): boolean {
-  return !selectHasOpenAlert(state) && state.checkIn.timer === null;
+  return !state.alerts.items.some(isVisiblyOpen) && state.checkIn.timer === null;
 }

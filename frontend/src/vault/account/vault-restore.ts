@@ -8,6 +8,7 @@ import type { Keyring } from '../keys/keyring';
 import type { VaultLock, VaultSession } from '../lock/vault-lock';
 import type { StoredRecord } from '../records/record-kind';
 import type { RecordStore } from '../records/record-store';
+import { JOB_SUBJECTS } from '../storage/jobs';
 
 export interface RestoreSummary {
   unreadableCount: number;
@@ -32,16 +33,27 @@ export class VaultRestore {
   async downloadRecords(): Promise<RestoreSummary> {
     const { server } = this.environment;
     const session = await this.records.waitUntilReady();
-    const { sessionToken } = this.keyring.getEntry(session.vaultId);
-    if (sessionToken === null) throw new VaultError('backup_disconnected', 'the vault has no session');
+    const sessionToken = this.getSessionToken(session.vaultId);
 
     const summary: RestoreSummary = { unreadableCount: 0, deletedRecords: [] };
-    let afterId: string | null = null;
-    do {
-      const page: ServerRecord[] = await server.listRecords(sessionToken, afterId);
-      for (const serverRecord of page) await this.importRecord(session, serverRecord, summary);
-      afterId = page.at(-1)?.id ?? null;
-    } while (afterId !== null);
+    // The backup can deliver a local change after the server has listed the record's older version.
+    const { queue, recordChanges } = session.storage;
+    const changedIds = new Set(
+      queue.getJobs().flatMap(({ type, id }) => (JOB_SUBJECTS[type] === 'record' ? [id] : [])),
+    );
+    const unsubscribe = recordChanges.subscribe(({ id }) => changedIds.add(id));
+    try {
+      let afterId: string | null = null;
+      do {
+        const page: ServerRecord[] = await server.listRecords(sessionToken, afterId);
+        for (const serverRecord of page) {
+          if (!changedIds.has(serverRecord.id)) await this.importRecord(session, serverRecord, summary);
+        }
+        afterId = page.at(-1)?.id ?? null;
+      } while (afterId !== null);
+    } finally {
+      unsubscribe();
+    }
     return summary;
   }
 
@@ -53,15 +65,25 @@ export class VaultRestore {
     const { vaultId, storage } = this.lock.getSession();
     for (const record of deletedRecords) {
       const { id } = record.value;
+      // A reconnected phone can still be uploading the file of an item that another phone deleted.
+      const isUploading = storage.queue.findJob('file', id)?.type === 'upload-file';
       if (shouldUndelete) {
-        if (EVIDENCE_RECORD.isKindOf(record)) await storage.queue.putJob({ type: 'undelete-file', id });
+        // A queued undeletion would replace that upload.
+        if (isUploading) await this.environment.server.undeleteFile(this.getSessionToken(vaultId), id);
+        else if (EVIDENCE_RECORD.isKindOf(record)) await storage.queue.putJob({ type: 'undelete-file', id });
         await storage.saveRecord(record);
       } else {
-        await storage.removeEvidenceFile(id);
+        if (EVIDENCE_RECORD.isKindOf(record) && storage.hasRecord(id)) await storage.deleteFile(id);
         await storage.removeRecordFile(id);
       }
     }
     await this.keyring.updateEntry(vaultId, () => ({ isRestorePending: false }));
+  }
+
+  private getSessionToken(vaultId: string): string {
+    const { sessionToken } = this.keyring.getEntry(vaultId);
+    if (sessionToken === null) throw new VaultError('backup_disconnected', 'the vault has no session');
+    return sessionToken;
   }
 
   private async importRecord(
@@ -70,8 +92,8 @@ export class VaultRestore {
     summary: RestoreSummary,
   ): Promise<void> {
     const { storage, decryptionKey } = this.lock.getSession(session.vaultId);
-    // A queued local change is newer than the backup, and an unreadable record is never overwritten.
-    if (storage.queue.findJob('record', id) || this.records.getUnreadableIds().has(id)) return;
+    // An unreadable record is never overwritten.
+    if (this.records.getUnreadableIds().has(id)) return;
     try {
       const record = await storage.decryptRecord(decryptionKey, id, ciphertext);
       if (isDeleted) summary.deletedRecords.push(record);

@@ -4,11 +4,12 @@ import { logError } from '../../runtime/log-error';
 import type { VaultEnvironment } from '../environment';
 import { getBackupRecordId } from '../evidence/backup-record';
 import { EVIDENCE_BACKUP_RECORD } from '../evidence/types';
-import type { Keyring } from '../keys/keyring';
+import type { Keyring, VaultEntry } from '../keys/keyring';
 import type { VaultLock } from '../lock/vault-lock';
 import { Emitter } from '../emitter';
 import type { RecordStore } from '../records/record-store';
 import type { StorageRegistry } from '../storage/storage-registry';
+import { DecoyBackup } from './decoy-backup';
 import { disconnectIfRefused } from './disconnect';
 import { VaultBackup } from './vault-backup';
 import type { StorageUsage } from './vault-server';
@@ -24,10 +25,10 @@ export interface BackupState {
 const LOCAL_STATE: BackupState = { syncState: 'local', progress: 0, failure: null };
 const SYNCED_STATE: BackupState = { syncState: 'synced', progress: 1, failure: null };
 
-/** Runs the backup of every real vault on the phone, and reports on the open or primary one. */
+/** Runs the backup of every vault on the phone, and reports on the open or primary one. */
 export class BackupEngine {
   readonly changes = new Emitter();
-  private readonly backups = new Map<string, VaultBackup>();
+  private readonly backups = new Map<string, VaultBackup | DecoyBackup>();
   private readonly usageByVaultId = new Map<string, StorageUsage>();
   private isThrottled = false;
 
@@ -58,12 +59,14 @@ export class BackupEngine {
 
   retryNow(): void {
     for (const [vaultId, backup] of this.backups) {
-      if (this.keyring.findEntry(vaultId)) continue;
+      // Erasing a decoy keeps its entry and replaces its storage.
+      if (this.keyring.findEntry(vaultId) && backup.options.storage === this.storages.getStorage(vaultId))
+        continue;
       backup.stop();
       this.backups.delete(vaultId);
     }
-    for (const { id, realVaultId } of this.keyring.getEntries()) {
-      if (realVaultId === null) (this.backups.get(id) ?? this.createBackup(id)).retryNow();
+    for (const entry of this.keyring.getEntries()) {
+      (this.backups.get(entry.id) ?? this.createBackup(entry)).retryNow();
     }
     this.changes.emit();
   }
@@ -146,8 +149,9 @@ export class BackupEngine {
     return this.lock.session.get()?.vaultId ?? this.keyring.findPrimaryEntry()?.id;
   }
 
-  private createBackup(vaultId: string): VaultBackup {
-    const backup = new VaultBackup({
+  private createBackup({ id: vaultId, realVaultId }: VaultEntry): VaultBackup | DecoyBackup {
+    const Backup = realVaultId === null ? VaultBackup : DecoyBackup;
+    const backup = new Backup({
       environment: this.environment,
       keyring: this.keyring,
       storage: this.storages.getStorage(vaultId),

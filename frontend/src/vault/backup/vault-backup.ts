@@ -4,6 +4,7 @@ import { isVaultError } from '../errors';
 import { saveBackupRecord } from '../evidence/backup-record';
 import { deriveRecoveryId } from '../keys/key-derivation';
 import type { Keyring, VaultEntry } from '../keys/keyring';
+import { getServerCopyId } from '../panic/panic-evidence';
 import type { Job, UploadFileJob } from '../storage/jobs';
 import type { VaultStorage } from '../storage/vault-storage';
 import { disconnectIfRefused } from './disconnect';
@@ -31,7 +32,7 @@ async function runJobs<Item>(jobs: Item[], runJob: (job: Item) => Promise<void>)
   if (errors.length > 0) throw errors[0];
 }
 
-interface VaultBackupOptions {
+export interface VaultBackupOptions {
   environment: VaultEnvironment;
   keyring: Keyring;
   storage: VaultStorage;
@@ -47,7 +48,7 @@ export class VaultBackup {
   private readonly unsubscribeFromQueue: Unsubscribe;
   private isStopped = false;
 
-  constructor(private readonly options: VaultBackupOptions) {
+  constructor(readonly options: VaultBackupOptions) {
     const priorities: UploadPriority[] = ['urgent', 'small', 'large'];
     this.workers = [
       this.createWorker('syncKey', (token) => this.syncKey(token)),
@@ -167,7 +168,10 @@ export class VaultBackup {
     else if (type === 'delete-file') await server.deleteFile(token, id);
     else if (type === 'undelete-file') await server.undeleteFile(token, id);
     // The server drops its audio on confirmation, so the vault's copy must be backed up first.
-    else if (type === 'confirm-alert' && !queue.hasPendingBackup(id))
+    else if (
+      type === 'confirm-alert' &&
+      ![id, getServerCopyId(id)].some((itemId) => queue.hasPendingBackup(itemId))
+    )
       await server.confirmAlertHandover(token, id);
     else return;
     await queue.advanceJob(job, null);

@@ -61,7 +61,7 @@ export interface VaultServer {
   /** Returns the next page in id order, or an empty list at the end. */
   listRecords(token: string, afterId: string | null): Promise<ServerRecord[]>;
   createReceipt(token: string, commitment: string): Promise<Receipt>;
-  getUploadState(token: string, job: UploadFileJob): Promise<UploadState>;
+  getUploadState(token: string, file: Pick<UploadFileJob, 'id' | 'sizeBytes'>): Promise<UploadState>;
   uploadFilePart(token: string, part: FilePart): Promise<UploadState>;
   downloadFileRange(token: string, id: string, offset: number, length: number): Promise<Uint8Array>;
   deleteFile(token: string, id: string): Promise<void>;

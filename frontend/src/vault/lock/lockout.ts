@@ -17,12 +17,31 @@ const PROMPT_COUNTER_ID = 'prompt';
 
 type Counters = Record<string, AttemptCounter>;
 
+interface StoredLockout {
+  counters: Counters;
+  monotonicTimeMs: number;
+}
+
+/**
+ * Returns a lower bound on the time since an earlier process read `storedTimeMs`. React Native's
+ * monotonic clock counts from boot, so a smaller reading means that the phone has rebooted since.
+ */
+function getElapsedMs(storedTimeMs: number, currentTimeMs: number): number {
+  return currentTimeMs >= storedTimeMs ? currentTimeMs - storedTimeMs : currentTimeMs;
+}
+
+function countDown(counters: Counters, elapsedMs: number): Counters {
+  return Object.fromEntries(
+    Object.entries(counters).map(([id, counter]) => [id, countElapsedTime(counter, elapsedMs)]),
+  );
+}
+
 /**
  * Counts wrong PINs. The prompt's counter is the one that screens show. Each real vault also has a
  * hidden counter that only its own PIN resets; otherwise the duress PIN, or the PIN of a new vault,
  * would buy unlimited guesses.
  *
- * A lockout runs down on the monotonic clock and therefore only while the process is alive.
+ * A lockout runs down on the monotonic clock, which the user cannot set.
  */
 export class Lockout {
   readonly remainingMs = new ObservableValue(0);
@@ -34,8 +53,11 @@ export class Lockout {
   constructor(private readonly environment: Pick<VaultEnvironment, 'secureStorage' | 'clock'>) {}
 
   async load(): Promise<void> {
-    const counters = await readSecureValue<Counters>(this.environment.secureStorage, LOCKOUT_KEY);
-    this.setCounters(counters ?? {});
+    const { secureStorage, clock } = this.environment;
+    const stored = await readSecureValue<StoredLockout>(secureStorage, LOCKOUT_KEY);
+    if (!stored) return;
+    const elapsedMs = getElapsedMs(stored.monotonicTimeMs, clock.getMonotonicTimeMs());
+    this.setCounters(countDown(stored.counters, elapsedMs));
   }
 
   stop(): void {
@@ -67,10 +89,7 @@ export class Lockout {
   }
 
   private getCounters(): Counters {
-    const elapsedMs = this.environment.clock.getMonotonicTimeMs() - this.updatedAtMs;
-    return Object.fromEntries(
-      Object.entries(this.counters).map(([id, counter]) => [id, countElapsedTime(counter, elapsedMs)]),
-    );
+    return countDown(this.counters, this.environment.clock.getMonotonicTimeMs() - this.updatedAtMs);
   }
 
   private setCounters(counters: Counters): void {
@@ -88,10 +107,11 @@ export class Lockout {
   private saveCounters(counters: Counters): Promise<void> {
     const { secureStorage } = this.environment;
     this.setCounters(counters);
+    const stored: StoredLockout = { counters, monotonicTimeMs: this.updatedAtMs };
     return this.mutex.runExclusive(() =>
       Object.keys(counters).length === 0
         ? secureStorage.removeItem(LOCKOUT_KEY)
-        : writeSecureValue(secureStorage, LOCKOUT_KEY, counters),
+        : writeSecureValue(secureStorage, LOCKOUT_KEY, stored),
     );
   }
 }

@@ -138,6 +138,6 @@ export class PanicRecordings {
     if (!firstChunk) return;
     const { alertId, startedAt } = firstChunk;
     const bytes = convertMuLawToWav(joinChunks(chunks));
-    await writePanicEvidence(this.environment, storage, { alertId, startedAt, content: 'audio', bytes });
+    await writePanicEvidence(this.environment, storage, { id: alertId, startedAt, content: 'audio', bytes });
   }
 }

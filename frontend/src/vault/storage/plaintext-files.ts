@@ -16,6 +16,7 @@ const CACHE_DIRECTORY_NAMES = [
   'ImagePicker',
   'Print',
   'VideoThumbnails',
+  'expo-sharing-tmp',
 ];
 
 /** For previews and exports. It is emptied on lock and at start-up. */

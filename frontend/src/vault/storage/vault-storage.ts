@@ -163,6 +163,7 @@ export class VaultStorage {
     for (const { type, id } of this.queue.getJobs()) {
       if (type === 'delete-record') await this.removeRecordFile(id);
       if (type === 'delete-file') await this.removeEvidenceFile(id);
+      if (type === 'delete-file' && this.hasRecord(id)) await this.deleteRecord(id);
     }
   }
 }
