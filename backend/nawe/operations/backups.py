@@ -11,6 +11,7 @@ from pathlib import Path
 
 from sqlalchemy import make_url
 
+from nawe.providers.media import sync_path
 from nawe.settings import Settings
 
 # With the 14 days before an account's purge, deleted data is gone within 30 days.
@@ -60,6 +61,11 @@ def _list_files(directory: Path) -> list[Path]:
         for parent, _, names in os.walk(directory, onerror=raise_unless_deleted)
         for name in names
     ]
+
+
+def _sync_tree(directory: Path) -> None:
+    for path in (*directory.rglob("*"), directory):
+        sync_path(path)
 
 
 def _is_unchanged(source: Path, previous_backup: Path, name: Path) -> bool:
@@ -119,8 +125,9 @@ def _add_backup(settings: Settings, backups_directory: Path, now: datetime) -> P
     # The dump comes first: a row is committed after its bytes, so the copy holds every file that it names.
     _run_postgresql_client(settings, "pg_dump", "--format=custom", f"--file={partial_backup / _DUMP_NAME}")
     _copy_media(settings.media_directory, partial_backup, earlier_backups[-1] if earlier_backups else None)
-    os.sync()
+    _sync_tree(partial_backup)
     partial_backup.rename(backup)
+    sync_path(backups_directory)
     for earlier_backup in earlier_backups:
         if _parse_start_time(earlier_backup) <= now - BACKUP_RETENTION:
             shutil.rmtree(earlier_backup)
@@ -140,7 +147,7 @@ def restore_media(settings: Settings, backup: Path) -> None:
         if not target.exists() or target.stat().st_size < source.stat().st_size:
             target.parent.mkdir(_DIRECTORY_MODE, parents=True, exist_ok=True)
             shutil.copy2(source, target)
-    os.sync()
+    _sync_tree(settings.media_directory)
 
 
 def restore_database(settings: Settings, backup: Path) -> None:

@@ -16,7 +16,7 @@ def _build_period_filter(start: datetime) -> ColumnElement[bool]:
     return and_(Alert.received_at >= start, or_(Alert.cleared_at.is_(None), Alert.cleared_at >= start))
 
 
-def _build_aggregates() -> list[Label[object]]:
+def _build_aggregates() -> list[Label[int] | Label[float]]:
     """Return a column for each field of `ResponseTimes`."""
     target_time = Alert.received_at + ARRIVAL_TARGET
     has_no_arrival = Alert.arrived_at.is_(None)
@@ -24,7 +24,7 @@ def _build_aggregates() -> list[Label[object]]:
         func.coalesce(Alert.resolved_at, get_current_time()) > target_time,
         Alert.response == ResponseStage.NO_RESPONDER,
     )
-    columns: list[Label[object]] = [
+    columns: list[Label[int] | Label[float]] = [
         func.count().label("alert_count"),
         func.count().filter(Alert.arrived_at <= target_time).label("on_time_count"),
         func.count().filter(Alert.arrived_at > target_time).label("late_count"),

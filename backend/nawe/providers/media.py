@@ -4,6 +4,7 @@ import asyncio
 import errno
 import os
 import shutil
+import sys
 from collections.abc import AsyncIterator, Iterator
 from contextlib import asynccontextmanager, contextmanager, suppress
 from http import HTTPStatus
@@ -18,6 +19,10 @@ from nawe.providers.file_hashes import FileHashes
 
 _DIRECTORY_MODE = 0o700
 _FILE_MODE = 0o600
+# Fewer, larger writes save switches between the event loop and aiofiles' threads.
+_WRITE_SIZE_BYTES = 1024 * 1024
+# A slow link delivers small chunks, which should not wait in memory.
+_MAX_PENDING_CHUNK_COUNT = 32
 
 logger = structlog.get_logger()
 
@@ -39,8 +44,8 @@ def _convert_full_disk_error() -> Iterator[None]:
         raise
 
 
-def _sync_directory(directory: Path) -> None:
-    descriptor = os.open(directory, os.O_RDONLY)
+def sync_path(path: Path) -> None:
+    descriptor = os.open(path, os.O_RDONLY)
     try:
         os.fsync(descriptor)
     finally:
@@ -51,13 +56,32 @@ def _create_directory(directory: Path) -> None:
     if not directory.is_dir():
         _create_directory(directory.parent)
         directory.mkdir(_DIRECTORY_MODE, exist_ok=True)
-        _sync_directory(directory.parent)
+        sync_path(directory.parent)
 
 
 def _create_file(path: Path) -> None:
     _create_directory(path.parent)
     path.touch(_FILE_MODE)
-    _sync_directory(path.parent)
+    sync_path(path.parent)
+
+
+async def _group_chunks(chunks: AsyncIterator[bytes]) -> AsyncIterator[list[bytes]]:
+    group: list[bytes] = []
+    async for chunk in chunks:
+        group.append(chunk)
+        if len(group) == _MAX_PENDING_CHUNK_COUNT or sum(map(len, group)) >= _WRITE_SIZE_BYTES:
+            yield group
+            group = []
+    if group:
+        yield group
+
+
+async def _write_chunks(file: AsyncBufferedReader, offset: int, chunks: list[bytes]) -> None:
+    await file.writelines(chunks)
+    if sys.platform == "linux":
+        # Starts writeback without waiting for it, which leaves the final fsync less to do.
+        size_bytes = sum(map(len, chunks))
+        await asyncio.to_thread(os.posix_fadvise, file.fileno(), offset, size_bytes, os.POSIX_FADV_DONTNEED)
 
 
 class MediaStore:
@@ -67,6 +91,7 @@ class MediaStore:
         self._directory = directory
         self._reserved_bytes = reserved_bytes
         self._hashes = FileHashes()
+        self._stream_lock = asyncio.Lock()
 
     def get_path(self, name: str) -> Path:
         return self._directory / name
@@ -91,6 +116,25 @@ class MediaStore:
                 yield file
                 await file.flush()
                 await asyncio.to_thread(os.fsync, file.fileno())
+
+    async def write_stream(self, name: str, offset: int, chunks: AsyncIterator[bytes]) -> None:
+        """Write durably at `offset`. One group of chunks is written while the next one arrives."""
+        async with self.open_for_writing(name, offset) as file:
+            write = asyncio.create_task(asyncio.sleep(0))
+            try:
+                async for group in _group_chunks(self._pace_chunks(chunks)):
+                    await write
+                    write = asyncio.create_task(_write_chunks(file, offset, group))
+                    offset += sum(map(len, group))
+            finally:
+                await write
+
+    async def _pace_chunks(self, chunks: AsyncIterator[bytes]) -> AsyncIterator[bytes]:
+        """Let one stream advance per iteration of the event loop, which keeps iterations short for alerts."""
+        async for chunk in chunks:
+            async with self._stream_lock:
+                await asyncio.sleep(0)
+            yield chunk
 
     async def get_size(self, name: str) -> int:
         """Return 0 for a missing file."""

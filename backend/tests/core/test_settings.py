@@ -8,6 +8,7 @@ from nawe.settings import ConfigurationError, Settings, load_settings
 from tests.support.environment import create_environment
 
 CREDENTIAL_VARIABLES = [*generate_secrets(), "BULKSMS_TOKEN_ID", "BULKSMS_TOKEN_SECRET"]
+REQUIRED_CREDENTIAL_VARIABLES = [variable for variable in CREDENTIAL_VARIABLES if variable != "METRICS_TOKEN"]
 
 
 @pytest.fixture(autouse=True)
@@ -17,7 +18,7 @@ def valid_environment(monkeypatch, settings):
 
 
 @pytest.mark.parametrize(
-    "variable", [*CREDENTIAL_VARIABLES, "DATABASE_URL", "REDIS_URL", "PUBLIC_URL", "MEDIA_DIRECTORY"]
+    "variable", [*REQUIRED_CREDENTIAL_VARIABLES, "DATABASE_URL", "REDIS_URL", "PUBLIC_URL", "MEDIA_DIRECTORY"]
 )
 def test_names_a_missing_variable(monkeypatch, variable):
     monkeypatch.setenv(variable, "")
