@@ -8,7 +8,7 @@ import { Pill } from '../../src/components/Pill';
 import { useContacts } from '../../src/contacts/use-contacts';
 import { usePermission } from '../../src/permissions/use-permission';
 import { logError } from '../../src/runtime/log-error';
-import { sizes } from '../../src/theme';
+import { sizes, spacing } from '../../src/theme';
 import { useAppNavigation } from '../navigation/hooks';
 
 interface ReadinessPillProps {
@@ -27,6 +27,7 @@ function ReadinessPill({ item, isReady, onPress }: ReadinessPillProps): ReactEle
         label={t(`readiness.${item}.${state}`)}
         tone={isReady ? 'primary' : 'warning'}
         icon={isReady ? Check : Plus}
+        isTall
         onPress={onPress}
       />
     </View>
@@ -57,6 +58,13 @@ export function Readiness(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: 6, marginBottom: -10 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: spacing.sm,
+    marginTop: spacing.sm,
+    marginBottom: -spacing.xs,
+  },
   cell: { minHeight: sizes.touchTarget, maxWidth: '100%', justifyContent: 'center' },
 });

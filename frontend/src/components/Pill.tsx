@@ -12,6 +12,8 @@ interface PillProps {
   onPress?: () => void;
   testID?: string;
   accessibilityLabel?: string;
+  /** Nearly fills the touch target, so that wrapped rows of pills are evenly spaced. */
+  isTall?: boolean;
   /** Limits text scaling where the width is fixed, as in a header. */
   maxFontSizeMultiplier?: number;
 }
@@ -23,13 +25,14 @@ export function Pill({
   onPress,
   testID,
   accessibilityLabel,
+  isTall = false,
   maxFontSizeMultiplier = 2,
 }: PillProps): ReactElement {
   const { foreground, background, border } = tones[tone];
   const pill = (
     <View
       testID={onPress ? undefined : testID}
-      style={[styles.pill, { backgroundColor: background, borderColor: border }]}
+      style={[styles.pill, isTall && styles.tall, { backgroundColor: background, borderColor: border }]}
     >
       {Icon && <Icon size={14} strokeWidth={2.4} color={foreground} />}
       <Text
@@ -67,6 +70,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.button,
     borderWidth: 1,
   },
+  tall: { minHeight: sizes.touchTarget - spacing.sm, borderRadius: radii.card },
   label: { flexShrink: 1, fontSize: 13 },
   target: {
     alignSelf: 'flex-start',
