@@ -2,6 +2,8 @@ import type { ComponentType, ReactElement } from 'react';
 
 import { App } from '../../frontend/app/App';
 import type { Adapters } from '../../frontend/src/adapters';
+import { loadRuntime } from '../../frontend/src/runtime/load-runtime';
+import { getVault } from '../../frontend/src/vault/get-vault';
 import { createPreviewAlertsAdapters } from '../adapters/alerts';
 import { createPreviewEvidenceAdapters } from '../adapters/evidence';
 import { createPreviewFindHelpAdapters } from '../adapters/find-help';
@@ -10,6 +12,7 @@ import { createPreviewPlatformAdapters } from '../adapters/platform';
 import { createPreviewRemindersAdapters } from '../adapters/reminders';
 import { createPreviewVaultAdapters } from '../adapters/vault';
 import { emulateFontScale } from './font-scale';
+import { seedVault } from './sample-data';
 
 const DEFAULT_API_URL = 'http://localhost:8000';
 
@@ -29,6 +32,7 @@ export function createPreviewApp(): ComponentType {
     reminders: createPreviewRemindersAdapters(),
     launcher: createPreviewLauncherAdapters(),
   };
+  window.seedNaweVault = async (itemCount) => seedVault(getVault(await loadRuntime(adapters)), itemCount);
   return function PreviewApp(): ReactElement {
     return <App adapters={adapters} />;
   };

@@ -47,5 +47,7 @@ export interface PreviewControls {
 declare global {
   interface Window {
     nawePreview: PreviewControls;
+    /** Fills the open vault with sample records. */
+    seedNaweVault: (itemCount: number) => Promise<void>;
   }
 }
