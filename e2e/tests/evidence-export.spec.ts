@@ -72,7 +72,7 @@ test('a package verifies by the commands in its guide, and fails after one chang
   const publishedKeys = await (await fetch(`${servers.apiUrl}/receipts/public-keys`)).text();
   expect(publishedKeys).toContain(/^MCow\S+$/m.exec(output)![0]);
   const pdfText = readPdfText(join(packageDirectory, 'evidence.pdf'));
-  expect(pdfText).toContain('Exhibit / Umbukiso 2: Umnyango ophukile');
+  expect(pdfText).toContain('Exhibit / Ubufakazi 2: Umnyango ophukile');
   expect(pdfText + readFileSync(zipPath, 'latin1')).not.toContain('Secret Street');
 
   const changeByte = 'printf X | dd of="$(ls exhibits/003-*)" bs=1 seek=3 conv=notrunc';
