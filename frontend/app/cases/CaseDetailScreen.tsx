@@ -32,6 +32,9 @@ import { NextDateCard } from './NextDateCard';
 import { ReminderPermissionNotice } from './ReminderPermissionNotice';
 import { TimelineRow } from './TimelineRow';
 
+/** Below a longer timeline the export would be hard to find, so it moves above. */
+const MAX_ENTRY_COUNT_ABOVE_ACTIONS = 8;
+
 function CaseDetail({ file }: { file: CaseFile }): ReactElement {
   const { t, i18n } = useTranslation('cases');
   const navigation = useAppNavigation();
@@ -55,6 +58,20 @@ function CaseDetail({ file }: { file: CaseFile }): ReactElement {
     setLinkError(null);
     setLinkedEvidence(vault, file, items).catch(setLinkError);
   };
+
+  const hasLongTimeline = timeline.length > MAX_ENTRY_COUNT_ABOVE_ACTIONS;
+  const actions = (
+    <ListCard>
+      <ListRow
+        testID="case-export"
+        icon={FileDown}
+        title={t('detail.export')}
+        subtitle={t('detail.exportHint')}
+        onPress={() => setOpenSheet('export')}
+      />
+      <LegalHelpLink />
+    </ListCard>
+  );
 
   return (
     <Screen
@@ -94,6 +111,7 @@ function CaseDetail({ file }: { file: CaseFile }): ReactElement {
             )}
             {hasPlannedReminder(file, nowMs) && <ReminderPermissionNotice />}
             {file.details.status === 'closed' && <Banner tone="neutral" message={t('reminder.closed')} />}
+            {hasLongTimeline && actions}
             <SectionLabel>{t('detail.timeline')}</SectionLabel>
           </View>
         }
@@ -102,18 +120,7 @@ function CaseDetail({ file }: { file: CaseFile }): ReactElement {
             {t('detail.empty')}
           </Text>
         }
-        ListFooterComponent={
-          <ListCard>
-            <ListRow
-              testID="case-export"
-              icon={FileDown}
-              title={t('detail.export')}
-              subtitle={t('detail.exportHint')}
-              onPress={() => setOpenSheet('export')}
-            />
-            <LegalHelpLink />
-          </ListCard>
-        }
+        ListFooterComponent={hasLongTimeline ? undefined : actions}
         renderItem={({ item, index }) => (
           <TimelineRow entry={item} isLast={index === timeline.length - 1} onPress={() => openEntry(item)} />
         )}

@@ -11,10 +11,10 @@ import { Chip } from '../../src/components/Chip';
 import { ChipRow } from '../../src/components/ChipRow';
 import { ChoiceRow } from '../../src/components/ChoiceRow';
 import { IconButton } from '../../src/components/IconButton';
-import { ListCard } from '../../src/components/ListCard';
 import { Pill } from '../../src/components/Pill';
 import { Sheet } from '../../src/components/Sheet';
 import { Text } from '../../src/components/Text';
+import { PagedListCard } from '../../src/evidence/components/PagedListCard';
 import { SearchField } from '../../src/evidence/components/SearchField';
 import { groupByDate, type EvidenceFilter, type EvidenceScope } from '../../src/evidence/filters';
 import { useFormatters } from '../../src/formatting/use-formatters';
@@ -36,15 +36,19 @@ export function FilterBar({ items, filter, onChange }: FilterBarProps): ReactEle
   const cases = useVaultRecords(CASE_RECORD).records;
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
-  const scopes = [
-    ...cases.map(({ id, title }) => ({ kind: 'case' as const, key: id, label: title, icon: Scale })),
-    ...groupByDate(items, 'incidentAt').map(({ key, at }) => ({
-      kind: 'incident' as const,
-      key,
-      label: t('list.incident', { date: formatDate(at) }),
-      icon: CalendarDays,
-    })),
-  ];
+  // The sheet and the selected scope are the only readers, and typing a query renders this often.
+  const scopes =
+    !isSheetVisible && !filter.scope
+      ? []
+      : [
+          ...cases.map(({ id, title }) => ({ kind: 'case' as const, key: id, label: title, icon: Scale })),
+          ...groupByDate(items, 'incidentAt').map(({ key, at }) => ({
+            kind: 'incident' as const,
+            key,
+            label: t('list.incident', { date: formatDate(at) }),
+            icon: CalendarDays,
+          })),
+        ];
   const selectedScope = scopes.find(({ key }) => key === filter.scope?.key);
 
   function selectScope(scope: EvidenceScope | null): void {
@@ -102,14 +106,18 @@ export function FilterBar({ items, filter, onChange }: FilterBarProps): ReactEle
         title={t('list.filterTitle')}
         onClose={() => setIsSheetVisible(false)}
       >
-        <ListCard>
-          <ChoiceRow
-            testID="scope-all"
-            title={t('list.all')}
-            isSelected={!filter.scope}
-            onPress={() => selectScope(null)}
-          />
-          {scopes.map(({ kind, key, label, icon }) => (
+        <PagedListCard
+          testID="filter-sheet"
+          items={scopes}
+          firstRow={
+            <ChoiceRow
+              testID="scope-all"
+              title={t('list.all')}
+              isSelected={!filter.scope}
+              onPress={() => selectScope(null)}
+            />
+          }
+          renderItem={({ kind, key, label, icon }) => (
             <ChoiceRow
               key={key}
               testID={`scope-${kind}`}
@@ -118,8 +126,8 @@ export function FilterBar({ items, filter, onChange }: FilterBarProps): ReactEle
               isSelected={key === filter.scope?.key}
               onPress={() => selectScope({ kind, key })}
             />
-          ))}
-        </ListCard>
+          )}
+        />
         {scopes.length === 0 && <Text color="textMuted">{t('list.noIncidents')}</Text>}
       </Sheet>
     </>

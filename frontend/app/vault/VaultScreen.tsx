@@ -28,7 +28,7 @@ export function VaultScreen(): ReactElement {
   const { status, items } = useEvidenceItems();
   const [filter, setFilter] = useState(EMPTY_FILTER);
   const [isPicking, setIsPicking] = useState(false);
-  const [exportIds, setExportIds] = useState<string[]>([]);
+  const [exportIds, setExportIds] = useState(new Set<string>());
   const matches = filterItems(items, filter, (item) => getEvidenceTitle(item, t));
   const hasItems = items.length > 0;
 
@@ -93,14 +93,14 @@ export function VaultScreen(): ReactElement {
         onClose={() => setIsPicking(false)}
         onConfirm={(selectedItems) => {
           setIsPicking(false);
-          setExportIds(selectedItems.map(({ id }) => id));
+          setExportIds(new Set(selectedItems.map(({ id }) => id)));
         }}
       />
-      {exportIds.length > 0 && (
+      {exportIds.size > 0 && (
         <ExportSheet
           isVisible
-          items={items.filter(({ id }) => exportIds.includes(id))}
-          onClose={() => setExportIds([])}
+          items={items.filter(({ id }) => exportIds.has(id))}
+          onClose={() => setExportIds(new Set())}
         />
       )}
     </Screen>

@@ -1,11 +1,10 @@
-import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
+import { millisecondsInDay } from 'date-fns/constants';
 
-import { toSastDate } from '../formatting/formatters';
+import { SAST_OFFSET_MS } from '../formatting/formatters';
 
 /** Returns the midnight, in SAST, that starts the day of `timeMs`. */
 export function getDayStartMs(timeMs: number): number {
-  const offsetMs = -toSastDate(timeMs).getTimezoneOffset() * millisecondsInMinute;
-  return Math.floor((timeMs + offsetMs) / millisecondsInDay) * millisecondsInDay - offsetMs;
+  return Math.floor((timeMs + SAST_OFFSET_MS) / millisecondsInDay) * millisecondsInDay - SAST_OFFSET_MS;
 }
 
 /** Counts calendar days in SAST: 0 for any time today, negative for an earlier day. */

@@ -10,18 +10,14 @@ export function useCaseFiles(): { status: RecordsStatus; files: CaseFile[] } {
   const dates = useVaultRecords(CASE_DATE_RECORD).records;
   const interactions = useVaultRecords(INTERACTION_RECORD).records;
   const { items } = useEvidenceItems();
-  const files = useMemo(
-    () =>
-      cases.map((details) => {
-        const isInCase = ({ caseId }: { caseId: string | null }): boolean => caseId === details.id;
-        return {
-          details,
-          dates: dates.filter(isInCase),
-          interactions: interactions.filter(isInCase),
-          evidence: items.filter(isInCase),
-        };
-      }),
-    [cases, dates, interactions, items],
-  );
+  const files = useMemo(() => {
+    const filesById = new Map<string | null, CaseFile>(
+      cases.map((details) => [details.id, { details, dates: [], interactions: [], evidence: [] }]),
+    );
+    for (const date of dates) filesById.get(date.caseId)?.dates.push(date);
+    for (const interaction of interactions) filesById.get(interaction.caseId)?.interactions.push(interaction);
+    for (const item of items) filesById.get(item.caseId)?.evidence.push(item);
+    return [...filesById.values()];
+  }, [cases, dates, interactions, items]);
   return { status, files };
 }

@@ -1,6 +1,4 @@
-import { format } from 'date-fns/format';
-
-import { toSastDate } from '../formatting/formatters';
+import { formatIsoDate } from '../formatting/formatters';
 import type { EvidenceItem, EvidenceType } from '../vault/evidence/types';
 
 /** An incident is the SAST date on which it happened, as yyyy-MM-dd. */
@@ -21,10 +19,6 @@ export interface DateGroup {
   data: EvidenceItem[];
 }
 
-function getDateKey(timestamp: string): string {
-  return format(toSastDate(timestamp), 'yyyy-MM-dd');
-}
-
 function normalizeText(text: string): string {
   return text
     .normalize('NFD')
@@ -34,7 +28,7 @@ function normalizeText(text: string): string {
 
 function isInScope(item: EvidenceItem, { kind, key }: EvidenceScope): boolean {
   if (kind === 'case') return item.caseId === key;
-  return item.incidentAt !== null && getDateKey(item.incidentAt) === key;
+  return item.incidentAt !== null && formatIsoDate(item.incidentAt) === key;
 }
 
 /** Every word of the query must occur in the title or the note, ignoring case and accents. */
@@ -57,7 +51,7 @@ export function groupByDate(items: readonly EvidenceItem[], field: 'capturedAt' 
   for (const item of items) {
     const at = item[field];
     if (at === null) continue;
-    const key = getDateKey(at);
+    const key = formatIsoDate(at);
     const group = groups.get(key) ?? { key, at, data: [] };
     group.data.push(item);
     groups.set(key, group);

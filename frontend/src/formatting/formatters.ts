@@ -1,11 +1,12 @@
 import { TZDate } from '@date-fns/tz';
-import { format } from 'date-fns/format';
+import { millisecondsInHour } from 'date-fns/constants';
 import type { i18n as I18n } from 'i18next';
 
 export const SAST_TIME_ZONE = 'Africa/Johannesburg';
 
 /** SAST has no daylight saving. TZDate parses an offset even where Intl lacks time zone support. */
 const SAST_OFFSET = '+02:00';
+export const SAST_OFFSET_MS = 2 * millisecondsInHour;
 
 const MONTH_KEYS = [
   'january',
@@ -38,8 +39,18 @@ export function toSastDate(date: DateInput): TZDate {
   return new TZDate(new Date(date).getTime(), SAST_OFFSET);
 }
 
+/** Returns a Date whose UTC fields are the SAST ones. Lists use it because a TZDate calls Intl repeatedly. */
+function shiftToSast(date: DateInput): Date {
+  return new Date(new Date(date).getTime() + SAST_OFFSET_MS);
+}
+
+/** Returns the SAST date as yyyy-MM-dd. */
+export function formatIsoDate(date: DateInput): string {
+  return shiftToSast(date).toISOString().slice(0, 10);
+}
+
 function formatTime(date: DateInput): string {
-  return format(toSastDate(date), 'HH:mm');
+  return shiftToSast(date).toISOString().slice(11, 16);
 }
 
 function formatDuration(durationMs: number): string {
@@ -59,10 +70,10 @@ export function createFormatters(i18n: I18n): Formatters {
     );
 
   const formatDate = (date: DateInput): string => {
-    const sastDate = toSastDate(date);
-    const monthKey = MONTH_KEYS[sastDate.getMonth()];
+    const sastDate = shiftToSast(date);
+    const monthKey = MONTH_KEYS[sastDate.getUTCMonth()];
     if (!monthKey) throw new RangeError(`date=${String(date)} is not a valid date`);
-    return `${sastDate.getDate()} ${i18n.t(`months.${monthKey}`)} ${sastDate.getFullYear()}`;
+    return `${sastDate.getUTCDate()} ${i18n.t(`months.${monthKey}`)} ${sastDate.getUTCFullYear()}`;
   };
 
   return {

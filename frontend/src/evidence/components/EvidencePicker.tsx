@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import { ChoiceRow } from '../../components/ChoiceRow';
-import { ListCard } from '../../components/ListCard';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { useFormatters } from '../../formatting/use-formatters';
@@ -12,10 +11,9 @@ import { useEvidenceItems } from '../../vault/hooks';
 import { EMPTY_FILTER, filterItems } from '../filters';
 import { getEvidenceTitle } from '../presentation';
 import { EVIDENCE_ICONS } from './evidence-icons';
+import { PagedListCard } from './PagedListCard';
 import { SearchField } from './SearchField';
 
-/** A sheet's scroll view is not virtualised, so rows are added a page at a time. */
-const PAGE_SIZE = 30;
 const MIN_SEARCHABLE_COUNT = 7;
 
 interface EvidencePickerProps {
@@ -35,16 +33,19 @@ function PickerSheet({
 }: EvidencePickerProps & { items: EvidenceItem[] }): ReactElement {
   const { t } = useTranslation('evidence');
   const { formatDateTime, formatSize } = useFormatters();
-  const [checkedIds, setCheckedIds] = useState(selectedIds);
+  const [checkedIds, setCheckedIds] = useState(() => new Set(selectedIds));
   const [query, setQuery] = useState('');
-  const [rowCount, setRowCount] = useState(PAGE_SIZE);
   const matches = filterItems(items, { ...EMPTY_FILTER, query }, (item) => getEvidenceTitle(item, t));
-  const checkedItems = items.filter(({ id }) => checkedIds.includes(id));
-  const areAllChecked = matches.every(({ id }) => checkedIds.includes(id));
+  const checkedItems = items.filter(({ id }) => checkedIds.has(id));
+  const areAllChecked = matches.every(({ id }) => checkedIds.has(id));
 
   function setChecked(changedItems: EvidenceItem[], isChecked: boolean): void {
-    const changedIds = changedItems.map(({ id }) => id);
-    setCheckedIds([...checkedIds.filter((id) => !changedIds.includes(id)), ...(isChecked ? changedIds : [])]);
+    const nextIds = new Set(checkedIds);
+    for (const { id } of changedItems) {
+      if (isChecked) nextIds.add(id);
+      else nextIds.delete(id);
+    }
+    setCheckedIds(nextIds);
   }
 
   return (
@@ -67,17 +68,21 @@ function PickerSheet({
       {matches.length === 0 ? (
         <Text color="textMuted">{t(items.length === 0 ? 'list.emptyTitle' : 'list.noMatches')}</Text>
       ) : (
-        <ListCard>
-          {matches.length > 1 && (
-            <ChoiceRow
-              testID="evidence-picker-all"
-              role="checkbox"
-              title={t('list.all')}
-              isSelected={areAllChecked}
-              onPress={() => setChecked(matches, !areAllChecked)}
-            />
-          )}
-          {matches.slice(0, rowCount).map((item) => (
+        <PagedListCard
+          testID="evidence-picker"
+          items={matches}
+          firstRow={
+            matches.length > 1 && (
+              <ChoiceRow
+                testID="evidence-picker-all"
+                role="checkbox"
+                title={t('list.all')}
+                isSelected={areAllChecked}
+                onPress={() => setChecked(matches, !areAllChecked)}
+              />
+            )
+          }
+          renderItem={(item) => (
             <ChoiceRow
               key={item.id}
               testID="evidence-option"
@@ -85,18 +90,10 @@ function PickerSheet({
               icon={EVIDENCE_ICONS[item.type]}
               title={getEvidenceTitle(item, t)}
               subtitle={`${formatDateTime(item.capturedAt)} · ${formatSize(item.sizeBytes)}`}
-              isSelected={checkedIds.includes(item.id)}
-              onPress={() => setChecked([item], !checkedIds.includes(item.id))}
+              isSelected={checkedIds.has(item.id)}
+              onPress={() => setChecked([item], !checkedIds.has(item.id))}
             />
-          ))}
-        </ListCard>
-      )}
-      {matches.length > rowCount && (
-        <Button
-          testID="evidence-picker-more"
-          variant="text"
-          label={t('picker.more')}
-          onPress={() => setRowCount(rowCount + PAGE_SIZE)}
+          )}
         />
       )}
     </Sheet>
