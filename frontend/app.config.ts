@@ -27,6 +27,8 @@ const config: ExpoConfig = {
       monochromeImage: './assets/monochrome-icon.png',
       backgroundColor: PRIMARY_COLOR,
     },
+    // Without it, Android 12 and later can deliver a check-in reminder after the deadline.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     // Libraries declare these. The app uses the system pickers and never writes to shared storage.
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
@@ -67,6 +69,7 @@ const config: ExpoConfig = {
     ['expo-camera', { barcodeScannerEnabled: false }],
     'expo-image-picker',
     'expo-contacts',
+    // The icon is a plain dot, because the location service also shows it, above the calculator too.
     [
       'expo-notifications',
       { icon: './assets/notification-icon.png', color: PRIMARY_COLOR, enableRemoteNotifications: false },

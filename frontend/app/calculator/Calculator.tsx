@@ -16,6 +16,8 @@ import {
 import { calculatorColors, radii, spacing } from '../../src/theme';
 
 const DISPLAY_HOLD_MS = 5000;
+/** A shaking finger may drift this far from `=` without ending the hold. */
+const EQUALS_RETENTION_OFFSET = 120;
 
 const KEY_ROWS: CalculatorKey[][] = [
   ['AC', '⌫', '%', '÷'],
@@ -111,6 +113,7 @@ export function Calculator({
                 aria-label={key === '⌫' ? t('delete') : key}
                 android_disableSound
                 onPress={() => pressKey(key)}
+                pressRetentionOffset={key === '=' ? EQUALS_RETENTION_OFFSET : undefined}
                 onPressIn={key === '=' ? onEqualsPressIn : undefined}
                 onPressOut={key === '=' ? onEqualsPressOut : undefined}
                 style={({ pressed }) => [

@@ -8,10 +8,12 @@ import { useAppDispatch, useAppSelector } from '../../src/store/hooks';
 import { getVault } from '../../src/vault/get-vault';
 import { Calculator } from './Calculator';
 
+const MAX_TAP_DURATION_MS = 1_000;
+
 export function CalculatorScreen(): ReactElement {
   const dispatch = useAppDispatch();
   const vault = useService(getVault);
-  const { startHold, cancelHold } = usePanicHold();
+  const { startHold, cancelHold } = usePanicHold({ preparationDelayMs: MAX_TAP_DURATION_MS });
 
   const { session } = useRuntime();
   // Before the account and the PIN exist, an alert could be neither delivered nor ended.

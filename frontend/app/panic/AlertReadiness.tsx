@@ -3,38 +3,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { isUnreachable } from '../../src/alerts/contact-statuses';
-import { getAlertEngine } from '../../src/alerts/service';
-import { isHidden } from '../../src/alerts/state';
 import { useAlertContacts } from '../../src/alerts/use-alert-contacts';
 import { useBatteryOptimization } from '../../src/alerts/use-battery-optimization';
 import { Banner } from '../../src/components/Banner';
-import { useService } from '../../src/runtime/hooks';
 import { useAppSelector } from '../../src/store/hooks';
-import { useVault, useVaultState } from '../../src/vault/hooks';
 import { useAppNavigation } from '../navigation/hooks';
-
-/** Only the real PIN reveals a duress alert, so that she can end it once she is safe. */
-function HiddenAlertNotice(): ReactElement | null {
-  const { t } = useTranslation('alerts');
-  const engine = useService(getAlertEngine);
-  const vault = useVault();
-  const isRealVaultOpen = useVaultState().status === 'unlocked' && !vault.isDecoyOpen();
-  const hasHiddenAlert = useAppSelector((state) => state.alerts.items.some(isHidden));
-  if (!isRealVaultOpen || !hasHiddenAlert) return null;
-  return (
-    <Banner
-      testID="hidden-alert-notice"
-      tone="warning"
-      title={t('hidden.title')}
-      message={t('hidden.message')}
-      action={{
-        testID: 'end-hidden-alert',
-        label: t('actions.safe'),
-        onPress: () => engine.declareSafety({ isDuress: false }),
-      }}
-    />
-  );
-}
+import { HiddenAlertNotice } from './HiddenAlertNotice';
 
 /** Shows what could stop the next alert. It renders nothing when all is well. */
 export function AlertReadiness(): ReactElement {

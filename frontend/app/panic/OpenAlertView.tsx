@@ -4,7 +4,6 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getAlertPhase, getCancelWindowRemainingMs, type AlertPhase } from '../../src/alerts/alert-phase';
-import { createFallbackDrafts } from '../../src/alerts/sms-drafts';
 import { getAlertAgeMs, type LocalAlert } from '../../src/alerts/state';
 import type { ClockReading } from '../../src/alerts/use-clock-reading';
 import { Banner } from '../../src/components/Banner';
@@ -16,28 +15,12 @@ import { Pill } from '../../src/components/Pill';
 import { Screen } from '../../src/components/Screen';
 import { useScreenSize } from '../../src/components/use-screen-size';
 import { useFormatters } from '../../src/formatting/use-formatters';
-import { useRuntime } from '../../src/runtime/hooks';
 import { ContactsRow, ControlRoomRow, isRecordingFinished, LocationRow, RecordingRow } from './AlertRows';
 import { AlertSummary } from './AlertSummary';
-import { SmsButtons } from './SmsButtons';
+import { FallbackSmsButtons } from './FallbackSmsButtons';
 
 /** In these phases nobody is known to be coming, so the emergency call is the main action. */
 const UNATTENDED_PHASES: AlertPhase[] = ['offline', 'unanswered', 'noResponder'];
-const FALLBACK_TEST_IDS = {
-  everyone: 'sms-everyone',
-  controlRoom: 'sms-control-room',
-  contacts: 'sms-contacts',
-};
-
-function FallbackSmsButtons({ alert }: { alert: LocalAlert }): ReactElement {
-  const { t } = useTranslation('alerts');
-  const options = createFallbackDrafts(useRuntime(), alert).map(({ audience, ...draft }) => ({
-    testID: FALLBACK_TEST_IDS[audience],
-    label: t(`fallback.${audience}`),
-    draft,
-  }));
-  return <SmsButtons options={options} />;
-}
 
 interface OpenAlertViewProps {
   alert: LocalAlert;

@@ -24,14 +24,14 @@ export function PanicActiveScreen(): ReactElement | null {
   const hasAlert = alert !== undefined;
 
   useEffect(() => {
-    if (!hasAlert) navigation.popTo('Tabs');
+    if (!hasAlert) navigation.popToTop();
   }, [hasAlert, navigation]);
   useEffect(() => () => void dispatch(alertActions.endingsDismissed()), [dispatch]);
 
   if (!alert) return null;
   const endingKind = getEndingKind(alert);
   if (endingKind) {
-    return <EndedAlertView alert={alert} kind={endingKind} onDone={() => navigation.popTo('Tabs')} />;
+    return <EndedAlertView alert={alert} kind={endingKind} onDone={() => navigation.popToTop()} />;
   }
   if (isPinShown) {
     return (

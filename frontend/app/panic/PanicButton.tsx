@@ -29,7 +29,7 @@ export function PanicButton(): ReactElement {
   const hasOpenAlert = openAlertId !== undefined;
   const contactCount = useAlertContacts().length;
   const missingPermission = useMissingPermission();
-  const hold = usePanicHold(() => haptics.play('heavy'));
+  const hold = usePanicHold({ onRaised: () => haptics.play('heavy') });
 
   // Shows each alert that opens while Home is on top: from the hold, or from an expired timer.
   const shownAlertId = useRef(openAlertId);

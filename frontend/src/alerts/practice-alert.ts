@@ -50,6 +50,7 @@ export function simulatePracticeAlert(
     ...createLocalAlert({
       id: 'practice',
       sessionToken: '',
+      contacts: [],
       startedAtMs: start.wallTimeMs,
       activatedAtMonotonicMs: start.monotonicTimeMs,
       isDuress: false,

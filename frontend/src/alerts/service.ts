@@ -14,6 +14,7 @@ export const getAlertEngine = defineService((runtime) => {
     network,
     store,
     recordingSink: getVault(runtime).panicRecordings,
+    audioStorage: runtime.storage,
     apiBaseUrl: config.apiBaseUrl,
     flushStore: runtime.flushStore,
     createAlertId: () => createUuid(adapters.vault.crypto),

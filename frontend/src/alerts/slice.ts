@@ -12,7 +12,9 @@ import type { OutboundEvent } from './outbound-events';
 import { isValidFix, recordFix } from './ping-queue';
 import {
   createLocalAlert,
+  getAlertAgeMs,
   hasServerEnded,
+  isHiddenInSession,
   isOpen,
   isVisiblyOpen,
   needsServer,
@@ -21,6 +23,15 @@ import {
   type LocalAlert,
   type RecordingStatus,
 } from './state';
+
+/** Bounds the retries on a network that blocks sockets. The vault keeps its copy. */
+const MAX_UNSENT_AUDIO_AGE_MS = 24 * 3_600_000;
+
+interface ProcessStart {
+  /** Sequence numbers of the audio that the previous process left unsent, by alert id. */
+  storedChunkNumbers: Record<string, number[]>;
+  wallTimeMs: number;
+}
 
 const initialState: AlertsState = {
   items: [],
@@ -62,12 +73,13 @@ export const alertsSlice = createSlice({
   name: 'alerts',
   initialState,
   reducers: {
-    processStarted(state) {
+    processStarted(state, { payload }: PayloadAction<ProcessStart>) {
       state.isLinkDown = false;
       for (const alert of state.items) {
         alert.activatedAtMonotonicMs = null;
         alert.isRefused = false;
-        alert.pendingChunkNumbers = [];
+        const isAudioExpired = getAlertAgeMs(alert, payload.wallTimeMs) > MAX_UNSENT_AUDIO_AGE_MS;
+        alert.pendingChunkNumbers = isAudioExpired ? [] : (payload.storedChunkNumbers[alert.id] ?? []);
         if (alert.recordingStatus === 'recording') {
           alert.recordingStatus = alert.recordedChunkCount > 0 ? 'saved' : 'none';
         }
@@ -92,9 +104,10 @@ export const alertsSlice = createSlice({
         if (elapsedMs <= CANCEL_WINDOW_MS) alert.ending = { state: 'cancelled', elapsedMs };
       });
     },
-    /** The real PIN ends every open alert. The duress PIN only hides them. */
-    safetyDeclared(state, { payload }: PayloadAction<{ isDuress: boolean }>) {
-      for (const alert of state.items.filter(isOpen)) {
+    /** The real PIN ends every open alert that it may reach. The duress PIN only hides them. */
+    safetyDeclared(state, { payload }: PayloadAction<{ isDuress: boolean; sessionToken: string | null }>) {
+      for (const alert of state.items) {
+        if (!isVisiblyOpen(alert) && !isHiddenInSession(alert, payload.sessionToken)) continue;
         if (payload.isDuress) alert.isDuress = true;
         else alert.ending = { state: 'resolved' };
       }

@@ -8,6 +8,7 @@ import { concatBytes } from '../crypto/bytes';
 
 const CODE_PREFIX = 'NAWE:';
 const VERSION_FLAG = 0x10;
+const DURESS_FLAG = 0x01;
 const LOCATION_SECRET_FLAG = 0x02;
 const UNSYNCED_CONTACTS_FLAG = 0x04;
 const MAC_SIZE_BYTES = 10;
@@ -18,6 +19,7 @@ const MAX_ACCURACY_M = 0xffff;
 interface SmsCodeFields {
   alertId: string;
   fix: LocationFix | null;
+  isDuress: boolean;
   isLocationSecret: boolean;
   /** The server then texts nobody, because its list may hold a contact that she has removed. */
   hasUnsyncedContacts: boolean;
@@ -36,10 +38,11 @@ function encodeFix({ lat, lng, accuracyM, timestampMs }: LocationFix): Uint8Arra
 export function createSmsCode(
   crypto: Pick<CryptoAdapter, 'computeHmacSha256'>,
   { keyId, key }: InboundSmsConfiguration,
-  { alertId, fix, isLocationSecret, hasUnsyncedContacts }: SmsCodeFields,
+  { alertId, fix, isDuress, isLocationSecret, hasUnsyncedContacts }: SmsCodeFields,
 ): string {
   const flags =
     VERSION_FLAG |
+    (isDuress ? DURESS_FLAG : 0) |
     (isLocationSecret ? LOCATION_SECRET_FLAG : 0) |
     (hasUnsyncedContacts ? UNSYNCED_CONTACTS_FLAG : 0);
   const payload = concatBytes([

@@ -52,6 +52,7 @@ export function createFallbackDrafts(runtime: Runtime, alert: LocalAlert): Fallb
   const code = createSmsCode(runtime.adapters.vault.crypto, inboundSms, {
     alertId: alert.id,
     fix: alert.latestFix,
+    isDuress: alert.isDuress,
     isLocationSecret,
     hasUnsyncedContacts: contacts.revision !== contacts.syncedRevision,
   });

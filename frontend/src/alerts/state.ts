@@ -1,5 +1,5 @@
 import type { LocationFix } from '../adapters/alerts';
-import type { AlertConfiguration, LatestContactStatus, PhoneAlert } from '../api/generated';
+import type { AlertConfiguration, AlertRecipient, LatestContactStatus, PhoneAlert } from '../api/generated';
 
 type AlertEnding = { state: 'cancelled'; elapsedMs: number } | { state: 'resolved' };
 
@@ -10,6 +10,8 @@ export interface LocalAlert {
   id: string;
   /** The session that raised the alert. The server accepts it for this alert after a sign-out too. */
   sessionToken: string;
+  /** The contacts at activation. They are sent only if the phone has left that session. */
+  contacts: AlertRecipient[];
   startedAtMs: number;
   /** Added to the wall clock, so that this alert's times increase if the clock is set back. */
   clockOffsetMs: number;
@@ -33,7 +35,7 @@ export interface LocalAlert {
   pendingFixes: LocationFix[];
   recordingStatus: RecordingStatus;
   recordedChunkCount: number;
-  /** Sequence numbers of unacknowledged audio chunks. The samples stay in memory. */
+  /** Sequence numbers of unacknowledged audio chunks. `AudioQueue` holds the samples. */
   pendingChunkNumbers: number[];
 }
 
@@ -62,8 +64,9 @@ export function isVisiblyOpen(alert: LocalAlert): boolean {
   return isOpen(alert) && !alert.isDuress;
 }
 
-export function isHidden(alert: LocalAlert): boolean {
-  return isOpen(alert) && alert.isDuress;
+/** Anyone can start a new account on this phone, so its PIN must not reach another's hidden alert. */
+export function isHiddenInSession(alert: LocalAlert, sessionToken: string | null): boolean {
+  return isOpen(alert) && alert.isDuress && alert.sessionToken === sessionToken;
 }
 
 /** True while the phone has to keep a connection for `alert`. */
@@ -82,7 +85,7 @@ export function getAlertAgeMs(alert: LocalAlert, wallTimeMs: number): number {
 
 export type AlertOrigin = Pick<
   LocalAlert,
-  'id' | 'sessionToken' | 'startedAtMs' | 'activatedAtMonotonicMs' | 'isDuress'
+  'id' | 'sessionToken' | 'contacts' | 'startedAtMs' | 'activatedAtMonotonicMs' | 'isDuress'
 >;
 
 export function createLocalAlert(origin: AlertOrigin): LocalAlert {

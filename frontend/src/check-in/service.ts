@@ -14,6 +14,7 @@ import {
 import { createUuid } from '../crypto/bytes';
 import { logError } from '../runtime/log-error';
 import { defineService, type Runtime } from '../runtime/runtime';
+import { deliverOverdueReminders } from './reminders';
 import { timerCleared, timerConfirmed, type CheckInTimer } from './slice';
 
 const MAX_DURATION_SECONDS = 24 * 3_600;
@@ -59,7 +60,8 @@ class CheckInService {
     const engine = getAlertEngine(this.runtime);
     try {
       const { data } = await endCheckIn({ path: { check_in_id: timer.id }, body: { isDuress } });
-      if (isDuress && data.state === 'ended') engine.raiseSilentAlert(data.alertId ?? undefined);
+      // This comes first, so that the alert of a timer that has just expired is joined as hidden.
+      if (isDuress) engine.raiseSilentAlert(data.alertId ?? undefined);
       this.applyCheckIn(data);
     } catch (error) {
       if (isDuress) engine.raiseSilentAlert();
@@ -85,7 +87,7 @@ class CheckInService {
     const nowMs = this.runtime.adapters.platform.clock.getMonotonicTimeMs();
     if (!this.getTimer() || nowMs - this.lastLocationAtMs < MIN_LOCATION_INTERVAL_MS) return;
     this.lastLocationAtMs = nowMs;
-    await this.sendLocation(fix);
+    await Promise.all([deliverOverdueReminders(this.runtime), this.sendLocation(fix)]);
   }
 
   private getTimer(): CheckInTimer | null {

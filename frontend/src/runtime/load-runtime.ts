@@ -21,7 +21,8 @@ export async function createRuntime(adapters: Adapters): Promise<Runtime> {
   ]);
   const http = createHttpClient(platform, session);
   client.setConfig({ axios: http, baseURL: platform.config.apiBaseUrl });
-  const { store, flushStore } = await loadStore(await EncryptedStorage.open(platform, cipher));
+  const storage = await EncryptedStorage.open(platform, cipher);
+  const { store, flushStore } = await loadStore(storage);
   const i18n = await createI18n(store.getState().account.language);
   // `http` retries timeouts, and screens show the offline state instead of a paused request.
   const queryClient = new QueryClient({
@@ -30,7 +31,7 @@ export async function createRuntime(adapters: Adapters): Promise<Runtime> {
       mutations: { networkMode: 'always', gcTime: 0 },
     },
   });
-  return { adapters, store, flushStore, session, http, queryClient, i18n };
+  return { adapters, store, flushStore, storage, session, http, queryClient, i18n };
 }
 
 /** Creates and starts the runtime once per `adapters`. After a failure, the next call tries again. */

@@ -4,6 +4,7 @@ import type { i18n as I18n } from 'i18next';
 
 import type { Session } from '../account/session';
 import type { Adapters } from '../adapters';
+import type { EncryptedStorage } from '../store/encrypted-storage';
 import type { AppStore } from '../store/store';
 
 /** The objects that screens and background tasks share. There is one per process. */
@@ -12,6 +13,7 @@ export interface Runtime {
   store: AppStore;
   /** Resolves once the current state is on disk; rejects if a write fails. */
   flushStore: () => Promise<void>;
+  storage: EncryptedStorage;
   session: Session;
   /** The axios instance behind the generated API client. */
   http: AxiosInstance;

@@ -7,6 +7,7 @@ import { startEvidence } from '../evidence/start';
 import { startReports } from '../reports/start';
 import { startSettings } from '../settings/start';
 import { startVault } from '../vault/start';
+import { logError } from './log-error';
 import type { StartFeature } from './runtime';
 
 export const startFeatures: StartFeature = (runtime) => {
@@ -20,6 +21,14 @@ export const startFeatures: StartFeature = (runtime) => {
     startCases,
     startReports,
     startSettings,
-  ].map((startFeature) => startFeature(runtime));
+  ].flatMap((startFeature) => {
+    // A feature that fails to start must not disable the panic button.
+    try {
+      return [startFeature(runtime)];
+    } catch (error) {
+      logError(startFeature.name, error);
+      return [];
+    }
+  });
   return () => stopFunctions.forEach((stopFeature) => stopFeature());
 };

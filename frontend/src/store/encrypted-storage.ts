@@ -9,7 +9,7 @@ export interface StorageCipher {
   decrypt(ciphertext: string, storageKey: string): string;
 }
 
-/** The storage engine for redux-persist. */
+/** The storage engine for redux-persist and for unsent alert audio. Keys start with `persist:`. */
 export class EncryptedStorage {
   hasUnreadableData = false;
   private writeQueue: Promise<void> = Promise.resolve();
@@ -36,6 +36,13 @@ export class EncryptedStorage {
     return Promise.resolve(this.loadedValues.get(key) ?? null);
   }
 
+  /** Returns the values under `keyPrefix` as they were at start-up, and releases their memory. */
+  takeLoadedEntries(keyPrefix: string): [key: string, value: string][] {
+    const entries = [...this.loadedValues].filter(([key]) => key.startsWith(keyPrefix));
+    entries.forEach(([key]) => this.loadedValues.delete(key));
+    return entries;
+  }
+
   setItem(key: string, value: string): Promise<void> {
     return this.enqueueWrite(async () => {
       this.failedWrites.set(key, value);
@@ -45,7 +52,10 @@ export class EncryptedStorage {
   }
 
   removeItem(key: string): Promise<void> {
-    return this.enqueueWrite(() => this.platform.keyValueStorage.removeItem(key));
+    return this.enqueueWrite(() => {
+      this.failedWrites.delete(key);
+      return this.platform.keyValueStorage.removeItem(key);
+    });
   }
 
   /** Waits for queued writes, then retries those that failed. */

@@ -13,6 +13,13 @@ describe('pings', () => {
     expect(times).toEqual(['42:00', '42:10', '42:15', '42:25', '42:35']);
   });
 
+  it('replace the heartbeat', async () => {
+    const { holdAndRaise, server } = await startEngine();
+    await holdAndRaise();
+    await jest.advanceTimersByTimeAsync(120_000);
+    expect(server.getReceivedEvents('heartbeat')).toEqual([]);
+  });
+
   it('go newest first after a reconnect', async () => {
     const { holdAndRaise, adapters, server } = await startEngine();
     await holdAndRaise();
@@ -190,6 +197,18 @@ describe('without a link', () => {
     await jest.advanceTimersByTimeAsync(30_000);
     expect(getAlert().serverAlert?.state).toBe('acknowledged');
     expect(smsComposer.drafts).toEqual([]);
+  });
+
+  it('opens no composer after a quick exit made while the microphone was starting', async () => {
+    const { adapters, engine, runtime, smsComposer } = await startEngine();
+    setOnline(adapters, false);
+    engine.raiseAlert();
+    runtime.store.dispatch(calculatorShown());
+    await jest.advanceTimersByTimeAsync(1_000);
+    expect(smsComposer.drafts).toEqual([]);
+    runtime.store.dispatch(calculatorDismissed());
+    await jest.advanceTimersByTimeAsync(0);
+    expect(smsComposer.drafts).toHaveLength(1);
   });
 
   it('holds the composer back until she leaves the calculator', async () => {

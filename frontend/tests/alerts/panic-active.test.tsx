@@ -1,6 +1,8 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { resetAccount } from '../../src/account/reset-account';
 import type { PhoneAlert } from '../../src/api/generated';
+import { switchAccount } from '../../src/vault/account/account-actions';
 import { restartApp } from '../support/render-app';
 import {
   advanceTime,
@@ -90,6 +92,14 @@ describe('an open alert', () => {
     expect(screen.queryByTestId('cancel-alert')).toBeNull();
   });
 
+  it('returns to onboarding when it ends after a sign-out', async () => {
+    const { runtime, server } = await renderOpenAlert();
+    await act(() => resetAccount(runtime));
+    await act(async () => server.updateAlert({ state: 'resolved', outcome: 'safe' }));
+    await pressControl('alert-done');
+    expect(screen.queryByTestId('alert-closed')).toBeNull();
+  });
+
   it('keeps running behind quick exit', async () => {
     const { server } = await renderOpenAlert();
     await pressControl('quick-exit');
@@ -169,6 +179,28 @@ describe('a duress unlock', () => {
     await act(() => vault.unlock(DURESS_PIN));
     await waitFor(() => expect(server.getLatestAlert().isDuress).toBe(true));
     expect(screen.getByTestId('panic-button')).toBeOnTheScreen();
+    expect(screen.queryByTestId('hidden-alert-notice')).toBeNull();
+  });
+
+  it('offers the SMS only after the real PIN when the control room is unreachable', async () => {
+    const { adapters, smsComposer, vault } = await renderHome({ raisesSilentAlert: true });
+    await act(() => setOnline(adapters, false));
+    await act(() => vault.unlock(DURESS_PIN));
+    expect(screen.queryByTestId('sms-contacts')).toBeNull();
+    await act(() => vault.lock());
+    await act(() => vault.unlock(PIN));
+    expect(screen.getByTestId('hidden-alert-notice')).toHaveTextContent(/cannot be reached/);
+    await pressControl('sms-contacts');
+    expect(smsComposer.drafts).toHaveLength(1);
+  });
+
+  it('stays hidden from a vault that someone creates afterwards', async () => {
+    const { runtime, vault } = await renderHome({ raisesSilentAlert: true });
+    await act(() => vault.unlock(DURESS_PIN));
+    await act(() =>
+      switchAccount(runtime, () => vault.account.createVault({ pin: '905173', sessionToken: 'new-token' })),
+    );
+    expect(vault.state.get().status).toBe('unlocked');
     expect(screen.queryByTestId('hidden-alert-notice')).toBeNull();
   });
 

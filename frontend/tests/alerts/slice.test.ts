@@ -34,18 +34,21 @@ const actionSequence = fc.array(
         id: alertId,
         startedAtMs: timeMs,
         sessionToken: fc.constant('token'),
+        contacts: fc.constant([]),
         activatedAtMonotonicMs: fc.constant(0),
         isDuress: fc.boolean(),
       })
       .map(alertActions.alertRaised),
     fc.record({ alertId, monotonicTimeMs: fc.nat(20_000) }).map(alertActions.alertCancelled),
-    fc.record({ isDuress: fc.boolean() }).map(alertActions.safetyDeclared),
+    fc
+      .record({ isDuress: fc.boolean(), sessionToken: fc.constantFrom('token', 'other-token') })
+      .map(alertActions.safetyDeclared),
     fc.record({ fix, wallTimeMs: timeMs }).map(alertActions.fixReceived),
     fc.record({ fix, wallTimeMs: timeMs }).map(alertActions.fixReceived),
     fc.record({ type: fc.constant('ping'), alertId, fix }).map(alertActions.eventAcknowledged),
     serverAlert.map(alertActions.serverAlertReceived),
     fc.constant(alertActions.endingsDismissed()),
-    fc.constant(alertActions.processStarted()),
+    fc.constant(alertActions.processStarted({ storedChunkNumbers: {}, wallTimeMs: 0 })),
   ),
   { maxLength: 40, size: 'max' },
 );
@@ -91,7 +94,10 @@ describe('for any sequence of actions', () => {
 
   it('the duress PIN ends no alert and leaves none visible', () => {
     checkTransitions((_, state) => {
-      const { items } = reducer(state, alertActions.safetyDeclared({ isDuress: true }));
+      const { items } = reducer(
+        state,
+        alertActions.safetyDeclared({ isDuress: true, sessionToken: 'token' }),
+      );
       expect(items.map(isOpen)).toEqual(state.items.map(isOpen));
       expect(items.filter(isVisiblyOpen)).toEqual([]);
     });
@@ -100,7 +106,9 @@ describe('for any sequence of actions', () => {
   it('the duress PIN and the real PIN show the same ending', () => {
     checkTransitions((_, state) => {
       const [duressEndings, realEndings] = [true, false].map((isDuress) =>
-        reducer(state, alertActions.safetyDeclared({ isDuress })).items.map(getEndingKind),
+        reducer(state, alertActions.safetyDeclared({ isDuress, sessionToken: 'token' })).items.map(
+          getEndingKind,
+        ),
       );
       expect(duressEndings).toEqual(realEndings);
     });
@@ -159,6 +167,7 @@ it('drops the oldest pings when the queue is full', () => {
       id: 'a',
       startedAtMs: 0,
       sessionToken: 'token',
+      contacts: [],
       activatedAtMonotonicMs: 0,
       isDuress: false,
     }),

@@ -22,6 +22,7 @@ function createAlert(fixAgeMs: number | null = 0) {
     id: ALERT_ID,
     startedAtMs: Date.now(),
     sessionToken: 'token',
+    contacts: [],
     activatedAtMonotonicMs: 0,
     isDuress: false,
   });
@@ -118,4 +119,10 @@ it('adopts the secret location of a restored account', async () => {
   const { runtime } = await createTestRuntime({ api, prepare: addContacts });
   await jest.advanceTimersByTimeAsync(0);
   expect(createFallbackDrafts(runtime, createAlert())[0]?.body).not.toContain('maps');
+});
+
+it('marks the code of a hidden alert as duress', async () => {
+  const runtime = await createRuntime({ hasInboundNumber: true });
+  const [draft] = createFallbackDrafts(runtime, { ...createAlert(), isDuress: true });
+  expect(decodeCode(draft?.body)[0]).toBe(0x11);
 });

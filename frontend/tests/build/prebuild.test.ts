@@ -53,6 +53,7 @@ describe('Android manifest', () => {
       'POST_NOTIFICATIONS',
       'READ_CONTACTS',
       'RECORD_AUDIO',
+      'SCHEDULE_EXACT_ALARM',
       'VIBRATE',
     ]);
   });

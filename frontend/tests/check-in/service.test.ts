@@ -26,7 +26,11 @@ async function startService() {
     return respond();
   });
   api.on('POST /check-ins/:id/end', ({ body }) => {
-    checkIn = { ...checkIn!, state: 'ended', alertId: body.isDuress ? checkIn!.id : null };
+    checkIn = {
+      ...checkIn!,
+      state: checkIn!.state === 'expired' ? 'expired' : 'ended',
+      alertId: body.isDuress ? checkIn!.id : null,
+    };
     return respond();
   });
 
@@ -107,6 +111,27 @@ it('joins the hidden alert when it is ended with the duress PIN', async () => {
   await service.endTimer(timer, { isDuress: true });
   expect(getTimer()).toBeNull();
   expect(getAlert()).toMatchObject({ id: timer.id, isDuress: true, isDismissed: true });
+});
+
+it('never shows the alert of a timer that expired just before the duress PIN', async () => {
+  const { service, server, expireOnServer, getTimer, getState } = await startRunningTimer();
+  server.setReachability('stalled');
+  expireOnServer();
+  await service.endTimer(getTimer(), { isDuress: true });
+  expect(getState().items).toEqual([expect.objectContaining({ isDuress: true, isDismissed: true })]);
+});
+
+it('delivers a reminder that the system has delayed', async () => {
+  const { getReminderTimes } = await startRunningTimer();
+  await jest.advanceTimersByTimeAsync(26 * MINUTE_MS);
+  expect(getReminderTimes()).toEqual([Date.now(), Date.now() + 3 * MINUTE_MS]);
+});
+
+it('does not repeat a reminder that has fired', async () => {
+  const { adapters, getReminderTimes } = await startRunningTimer();
+  await adapters.reminders.reminders.cancelReminder(`check-in:${5 * MINUTE_MS}`);
+  await jest.advanceTimersByTimeAsync(26 * MINUTE_MS);
+  expect(getReminderTimes()).toEqual([Date.now() + 3 * MINUTE_MS]);
 });
 
 it('queues a silent alert when the duress PIN is entered offline', async () => {

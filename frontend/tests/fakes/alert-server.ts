@@ -82,7 +82,7 @@ export class FakeAlertServer {
   }
 
   startAlert({ alertId, contacts, finalState, isDuress }: StartAlertRequest) {
-    const recipients = finalState ? [] : (contacts ?? []).filter((contact) => contact.notifyOnPanic);
+    const recipients = finalState ? [] : (contacts ?? []).filter((contact) => contact.notifyOnPanic ?? true);
     const alert =
       this.alerts.get(alertId) ??
       createServerAlert(alertId, {

@@ -123,6 +123,13 @@ it('blocks screenshots and blurs the iOS app switcher', async () => {
   expect(ScreenCapture.enableAppSwitcherProtectionAsync).toHaveBeenCalledWith(1);
 });
 
+it('protects a recreated activity with a key that the library has not seen', async () => {
+  await platform.screenProtection.enable();
+  await platform.screenProtection.enable();
+  const [firstCall, secondCall] = jest.mocked(ScreenCapture.preventScreenCaptureAsync).mock.calls.slice(-2);
+  expect(secondCall).not.toEqual(firstCall);
+});
+
 it('rejects a URL that no app opens', async () => {
   jest.mocked(Linking.openURL).mockRejectedValue(new Error('No activity'));
   await expect(platform.linking.openUrl('tel:112')).rejects.toThrow('No activity');
@@ -152,4 +159,9 @@ it('closes the Android date dialog after a choice', async () => {
   );
   jest.mocked(NativeDateTimePicker).mock.calls[0][0].onValueChange?.({} as never, date);
   expect([onChange.mock.calls, onClose.mock.calls]).toEqual([[[date]], [[]]]);
+});
+
+it('refuses a release build without OPERATOR_CONTACT', () => {
+  jest.replaceProperty(globalThis as unknown as { __DEV__: boolean }, '__DEV__', false);
+  expect(createDevicePlatformAdapters).toThrow('OPERATOR_CONTACT');
 });

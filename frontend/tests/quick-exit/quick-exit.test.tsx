@@ -91,6 +91,13 @@ it('raises an alert silently after a 5 s hold on =, and shows it on return', asy
   expect(await screen.findByTestId('panic-active-screen')).toBeOnTheScreen();
 });
 
+it('requests no location for a tap on =, because the system would show its indicator', async () => {
+  const { exitQuickly, adapters } = await renderUnlockedApp();
+  await exitQuickly();
+  await fireEvent(screen.getByTestId('calculator-key-equals'), 'pressIn');
+  expect(adapters.alerts.location.requestCount).toBe(0);
+});
+
 it('raises no alert before sign-in', async () => {
   const { user, runtime } = await renderApp({ isSignedIn: false });
   const alertsBefore = runtime.store.getState().alerts;

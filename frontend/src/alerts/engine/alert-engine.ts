@@ -2,13 +2,24 @@ import type { LocationFix } from '../../adapters/alerts';
 import { logError } from '../../runtime/log-error';
 import { FALLBACK_DELAY_MS } from '../constants';
 import { alertActions } from '../slice';
-import { isHidden, isOpen, isVisiblyOpen, needsServer, type AlertOrigin, type AlertsState } from '../state';
+import {
+  isHiddenInSession,
+  isOpen,
+  isVisiblyOpen,
+  needsServer,
+  type AlertOrigin,
+  type AlertsState,
+} from '../state';
+import { AudioQueue } from './audio-queue';
 import type { AlertEngineDependencies } from './dependencies';
 import { LocationTracker } from './location-tracker';
 import { Recording } from './recording';
+import { SmsFallback } from './sms-fallback';
 import { Uplink } from './uplink';
 
 const UPDATE_INTERVAL_MS = 500;
+/** The calculator confirms nothing, so she may hold `=` several times for one emergency. */
+const REPEATED_HOLD_WINDOW_MS = 60_000;
 
 /**
  * Keeps the socket, location service, microphone and SMS fallback in step with the alerts in the
@@ -17,6 +28,8 @@ const UPDATE_INTERVAL_MS = 500;
 export class AlertEngine {
   private readonly uplink: Uplink;
   private readonly locationTracker: LocationTracker;
+  private readonly audioQueue: AudioQueue;
+  private readonly smsFallback: SmsFallback;
   private readonly recordings = new Map<string, Recording>();
   private microphoneStart = Promise.resolve();
   private updateTimer: ReturnType<typeof setInterval> | null = null;
@@ -28,17 +41,23 @@ export class AlertEngine {
 
   constructor(private readonly dependencies: AlertEngineDependencies) {
     this.locationTracker = new LocationTracker(dependencies);
+    this.audioQueue = new AudioQueue(dependencies.audioStorage);
+    this.smsFallback = new SmsFallback(dependencies, async () => {
+      await this.locationTracker.waitForTransition();
+      await this.microphoneStart;
+    });
     this.uplink = new Uplink(dependencies, {
       getBatteryLevel: () => this.batteryLevel,
-      getChunkSamples: (alertId, sequenceNumber) => this.getChunkSamples(alertId, sequenceNumber),
+      getChunkSamples: (alertId, sequenceNumber) => this.audioQueue.getSamples(alertId, sequenceNumber),
       onChange: () => this.update(),
     });
   }
 
   /** Resumes the stored alerts. The returned function stops the engine but ends no alert. */
   start(): () => void {
-    const { store, network, appState, adapters } = this.dependencies;
-    store.dispatch(alertActions.processStarted());
+    const { store, network, appState, adapters, clock } = this.dependencies;
+    const storedChunkNumbers = this.audioQueue.restoreChunks();
+    store.dispatch(alertActions.processStarted({ storedChunkNumbers, wallTimeMs: clock.getWallTimeMs() }));
     const unsubscribeFunctions = [
       store.subscribe(() => this.update()),
       adapters.location.subscribe((fix) => this.receiveTrackedFix(fix)),
@@ -76,12 +95,21 @@ export class AlertEngine {
   /** Sends the start synchronously if the socket is open. Nothing is awaited before it. */
   raiseAlert(): void {
     const activatedAtMonotonicMs = this.dependencies.clock.getMonotonicTimeMs();
+    const sessionToken = this.dependencies.getSessionToken();
+    const isRepeatedHold = this.getState().items.some(
+      (alert) =>
+        isVisiblyOpen(alert) &&
+        alert.sessionToken === sessionToken &&
+        activatedAtMonotonicMs - (alert.activatedAtMonotonicMs ?? -Infinity) < REPEATED_HOLD_WINDOW_MS,
+    );
+    if (isRepeatedHold) return this.cancelPreparation();
     this.openAlert({ ...this.createOrigin(), activatedAtMonotonicMs }, { shouldRecord: true });
   }
 
   /** Raises a hidden duress alert, unless one is open. `alertId` joins one that the server raised. */
   raiseSilentAlert(alertId?: string): void {
-    if (!alertId && this.getState().items.some(isHidden)) return;
+    const sessionToken = this.dependencies.getSessionToken();
+    if (!alertId && this.getState().items.some((alert) => isHiddenInSession(alert, sessionToken))) return;
     this.openAlert({ ...this.createOrigin(alertId), isDuress: true }, { shouldRecord: true });
   }
 
@@ -94,13 +122,14 @@ export class AlertEngine {
   cancelAlert(alertId: string): void {
     const monotonicTimeMs = this.dependencies.clock.getMonotonicTimeMs();
     this.dependencies.store.dispatch(alertActions.alertCancelled({ alertId, monotonicTimeMs }));
-    this.persistState();
+    void this.persistState();
   }
 
   /** "I'm safe". The caller has verified the PIN, and passes which PIN it was. */
   declareSafety({ isDuress }: { isDuress: boolean }): void {
-    this.dependencies.store.dispatch(alertActions.safetyDeclared({ isDuress }));
-    this.persistState();
+    const sessionToken = this.dependencies.getSessionToken();
+    this.dependencies.store.dispatch(alertActions.safetyDeclared({ isDuress, sessionToken }));
+    void this.persistState();
   }
 
   /** Call after the location permission is granted during an alert. */
@@ -115,7 +144,8 @@ export class AlertEngine {
   private createOrigin(id = this.dependencies.createAlertId()): AlertOrigin {
     const startedAtMs = this.dependencies.clock.getWallTimeMs();
     const sessionToken = this.dependencies.getSessionToken() ?? '';
-    return { id, sessionToken, startedAtMs, activatedAtMonotonicMs: null, isDuress: false };
+    const contacts = this.dependencies.getContacts();
+    return { id, sessionToken, contacts, startedAtMs, activatedAtMonotonicMs: null, isDuress: false };
   }
 
   private openAlert(origin: AlertOrigin, { shouldRecord }: { shouldRecord: boolean }): void {
@@ -130,7 +160,7 @@ export class AlertEngine {
       this.locationTracker.applyPreparedFix();
     });
     if (shouldRecord) this.startRecording(origin);
-    this.persistState();
+    void this.persistState();
   }
 
   private retryNow(): void {
@@ -138,8 +168,9 @@ export class AlertEngine {
     this.update();
   }
 
-  private persistState(): void {
-    this.dependencies.flushStore().catch((error: unknown) => logError('Saving an alert', error));
+  /** Never rejects: a full disk must not end the location task before its ping is sent. */
+  private persistState(): Promise<void> {
+    return this.dependencies.flushStore().catch((error: unknown) => logError('Saving an alert', error));
   }
 
   private requestDeviceState(): void {
@@ -159,20 +190,21 @@ export class AlertEngine {
     this.locationTracker.receiveFix(fix);
     this.refreshBatteryLevel();
     this.update();
-    await Promise.all([this.dependencies.flushStore(), this.uplink.waitForHttpRequests()]);
+    await Promise.all([this.persistState(), this.uplink.waitForHttpRequests()]);
   }
 
   private startRecording(origin: AlertOrigin): void {
     this.recordings.forEach((recording) => recording.finish());
-    const recording = new Recording(this.dependencies, origin, () => this.update());
+    const recording = new Recording(this.dependencies, origin, {
+      onChunk: ({ sequenceNumber, samples }) => {
+        const chunkId = { alertId: origin.id, sequenceNumber };
+        this.audioQueue.addChunk({ ...chunkId, samples });
+        this.dependencies.store.dispatch(alertActions.chunkRecorded(chunkId));
+      },
+      onBuffer: () => this.update(),
+    });
     this.recordings.set(origin.id, recording);
     this.microphoneStart = recording.start();
-  }
-
-  private getChunkSamples(alertId: string, sequenceNumber: number): Uint8Array {
-    const samples = this.recordings.get(alertId)?.getChunkSamples(sequenceNumber);
-    if (!samples) throw new Error(`alertId=${alertId} has no chunk ${sequenceNumber} in memory`);
-    return samples;
   }
 
   private update(): void {
@@ -202,8 +234,9 @@ export class AlertEngine {
     this.locationTracker.setMode(items.some(isOpen) ? 'precise' : idleTrackingMode);
     this.setUpdateTimer(this.isPreparing || items.some(needsServer));
     this.updateRecordings();
+    this.audioQueue.removeSettledChunks(this.getState().items);
     this.updateLinkStatus();
-    this.updateFallback();
+    this.smsFallback.update();
   }
 
   private setUpdateTimer(isEnabled: boolean): void {
@@ -237,25 +270,5 @@ export class AlertEngine {
     if (isLinkDown !== wasLinkDown) {
       this.dependencies.store.dispatch(alertActions.linkStatusChanged({ isLinkDown }));
     }
-  }
-
-  private updateFallback(): void {
-    const { store, appState } = this.dependencies;
-    const { items, isLinkDown } = this.getState();
-    const alert = items.find(isVisiblyOpen);
-    // Over the calculator the composer would disclose the alert, so it opens on her return.
-    const canOpenComposer = appState.getStatus() === 'active' && !this.dependencies.isDisguised();
-    if (!alert || alert.hasOpenedFallbackSms || !isLinkDown || !canOpenComposer) return;
-
-    store.dispatch(alertActions.fallbackSmsOpened(alert.id));
-    this.openFallbackSms(alert.id).catch((error: unknown) => logError('Opening the SMS composer', error));
-  }
-
-  private async openFallbackSms(alertId: string): Promise<void> {
-    // The composer sends the app to the background, where Android starts no foreground service.
-    await this.locationTracker.waitForTransition();
-    await this.microphoneStart;
-    const alert = this.getState().items.find(({ id }) => id === alertId);
-    if (alert && isVisiblyOpen(alert)) await this.dependencies.openFallbackSms(alert);
   }
 }

@@ -22,6 +22,13 @@ interface RecordingSink {
   finish(alertId: string): Promise<void>;
 }
 
+/** Storage under the device key, which is readable while the vault is locked. */
+export interface AudioStorage {
+  takeLoadedEntries(keyPrefix: string): [key: string, value: string][];
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
+
 export interface AlertEngineDependencies {
   adapters: Pick<AlertsAdapters, 'location' | 'microphone' | 'openSocket'> & {
     battery: Pick<Battery, 'getLevel'>;
@@ -31,6 +38,7 @@ export interface AlertEngineDependencies {
   network: NetworkMonitor;
   store: AlertStore;
   recordingSink: RecordingSink;
+  audioStorage: AudioStorage;
   apiBaseUrl: string;
   flushStore(): Promise<void>;
   createAlertId(): string;

@@ -4,11 +4,15 @@ import { isValidFix } from '../ping-queue';
 import { alertActions } from '../slice';
 import type { AlertEngineDependencies } from './dependencies';
 
+const RETRY_INTERVAL_MS = 5_000;
+
 /** Runs the location service in the requested mode, and puts its fixes in the store. */
 export class LocationTracker {
   /** Null until the first call, because the service can outlive the previous process. */
   private mode: TrackingMode | 'off' | null = null;
   private pendingTransition = Promise.resolve();
+  /** Monotonic time at which a failed start is tried again. */
+  private retryAtMs = Infinity;
   private preparedFix: LocationFix | null = null;
 
   constructor(private readonly dependencies: AlertEngineDependencies) {}
@@ -37,8 +41,11 @@ export class LocationTracker {
     store.dispatch(alertActions.fixReceived({ fix, wallTimeMs }));
   }
 
+  /** Also retries a failed start: switching location on in the notification shade sends no event. */
   setMode(mode: TrackingMode | 'off'): void {
-    if (mode === this.mode) return;
+    const { clock, appState } = this.dependencies;
+    const isRetryDue = clock.getMonotonicTimeMs() >= this.retryAtMs && appState.getStatus() === 'active';
+    if (mode === this.mode && !isRetryDue) return;
     this.mode = mode;
     this.enqueueTransition();
   }
@@ -53,11 +60,12 @@ export class LocationTracker {
   }
 
   private enqueueTransition(): void {
+    this.retryAtMs = Infinity;
     this.pendingTransition = this.pendingTransition.then(() => this.applyTracking());
   }
 
   private async applyTracking(): Promise<void> {
-    const { adapters, store } = this.dependencies;
+    const { adapters, clock, store } = this.dependencies;
     const mode = this.mode ?? 'off';
     let isAvailable = true;
     try {
@@ -67,6 +75,7 @@ export class LocationTracker {
       isAvailable = mode === 'off';
       logError('Switching location tracking', error);
     }
+    this.retryAtMs = isAvailable ? Infinity : clock.getMonotonicTimeMs() + RETRY_INTERVAL_MS;
     store.dispatch(alertActions.locationAvailabilityChanged(isAvailable));
   }
 }

@@ -24,6 +24,7 @@ export const COORDINATE_DECIMAL_COUNT = 5;
 export interface SendContext {
   wallTimeMs: number;
   batteryLevel: number | null;
+  sessionToken: string | null;
   contacts: AlertRecipient[];
   isLocationSecret: boolean;
 }
@@ -42,16 +43,20 @@ export function createPing(fix: LocationFix, context: SendContext): PingReport {
 }
 
 export function createStartRequest(alert: LocalAlert, context: SendContext): StartAlertRequest {
+  const contacts = alert.sessionToken === context.sessionToken ? context.contacts : alert.contacts;
   return {
     alertId: alert.id,
     startedAt: new Date(alert.startedAtMs).toISOString(),
     ageMs: getAlertAgeMs(alert, context.wallTimeMs),
     location: alert.latestFix && toApiFix(alert.latestFix),
     batteryLevel: context.batteryLevel,
-    contacts: context.contacts,
-    finalState: alert.serverAlert ? null : alert.ending?.state,
-    isDuress: alert.isDuress && alert.ending === null,
-    isLocationSecret: context.isLocationSecret,
+    // Default values are omitted: at 128 kbit/s every 16 bytes delay the alert by 1 ms.
+    contacts: contacts
+      .filter(({ notifyOnPanic }) => notifyOnPanic)
+      .map(({ id, name, phone }) => ({ id, name, phone })),
+    finalState: alert.serverAlert ? undefined : alert.ending?.state,
+    isDuress: (alert.isDuress && alert.ending === null) || undefined,
+    isLocationSecret: context.isLocationSecret || undefined,
   };
 }
 

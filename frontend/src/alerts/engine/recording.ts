@@ -8,10 +8,15 @@ import type { AlertEngineDependencies } from './dependencies';
 /** A phone call takes the microphone without an error. The buffers just stop. */
 const STALL_TIMEOUT_MS = 10_000;
 
+interface RecordingHandlers {
+  onChunk(chunk: AudioChunk): void;
+  onBuffer(): void;
+}
+
 /** The recording of one alert. Each chunk is stored encrypted and queued for the socket. */
 export class Recording {
   private readonly encoder = new ChunkEncoder();
-  private readonly chunkSamples: Uint8Array[] = [];
+  private hasChunks = false;
   private capture: MicrophoneCapture | null = null;
   private isFinished = false;
   private lastBufferAtMs: number;
@@ -20,7 +25,7 @@ export class Recording {
   constructor(
     private readonly dependencies: AlertEngineDependencies,
     private readonly alert: Pick<LocalAlert, 'id' | 'startedAtMs'>,
-    private readonly onBuffer: () => void,
+    private readonly handlers: RecordingHandlers,
   ) {
     this.lastBufferAtMs = dependencies.clock.getMonotonicTimeMs();
   }
@@ -39,10 +44,6 @@ export class Recording {
     }
   }
 
-  getChunkSamples(sequenceNumber: number): Uint8Array | undefined {
-    return this.chunkSamples[sequenceNumber];
-  }
-
   isStalled(): boolean {
     return this.dependencies.clock.getMonotonicTimeMs() - this.lastBufferAtMs >= STALL_TIMEOUT_MS;
   }
@@ -52,7 +53,7 @@ export class Recording {
     if (this.isFinished) return;
     this.stopCapture();
     this.encoder.flushChunks().forEach((chunk) => this.addChunk(chunk));
-    if (this.chunkSamples.length === 0) return this.setStatus('unavailable');
+    if (!this.hasChunks) return this.setStatus('unavailable');
 
     const { recordingSink } = this.dependencies;
     void this.pendingWrites
@@ -77,13 +78,13 @@ export class Recording {
     this.lastBufferAtMs = this.dependencies.clock.getMonotonicTimeMs();
     this.encoder.encodeBuffer(buffer).forEach((chunk) => this.addChunk(chunk));
     if (this.encoder.isComplete) this.finish();
-    this.onBuffer();
+    this.handlers.onBuffer();
   }
 
   private addChunk({ sequenceNumber, samples }: AudioChunk): void {
-    const { store, recordingSink } = this.dependencies;
+    const { recordingSink } = this.dependencies;
     const { id: alertId, startedAtMs } = this.alert;
-    this.chunkSamples[sequenceNumber] = samples;
+    this.hasChunks = true;
     this.enqueueWrite(() =>
       recordingSink.appendChunk({
         alertId,
@@ -92,7 +93,7 @@ export class Recording {
         muLaw: samples,
       }),
     );
-    store.dispatch(alertActions.chunkRecorded({ alertId, sequenceNumber }));
+    this.handlers.onChunk({ sequenceNumber, samples });
   }
 
   /** A failed write, for example on a full disk, stops neither the stream nor the final save. */

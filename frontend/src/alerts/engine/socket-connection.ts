@@ -1,6 +1,7 @@
 import type { Socket } from '../../adapters/alerts';
 import type { ErrorFrame, EventAckFrame, PhoneServerFrame } from '../../api/generated';
 import { logError } from '../../runtime/log-error';
+import { PING_INTERVAL_MS } from '../constants';
 import { getOutboundQueues, type OutboundEvent } from '../outbound-events';
 import { alertActions } from '../slice';
 import type { AlertEngineDependencies } from './dependencies';
@@ -13,6 +14,8 @@ const MAX_PINGS_IN_FLIGHT = 10;
 /** React Native sockets have no read timeout, so only a missing reply reveals a dead link. */
 const REPLY_TIMEOUT_MS = 10_000;
 const HEARTBEAT_INTERVAL_MS = 7_000;
+/** After a ping, the next one tests the link, so a heartbeat follows only if that one is late. */
+const HEARTBEAT_DELAY_AFTER_PING_MS = PING_INTERVAL_MS + 2_000;
 
 export interface SocketConnectionHandlers {
   encodeEvent(event: OutboundEvent): string | Uint8Array<ArrayBuffer>;
@@ -33,6 +36,7 @@ export class SocketConnection {
   private eventsInFlight: OutboundEvent[] = [];
   private status: 'connecting' | 'open' | 'authenticated' | 'closed' = 'connecting';
   private lastFrameAtMs = 0;
+  private heartbeatDelayMs = HEARTBEAT_INTERVAL_MS;
 
   constructor(
     private readonly dependencies: AlertEngineDependencies,
@@ -68,7 +72,8 @@ export class SocketConnection {
     }
 
     const idleMs = this.dependencies.clock.getMonotonicTimeMs() - this.lastFrameAtMs;
-    if (!this.replyMonitor.isWaiting() && idleMs >= HEARTBEAT_INTERVAL_MS) {
+    if (!this.replyMonitor.isWaiting() && idleMs >= this.heartbeatDelayMs) {
+      this.heartbeatDelayMs = HEARTBEAT_INTERVAL_MS;
       this.sendFrame(encodeJsonFrame({ type: 'heartbeat' }));
     }
   }
@@ -102,6 +107,7 @@ export class SocketConnection {
     for (const event of unsentEvents.slice(0, maxCount)) {
       this.sentEventKeys.add(JSON.stringify(event));
       this.eventsInFlight.push(event);
+      if (event.type === 'ping') this.heartbeatDelayMs = HEARTBEAT_DELAY_AFTER_PING_MS;
       this.sendFrame(this.handlers.encodeEvent(event));
     }
   }

@@ -75,9 +75,12 @@ export class Uplink {
     this.httpDeliveries.forEach((delivery) => (delivery.hasFailed = false));
   }
 
+  /** Also waits for the requests that follow those in flight. */
   async waitForHttpRequests(): Promise<void> {
     const requests = [...this.httpDeliveries.values()].flatMap(({ request }) => request ?? []);
+    if (requests.length === 0) return;
     await Promise.all(requests);
+    await this.waitForHttpRequests();
   }
 
   disconnect(): void {
@@ -154,6 +157,7 @@ export class Uplink {
     return {
       wallTimeMs: clock.getWallTimeMs(),
       batteryLevel: this.sources.getBatteryLevel(),
+      sessionToken: this.dependencies.getSessionToken(),
       contacts: this.dependencies.getContacts(),
       isLocationSecret: store.getState().alerts.isLocationSecret,
     };

@@ -13,6 +13,10 @@ const TRACKING_OPTIONS: Record<TrackingMode, Location.LocationOptions> = {
 const UNKNOWN_ACCURACY_M = 5_000;
 
 const listeners = new Set<LocationListener>();
+let markSubscribed: () => void;
+const firstSubscription = new Promise<void>((resolve) => {
+  markSubscribed = resolve;
+});
 
 function toLocationFix({ coords, timestamp }: Location.LocationObject): LocationFix {
   return {
@@ -32,6 +36,8 @@ TaskManager.defineTask<{ locations: Location.LocationObject[] }>(
     }
     const newestLocation = data.locations.at(-1);
     if (newestLocation) {
+      // A background launch runs the task before the store has loaded, and ends 2 s after the task.
+      await firstSubscription;
       const fix = toLocationFix(newestLocation);
       await Promise.all([...listeners].map((listener) => listener(fix)));
     }
@@ -63,7 +69,7 @@ export const locationProvider: LocationProvider = {
         killServiceOnDestroy: false,
       },
     });
-    // Android accepts the request with location switched off, and delivers once it is switched on.
+    // With location switched off, Android accepts the request and never delivers a fix for it.
     if (!(await Location.hasServicesEnabledAsync())) throw new Error('Location services are disabled');
   },
 
@@ -75,6 +81,7 @@ export const locationProvider: LocationProvider = {
 
   subscribe(listener) {
     listeners.add(listener);
+    markSubscribed();
     return () => listeners.delete(listener);
   },
 };

@@ -5,9 +5,13 @@ import type { ScreenProtection } from '../../adapters/platform';
 
 const FULL_BLUR_INTENSITY = 1;
 
+let activationCount = 0;
+
 export const screenProtection: ScreenProtection = {
   async enable() {
-    await preventScreenCaptureAsync();
+    // The library ignores a key that it has seen, but Android's flag belongs to one activity, and
+    // the location service keeps this process running after that activity is destroyed.
+    await preventScreenCaptureAsync(`activation-${activationCount++}`);
     // On Android, the secure flag set above also blanks the app switcher.
     if (Platform.OS === 'ios') await enableAppSwitcherProtectionAsync(FULL_BLUR_INTENSITY);
   },

@@ -5,6 +5,8 @@ import type { Reminder, RemindersAdapters } from '../../adapters/reminders';
 const CHANNEL_ID = 'reminders';
 /** Android drops a trigger date in the past, and scheduling takes time. */
 const MIN_TRIGGER_DELAY_MS = 2_000;
+/** With neither a sound nor a pattern, Android posts the notification silently on any channel. */
+const VIBRATION_PATTERN_MS = [0, 250, 250, 250];
 
 async function scheduleReminder({ id, title, body, fireAtMs }: Reminder): Promise<void> {
   // Android lists the channel in its settings under this name. The call does nothing on iOS.
@@ -18,7 +20,7 @@ async function scheduleReminder({ id, title, body, fireAtMs }: Reminder): Promis
   });
   await Notifications.scheduleNotificationAsync({
     identifier: id,
-    content: { title, body, sound: false },
+    content: { title, body, sound: false, vibrate: VIBRATION_PATTERN_MS },
     trigger: {
       type: Notifications.SchedulableTriggerInputTypes.DATE,
       date: Math.max(fireAtMs, Date.now() + MIN_TRIGGER_DELAY_MS),

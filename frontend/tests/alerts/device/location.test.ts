@@ -22,11 +22,12 @@ function createLocation(timestamp: number, accuracy: number | null = 12) {
   return { timestamp, coords: { latitude: -26.2, longitude: 28.04, accuracy, ...unknownValues } };
 }
 
-it('passes the newest location of a background batch to its listener', async () => {
+it('passes the newest location of a batch to a listener that subscribes after a background launch', async () => {
   const listener = jest.fn().mockResolvedValue(undefined);
-  const unsubscribe = locationProvider.subscribe(listener);
   const locations = [createLocation(1000), createLocation(2000.4)];
-  await runTask({ data: { locations }, error: null, executionInfo });
+  const task = runTask({ data: { locations }, error: null, executionInfo });
+  const unsubscribe = locationProvider.subscribe(listener);
+  await task;
   unsubscribe();
   expect(listener.mock.calls).toEqual([[{ lat: -26.2, lng: 28.04, accuracyM: 12, timestampMs: 2000 }]]);
 });

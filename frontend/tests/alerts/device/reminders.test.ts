@@ -23,12 +23,12 @@ beforeEach(() => {
   jest.useFakeTimers({ now: NOW_MS });
 });
 
-it('schedules a silent notification under the reminder id', async () => {
+it('schedules a vibration without sound under the reminder id', async () => {
   const { reminders } = createDeviceRemindersAdapters();
   await reminders.scheduleReminder({ ...REMINDER, fireAtMs: NOW_MS + 60_000 });
   expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledWith({
     identifier: 'check-in:due',
-    content: { title: 'Title', body: 'Body', sound: false },
+    content: { title: 'Title', body: 'Body', sound: false, vibrate: [0, 250, 250, 250] },
     trigger: { type: 'date', date: NOW_MS + 60_000, channelId: 'reminders' },
   });
 });
