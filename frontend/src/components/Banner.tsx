@@ -64,7 +64,11 @@ export function Banner({
             testID={action.testID}
             role="button"
             onPress={() => action.onPress()}
-            style={({ pressed }) => [styles.action, pressed && styles.pressed]}
+            style={({ pressed }) => [
+              styles.action,
+              !hasLargeText && styles.insetAction,
+              pressed && styles.pressed,
+            ]}
           >
             <Text variant="captionStrong" style={[styles.actionLabel, { color: foreground }]}>
               {action.label}
@@ -86,12 +90,9 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   content: { flex: 1, gap: 2 },
-  action: {
-    minHeight: sizes.touchTarget,
-    justifyContent: 'center',
-    marginTop: -spacing.sm,
-    marginBottom: -spacing.md,
-  },
+  action: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+  // A small label leaves most of its touch target empty.
+  insetAction: { marginTop: -spacing.sm, marginBottom: -spacing.md },
   actionLabel: { textDecorationLine: 'underline' },
   pressed: { opacity: 0.6 },
 });

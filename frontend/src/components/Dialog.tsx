@@ -6,6 +6,7 @@ import { colors, radii, shadows, spacing } from '../theme';
 import { Button } from './Button';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
+import { useScreenSize } from './use-screen-size';
 
 interface DialogProps {
   testID: string;
@@ -21,6 +22,7 @@ interface DialogProps {
   children?: ReactNode;
 }
 
+/** Cancel is always in view. Confirm scrolls with the message, so no warning can be skipped unseen. */
 export function Dialog({
   testID,
   isVisible,
@@ -35,34 +37,40 @@ export function Dialog({
   children,
 }: DialogProps): ReactElement | null {
   const { t } = useTranslation();
+  const { isShort, isNarrow } = useScreenSize();
+  const padding = isNarrow ? spacing.lg : spacing.xxl;
   if (!isVisible) return null;
   return (
     <Overlay testID={testID} label={title} onClose={onCancel}>
-      <View style={styles.frame}>
+      <View style={[styles.frame, isShort && styles.shortFrame]}>
         <View testID={testID} style={styles.dialog}>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ScrollView
+            persistentScrollbar
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.content, { paddingHorizontal: padding, paddingTop: padding }]}
+          >
             <Text role="heading" variant="heading">
               {title}
             </Text>
             <Text color="textMuted">{message}</Text>
             {children}
-            <View style={styles.actions}>
-              <Button
-                testID={`${testID}-confirm`}
-                variant={isDestructive ? 'danger' : 'primary'}
-                label={confirmLabel}
-                isLoading={isLoading}
-                onPress={onConfirm}
-              />
-              <Button
-                testID={`${testID}-cancel`}
-                variant="secondary"
-                label={cancelLabel ?? t('actions.cancel')}
-                isDisabled={isLoading}
-                onPress={onCancel}
-              />
-            </View>
+            <Button
+              testID={`${testID}-confirm`}
+              variant={isDestructive ? 'danger' : 'primary'}
+              label={confirmLabel}
+              isLoading={isLoading}
+              onPress={onConfirm}
+              style={styles.confirm}
+            />
           </ScrollView>
+          <Button
+            testID={`${testID}-cancel`}
+            variant="secondary"
+            label={cancelLabel ?? t('actions.cancel')}
+            isDisabled={isLoading}
+            onPress={onCancel}
+            style={{ marginTop: spacing.sm, marginHorizontal: padding, marginBottom: padding }}
+          />
         </View>
       </View>
     </Overlay>
@@ -77,7 +85,8 @@ const styles = StyleSheet.create({
     paddingBottom: 56,
     pointerEvents: 'box-none',
   },
+  shortFrame: { paddingHorizontal: spacing.md, paddingBottom: spacing.md },
   dialog: { flexShrink: 1, borderRadius: radii.card, backgroundColor: colors.surface, ...shadows.raised },
-  content: { gap: spacing.sm, padding: spacing.xxl },
-  actions: { gap: spacing.sm, marginTop: spacing.md },
+  content: { gap: spacing.sm },
+  confirm: { marginTop: spacing.md },
 });

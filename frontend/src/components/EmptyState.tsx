@@ -25,24 +25,26 @@ export function EmptyState({
   action,
   testID = 'empty-state',
 }: EmptyStateProps): ReactElement {
-  const { isShort } = useScreenSize();
+  const { isShort, hasLargeText } = useScreenSize();
   const diameter = isShort ? 84 : 128;
   return (
-    <View testID={testID} style={styles.state}>
-      <View
-        aria-hidden
-        style={[
-          styles.illustration,
-          {
-            width: diameter,
-            height: diameter,
-            borderWidth: diameter / 7,
-            borderColor: tones[tone].background,
-          },
-        ]}
-      >
-        <Icon size={diameter * 0.32} color={tones[tone].foreground} />
-      </View>
+    <View testID={testID} style={[styles.state, !hasLargeText && styles.padded]}>
+      {!(isShort && hasLargeText) && (
+        <View
+          aria-hidden
+          style={[
+            styles.illustration,
+            {
+              width: diameter,
+              height: diameter,
+              borderWidth: diameter / 7,
+              borderColor: tones[tone][tone === 'primary' ? 'background' : 'border'],
+            },
+          ]}
+        >
+          <Icon size={diameter * 0.32} color={tones[tone].foreground} />
+        </View>
+      )}
       <Text role="heading" variant="heading" align="center">
         {title}
       </Text>
@@ -62,8 +64,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.sm,
     paddingVertical: spacing.lg,
-    paddingHorizontal: spacing.sm,
   },
+  padded: { paddingHorizontal: spacing.sm },
   illustration: {
     alignSelf: 'center',
     alignItems: 'center',

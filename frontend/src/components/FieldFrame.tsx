@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors, sizes } from '../theme';
 import { Text } from './Text';
+import { useScreenSize } from './use-screen-size';
 
 interface FieldFrameProps {
   testID: string;
@@ -15,13 +16,16 @@ interface FieldFrameProps {
 
 /** Puts a label above an input, and its error or hint below. */
 export function FieldFrame({ testID, label, error, hint, children }: FieldFrameProps): ReactElement {
+  const { hasLargeText } = useScreenSize();
   return (
     <View style={styles.frame}>
       <Text variant="captionStrong">{label}</Text>
       {children}
       {error ? (
         <View style={styles.error}>
-          <CircleAlert size={sizes.smallIcon} color={colors.error} style={styles.errorIcon} />
+          {!hasLargeText && (
+            <CircleAlert size={sizes.smallIcon} color={colors.error} style={styles.errorIcon} />
+          )}
           <Text
             testID={`${testID}-error`}
             role="alert"

@@ -11,14 +11,18 @@ interface IconBadgeProps {
 }
 
 export function IconBadge({ icon: Icon, tone = 'primary', size = 44 }: IconBadgeProps): ReactElement {
-  const { foreground, background } = tones[tone];
+  const { foreground, background, border } = tones[tone];
   return (
-    <View aria-hidden style={[styles.badge, { width: size, height: size, backgroundColor: background }]}>
+    <View
+      aria-hidden
+      style={[styles.badge, { width: size, height: size, backgroundColor: background, borderColor: border }]}
+    >
       <Icon size={Math.round(size * 0.47)} color={foreground} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  badge: { borderRadius: radii.pill, alignItems: 'center', justifyContent: 'center' },
+  // Without the border, the warning and danger backgrounds vanish on the screen's background.
+  badge: { borderRadius: radii.pill, borderWidth: 1, alignItems: 'center', justifyContent: 'center' },
 });

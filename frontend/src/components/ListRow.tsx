@@ -33,11 +33,30 @@ export function ListRow({
   ...accessibilityProps
 }: ListRowProps): ReactElement {
   const { isNarrow, hasLargeText } = useScreenSize();
+  // Large text on a narrow screen needs the whole width, so only the title shares it with `trailing`.
+  const isStacked = isNarrow && hasLargeText;
+  const titleText = (
+    <Text variant="bodyStrong" style={isStacked && styles.stackedTitle}>
+      {title}
+    </Text>
+  );
+  const accessory =
+    trailing ??
+    (onPress && (
+      <ChevronRight size={20} color={colors.textMuted} style={isStacked && styles.stackedChevron} />
+    ));
   const content = (
     <>
-      {icon && !(isNarrow && hasLargeText) && <IconBadge icon={icon} tone={tone} size={isNarrow ? 38 : 44} />}
+      {icon && !isStacked && <IconBadge icon={icon} tone={tone} size={isNarrow ? 38 : 44} />}
       <View style={styles.text}>
-        <Text variant="bodyStrong">{title}</Text>
+        {isStacked ? (
+          <View style={styles.titleRow}>
+            {titleText}
+            {accessory}
+          </View>
+        ) : (
+          titleText
+        )}
         {subtitle ? (
           <Text variant="caption" color="textMuted">
             {subtitle}
@@ -45,7 +64,7 @@ export function ListRow({
         ) : null}
         {children ? <View style={styles.details}>{children}</View> : null}
       </View>
-      {trailing ?? (onPress && <ChevronRight size={20} color={colors.textMuted} />)}
+      {!isStacked && accessory}
     </>
   );
   if (!onPress) {
@@ -81,5 +100,8 @@ const styles = StyleSheet.create({
   },
   pressed: { backgroundColor: colors.surfacePressed },
   text: { flex: 1, gap: 1 },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  stackedTitle: { flex: 1 },
+  stackedChevron: { marginHorizontal: -spacing.sm },
   details: { marginTop: 6, gap: 6 },
 });

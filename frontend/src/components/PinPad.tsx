@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { useAdapters } from '../runtime/hooks';
-import { colors, radii, shadows, spacing } from '../theme';
+import { colors, radii, shadows, sizes, spacing } from '../theme';
 import { Text } from './Text';
 import { useScreenSize } from './use-screen-size';
 
@@ -120,7 +120,7 @@ const styles = StyleSheet.create({
   shortKeys: { gap: spacing.sm },
   row: { flexDirection: 'row', gap: spacing.xl },
   key: { width: 78, height: 78, borderRadius: radii.pill, alignItems: 'center', justifyContent: 'center' },
-  shortKey: { height: 54 },
+  shortKey: { height: sizes.touchTarget },
   digitKey: { backgroundColor: colors.surface, ...shadows.card },
   pressedKey: { backgroundColor: colors.tintPressed },
   disabled: { opacity: 0.45 },

@@ -8,6 +8,7 @@ import { colors, radii, shadows, spacing } from '../theme';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
+import { useScreenSize } from './use-screen-size';
 
 interface SheetProps {
   testID: string;
@@ -28,12 +29,18 @@ export function Sheet({
 }: SheetProps): ReactElement | null {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const { isShort } = useScreenSize();
   if (!isVisible) return null;
   return (
     <Overlay testID={testID} label={title} onClose={onClose}>
       <View testID={testID} style={[styles.sheet, { paddingBottom: insets.bottom }]}>
         <View style={styles.header}>
-          <Text role="heading" variant="heading" style={styles.title}>
+          <Text
+            role="heading"
+            variant="heading"
+            maxFontSizeMultiplier={isShort ? 1.25 : undefined}
+            style={styles.title}
+          >
             {title}
           </Text>
           <IconButton

@@ -19,11 +19,12 @@ export function Text({
   color = 'text',
   align,
   style,
+  maxFontSizeMultiplier = MAX_FONT_SCALES[variant] ?? 2,
   ...textProps
 }: TextProps): ReactElement {
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? 2}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       style={[typography[variant], { color: colors[color], textAlign: align }, style]}
       {...textProps}
     />

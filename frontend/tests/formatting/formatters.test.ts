@@ -1,4 +1,7 @@
-import { createFormatters } from '../../src/formatting/formatters';
+import { format } from 'date-fns/format';
+import * as fc from 'fast-check';
+
+import { createFormatters, formatIsoDate, toSastDate } from '../../src/formatting/formatters';
 import { createI18n } from '../../src/i18n/create-i18n';
 import type { Language } from '../../src/i18n/languages';
 
@@ -6,6 +9,18 @@ const loadFormatters = async (language: Language = 'en') => createFormatters(awa
 
 it('shows 00:30 SAST on its South African date', async () => {
   expect((await loadFormatters()).formatDateTime('2027-01-07T22:30:00Z')).toBe('8 January 2027, 00:30');
+});
+
+it('agrees with date-fns on the SAST date and time', async () => {
+  const { formatDateTime } = await loadFormatters();
+  fc.assert(
+    fc.property(fc.integer({ min: Date.UTC(1990, 0), max: Date.UTC(2100, 0) }), (timeMs) => {
+      expect(`${formatIsoDate(timeMs)} ${formatDateTime(timeMs)}`).toBe(
+        format(toSastDate(timeMs), 'yyyy-MM-dd d MMMM yyyy, HH:mm'),
+      );
+    }),
+    { seed: 1 },
+  );
 });
 
 it('uses the shipped month names', async () => {
