@@ -41,7 +41,11 @@ def upgrade() -> None:
         ),
     )
     op.create_index(
-        "ix_service_points_position", "service_points", ["lat", "lng"], postgresql_where="NOT is_retired"
+        "ix_service_points_position",
+        "service_points",
+        [sa.text("point(lng, lat)")],
+        postgresql_using="gist",
+        postgresql_where="NOT is_retired",
     )
     op.create_table(
         "service_import_keys",

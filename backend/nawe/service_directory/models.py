@@ -27,7 +27,12 @@ class ServiceListing(Base):
             "category <> 'shelter' OR (location_precision <> 'exact' AND address IS NULL)",
             name="shelter_location_is_confidential",
         ),
-        Index("ix_service_points_position", "lat", "lng", postgresql_where=text("NOT is_retired")),
+        Index(
+            "ix_service_points_position",
+            text("point(lng, lat)"),
+            postgresql_using="gist",
+            postgresql_where=text("NOT is_retired"),
+        ),
     )
 
     id: Mapped[str] = mapped_column(primary_key=True, default=generate_service_id)

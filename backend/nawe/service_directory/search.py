@@ -17,7 +17,7 @@ DEFAULT_RADIUS_KM = 25
 MAX_RADIUS_KM = 100
 MAX_RESULT_COUNT = 50
 
-
+_DISTORTION_MARGIN = 1.01
 _SERVICES_ADAPTER = TypeAdapter(list[ServicePoint])
 _COLUMNS = ServiceListing.__table__.c
 _IS_VERIFIED = _COLUMNS.verification != Verification.NONE
@@ -39,18 +39,34 @@ def _build_search_statement(
     lat_term = func.pow(func.sind((_COLUMNS.lat - bind_float("lat")) * 0.5), 2)
     lng_term = func.pow(func.sind((_COLUMNS.lng - bind_float("lng")) * 0.5), 2)
     haversine = lat_term + func.cosd(_COLUMNS.lat) * bind_float("cos_lat") * lng_term
-    statement = _ACTIVE_SERVICES.where(
-        _COLUMNS.lat.between(bind_float("south"), bind_float("north")),
-        _COLUMNS.lng.between(bind_float("west"), bind_float("east")),
-        haversine <= bind_float("max_haversine"),
+    position = func.point(_COLUMNS.lng, _COLUMNS.lat)
+    origin = func.point(bind_float("lng"), bind_float("lat"))
+    limit = bindparam("limit", type_=Integer)
+    bounding_box = func.box(
+        func.point(bind_float("west"), bind_float("south")),
+        func.point(bind_float("east"), bind_float("north")),
     )
+    conditions = [~_COLUMNS.is_retired, position.bool_op("<@")(bounding_box)]
     if category is not None:
-        statement = statement.where(_COLUMNS.category == category)
+        conditions.append(_COLUMNS.category == category)
     if kind is not None:
-        statement = statement.where(_COLUMNS.kind == kind)
+        conditions.append(_COLUMNS.kind == kind)
     if verified_only:
-        statement = statement.where(_IS_VERIFIED)
-    return statement.order_by(haversine, _COLUMNS.id).limit(bindparam("limit", type_=Integer))
+        conditions.append(_IS_VERIFIED)
+
+    # The index orders by distance in degrees, which overstates east-west distances by at most
+    # `max_distortion`. The true nearest listings therefore lie in this circle, however dense the area.
+    distance_degrees = position.op("<->", return_type=Double)(origin).label("distance_degrees")
+    nearest = select(distance_degrees).where(*conditions).order_by(distance_degrees).limit(limit).subquery()
+    radius_degrees = select(func.max(nearest.c.distance_degrees)).scalar_subquery()
+    circle = func.circle(origin, radius_degrees * bind_float("max_distortion"))
+    return (
+        _ACTIVE_SERVICES.where(
+            *conditions, position.bool_op("<@")(circle), haversine <= bind_float("max_haversine")
+        )
+        .order_by(haversine, _COLUMNS.id)
+        .limit(limit)
+    )
 
 
 async def _fetch_services(db: AsyncSession, statement: Executable, **parameters: float) -> list[ServicePoint]:
@@ -72,6 +88,7 @@ async def find_nearby_services(
     """Return the nearest services within `radius_km`, or within MAX_RADIUS_KM if there are none."""
     for searched_radius_km in sorted({radius_km, MAX_RADIUS_KM}):
         south_west, north_east = compute_bounding_box(point, searched_radius_km)
+        max_abs_lat = min(max(abs(south_west.lat), abs(north_east.lat)), 90)
         services = await _fetch_services(
             db,
             _build_search_statement(category, kind, verified_only),
@@ -83,6 +100,7 @@ async def find_nearby_services(
             north=north_east.lat,
             east=north_east.lng,
             max_haversine=math.sin(searched_radius_km / EARTH_RADIUS_KM / 2) ** 2,
+            max_distortion=_DISTORTION_MARGIN / math.cos(math.radians(max_abs_lat)),
             limit=limit,
         )
         if services:
