@@ -2,6 +2,7 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { getChatSession } from '../src/chat/chat-session';
 import { useService } from '../src/runtime/hooks';
 import { useAppSelector } from '../src/store/hooks';
 import { getVault } from '../src/vault/get-vault';
@@ -13,7 +14,11 @@ export function AppContent({ navigationRef }: { navigationRef?: NavigationRef })
   const isCalculatorShown = useAppSelector((state) => state.quickExit.isCalculatorShown);
   const isOnboarded = useAppSelector((state) => state.onboarding.step === 'complete');
   const vault = useService(getVault);
-  const recordActivity = (): void => vault.autoLock.recordActivity();
+  const chatSession = useService(getChatSession);
+  const recordActivity = (): void => {
+    vault.autoLock.recordActivity();
+    chatSession.recordActivity();
+  };
   return (
     <View style={styles.root} onTouchStart={recordActivity} onPointerDown={recordActivity}>
       <StatusBar style={isCalculatorShown ? 'light' : 'dark'} />

@@ -6,12 +6,15 @@ import { logError } from '../runtime/log-error';
 import { ObservableValue } from '../runtime/observable-value';
 import { defineService, type Runtime } from '../runtime/runtime';
 import { getVault } from '../vault/get-vault';
+import { IDLE_TIMEOUT_MS } from '../vault/lock/auto-lock';
 import { Mutex } from '../vault/mutex';
+import type { VaultState } from '../vault/vault-state';
 
 import {
   CONVERSATION_RECORD,
   countCharacters,
   getRecentTurns,
+  isEmptyConversation,
   MAX_MESSAGE_LENGTH,
   type ChatMessage,
   type Conversation,
@@ -26,7 +29,6 @@ interface ChatState {
   pendingMessage: ChatMessage | null;
   failure: { error: unknown; text: string } | null;
   hasStorageFailed: boolean;
-  isReopened: boolean;
 }
 
 /** The conversation on screen. It is held in memory and written to the vault after each reply. */
@@ -34,9 +36,37 @@ class ChatSession {
   readonly state: ObservableValue<ChatState>;
   private readonly storageMutex = new Mutex();
   private request: AbortController | null = null;
+  private idleTimer: ReturnType<typeof setTimeout> | undefined;
+  /** The vault that the conversation belongs to. Null while locked, which saves to the primary vault. */
+  private vaultId: string | null;
 
   constructor(private readonly runtime: Runtime) {
     this.state = new ObservableValue(this.createState());
+    this.vaultId = getVault(runtime).state.get().openVaultId;
+  }
+
+  /** A new chat needs no PIN, so it has an idle timeout of its own. */
+  recordActivity(): void {
+    clearTimeout(this.idleTimer);
+    if (isEmptyConversation(this.state.get().conversation)) return;
+    this.idleTimer = setTimeout(() => this.closeConversation(), IDLE_TIMEOUT_MS);
+  }
+
+  /** Closes the conversation on each lock and unlock, so that it never moves between vaults. */
+  handleVaultState({ status, openVaultId }: VaultState): void {
+    if (openVaultId === this.vaultId) return;
+    if (this.vaultId === null) {
+      // A save would now reach the vault that has just opened, so the draft stays in the composer.
+      const { draft } = this.state.get().conversation;
+      this.resetState();
+      this.changeDraft(draft);
+    } else if (status === 'absent') {
+      // The vault is being deleted.
+      this.resetState();
+    } else {
+      this.closeConversation();
+    }
+    this.vaultId = openVaultId;
   }
 
   changeDraft(draft: string): void {
@@ -81,7 +111,7 @@ class ChatSession {
   reopenConversation(conversation: Conversation): void {
     if (conversation.id === this.state.get().conversation.id) return;
     this.closeConversation();
-    this.updateState({ conversation, isReopened: true });
+    this.updateState({ conversation });
   }
 
   /** Rejects, and keeps the conversation on screen, if its record cannot be erased. */
@@ -104,7 +134,7 @@ class ChatSession {
   /** Drops the conversation and its draft from memory without saving them. */
   resetState(): void {
     this.request?.abort();
-    this.state.set(this.createState());
+    this.updateState(this.createState());
   }
 
   private addExchange(message: ChatMessage, reply: ChatMessage): void {
@@ -121,11 +151,12 @@ class ChatSession {
   }
 
   private saveConversation(conversation: Conversation): void {
+    const vaultId = this.vaultId ?? undefined;
     const reportOutcome = (hasStorageFailed: boolean): void => {
       if (conversation.id === this.state.get().conversation.id) this.updateState({ hasStorageFailed });
     };
     this.storageMutex
-      .runExclusive(() => getVault(this.runtime).records.save(CONVERSATION_RECORD, conversation))
+      .runExclusive(() => getVault(this.runtime).records.save(CONVERSATION_RECORD, conversation, vaultId))
       .then(
         () => reportOutcome(false),
         (error: unknown) => {
@@ -137,11 +168,12 @@ class ChatSession {
 
   private updateState(changes: Partial<ChatState>): void {
     this.state.set({ ...this.state.get(), ...changes });
+    this.recordActivity();
   }
 
   private createState(): ChatState {
     const conversation = this.createConversation(createUuid(this.runtime.adapters.vault.crypto));
-    return { conversation, pendingMessage: null, failure: null, hasStorageFailed: false, isReopened: false };
+    return { conversation, pendingMessage: null, failure: null, hasStorageFailed: false };
   }
 
   private createConversation(id: string): Conversation {

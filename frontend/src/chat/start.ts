@@ -20,9 +20,8 @@ export const startChat: StartFeature = (runtime) => {
       (state) => state.onboarding.step,
       () => session.resetState(),
     ),
-    getVault(runtime).state.subscribe(({ status }) => {
-      if (status !== 'unlocked' && session.state.get().isReopened) session.closeConversation();
-    }),
+    getVault(runtime).state.subscribe((state) => session.handleVaultState(state)),
+    () => session.resetState(),
   ];
   return () => stopFunctions.forEach((stop) => stop());
 };
