@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { languageChanged } from '../../src/account/slice';
 import { BrandMark } from '../../src/components/BrandMark';
 import { Button } from '../../src/components/Button';
 import { EmergencyCall } from '../../src/components/EmergencyCall';
@@ -11,7 +10,8 @@ import { SectionLabel } from '../../src/components/SectionLabel';
 import { Text } from '../../src/components/Text';
 import { useScreenSize } from '../../src/components/use-screen-size';
 import { LanguageList } from '../../src/i18n/LanguageList';
-import { useAppDispatch } from '../../src/store/hooks';
+import { useRuntime } from '../../src/runtime/hooks';
+import { selectOnboardingLanguage } from '../../src/settings/onboarding-preferences';
 import { spacing } from '../../src/theme';
 import { StorageWarning } from '../tabs/StorageWarning';
 import { PublicLinks } from './PublicLinks';
@@ -19,7 +19,7 @@ import type { StepProps } from './StepScreen';
 
 export function LanguageStep({ onContinue }: StepProps): ReactElement {
   const { t } = useTranslation('onboarding');
-  const dispatch = useAppDispatch();
+  const runtime = useRuntime();
   const { t: tCommon } = useTranslation();
   const { isShort } = useScreenSize();
   return (
@@ -56,7 +56,7 @@ export function LanguageStep({ onContinue }: StepProps): ReactElement {
       <StorageWarning />
       <View style={styles.languages}>
         <SectionLabel>{t('language.choose')}</SectionLabel>
-        <LanguageList onSelect={(language) => dispatch(languageChanged(language))} />
+        <LanguageList onSelect={(language) => selectOnboardingLanguage(runtime, language)} />
       </View>
       <PublicLinks />
     </Screen>

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { stepChanged, type OnboardingStep } from '../../src/onboarding/slice';
+import { useRuntime } from '../../src/runtime/hooks';
+import { finishVaultStep } from '../../src/settings/onboarding-preferences';
 import { useAppDispatch, useAppSelector } from '../../src/store/hooks';
 import { VaultSetupFlow } from '../lock/VaultSetupFlow';
 import { ContactsStep } from './ContactsStep';
@@ -14,6 +16,7 @@ import { SignInStep } from './SignInStep';
 
 /** The current step is persisted, so onboarding resumes after a restart or a quick exit. */
 export function OnboardingScreen(): ReactElement | null {
+  const runtime = useRuntime();
   const dispatch = useAppDispatch();
   const step = useAppSelector((state) => state.onboarding.step);
   const linkTo = (nextStep: OnboardingStep) => (): void => {
@@ -28,11 +31,7 @@ export function OnboardingScreen(): ReactElement | null {
     case 'phone':
       return <SignInStep onBack={linkTo('notice')} onContinue={linkTo('vault')} />;
     case 'vault':
-      return (
-        <VaultSetupFlow
-          onComplete={(result) => dispatch(stepChanged(result === 'restored' ? 'location' : 'name'))}
-        />
-      );
+      return <VaultSetupFlow onComplete={(result) => finishVaultStep(runtime, result)} />;
     case 'name':
       return <NameStep onContinue={linkTo('contacts')} />;
     case 'contacts':

@@ -1,5 +1,6 @@
 import { replaceContacts, updateAccount } from '../api/generated';
 import { contactsSynced } from '../contacts/slice';
+import { isAccountLinked } from '../onboarding/slice';
 import { logError } from '../runtime/log-error';
 import type { Runtime, StartFeature } from '../runtime/runtime';
 import { watchStore } from '../store/watch-store';
@@ -10,9 +11,9 @@ const MAX_RETRY_DELAY_MS = 15 * 60_000;
 
 /** Sends one pending change, and returns false if there is none. Contacts go first. */
 async function pushNextChange({ store, session, adapters }: Runtime): Promise<boolean> {
-  const { account, contacts } = store.getState();
+  const { account, contacts, onboarding } = store.getState();
   const token = session.getToken();
-  if (token === null || account.phone === null || !adapters.platform.network.getState().isOnline)
+  if (token === null || !isAccountLinked(onboarding.step) || !adapters.platform.network.getState().isOnline)
     return false;
 
   // A response that arrives after a change of account says nothing about the new account.
@@ -67,6 +68,7 @@ export const startAccount: StartFeature = (runtime) => {
     ),
     watchStore(store, (state) => state.account, requestSync),
     watchStore(store, (state) => state.contacts.revision, requestSync),
+    watchStore(store, (state) => state.onboarding.step, requestSync),
     adapters.platform.network.subscribe(requestSync),
     adapters.platform.appState.subscribe(requestSync),
   ];

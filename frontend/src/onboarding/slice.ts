@@ -16,6 +16,11 @@ export const ONBOARDING_STEPS = [
 
 export type OnboardingStep = (typeof ONBOARDING_STEPS)[number];
 
+/** Up to the vault step, the session may be that of a new account while the store holds an earlier one. */
+export function isAccountLinked(step: OnboardingStep): boolean {
+  return ONBOARDING_STEPS.indexOf(step) > ONBOARDING_STEPS.indexOf('vault');
+}
+
 export interface CodeRequest {
   phone: string;
   requestedAtMs: number;

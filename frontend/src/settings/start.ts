@@ -1,7 +1,9 @@
 import { languageOverridden } from '../account/slice';
 import { isVisiblyOpen } from '../alerts/state';
+import { isAccountLinked } from '../onboarding/slice';
 import { calculatorShown } from '../quick-exit/slice';
 import type { StartFeature } from '../runtime/runtime';
+import { watchStore } from '../store/watch-store';
 import { getVault } from '../vault/get-vault';
 import { startPreferenceSync } from './preference-sync';
 import { DECOY_PREFERENCES_RECORD } from './records';
@@ -26,13 +28,19 @@ const startDecoyLanguage: StartFeature = (runtime) => {
   const { store } = runtime;
   const { records } = getVault(runtime);
   const applyLanguage = (): void => {
+    // Before an account is linked, the override is the language selected in onboarding.
+    if (!isAccountLinked(store.getState().onboarding.step)) return;
     const language = records.getList(DECOY_PREFERENCES_RECORD).records[0]?.language ?? null;
     if (language !== null || store.getState().account.overriddenLanguage !== null) {
       store.dispatch(languageOverridden(language));
     }
   };
   applyLanguage();
-  return records.changes.subscribe(applyLanguage);
+  const stopFunctions = [
+    records.changes.subscribe(applyLanguage),
+    watchStore(store, (state) => state.onboarding.step, applyLanguage),
+  ];
+  return () => stopFunctions.forEach((stop) => stop());
 };
 
 export const startSettings: StartFeature = (runtime) => {
