@@ -40,13 +40,13 @@ class Base(DeclarativeBase):
     }
 
 
-def create_database_engine(database_url: str, pool_size: int) -> AsyncEngine:
+def create_database_engine(database_url: str, pool_size: int, *, pre_ping: bool = True) -> AsyncEngine:
     return create_async_engine(
         database_url,
         pool_size=pool_size,
         max_overflow=0,
         pool_timeout=_POOL_TIMEOUT_SECONDS,
-        pool_pre_ping=True,
+        pool_pre_ping=pre_ping,
         hide_parameters=True,
         connect_args={"connect_timeout": _CONNECT_TIMEOUT_SECONDS, "options": "-c timezone=UTC"},
     )

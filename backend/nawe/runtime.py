@@ -29,6 +29,8 @@ class Runtime:
     settings: Settings
     providers: Providers
     engine: AsyncEngine
+    autocommit_engine: AsyncEngine
+    """Shares the pool of `engine`, and saves a single statement the round trips of BEGIN and COMMIT."""
     sessions: async_sessionmaker[AsyncSession]
     redis: Redis
     """Times out after 1 s. Keys and channels must start with `settings.redis_key_prefix`."""
@@ -60,6 +62,7 @@ async def open_runtime(settings: Settings, providers: Providers) -> AsyncIterato
         settings=settings,
         providers=providers,
         engine=engine,
+        autocommit_engine=engine.execution_options(isolation_level="AUTOCOMMIT"),
         sessions=async_sessionmaker(engine, expire_on_commit=False),
         redis=redis,
         key_ring=key_ring,

@@ -8,7 +8,7 @@ from uuid import UUID
 import jwt
 from fastapi import Depends
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from nawe.accounts.models import SessionState, User, UserSession
@@ -18,6 +18,8 @@ from nawe.runtime import Runtime
 
 _ALGORITHM = "HS256"
 _AUDIENCE = "nawe-app"
+
+_SELECT_CALLER = select(User, UserSession).join(UserSession).where(UserSession.id == bindparam("session_id"))
 
 _bearer_scheme = HTTPBearer(scheme_name="SessionToken", auto_error=False)
 
@@ -68,9 +70,7 @@ async def identify_token(runtime: Runtime, db: AsyncSession, token: str) -> Call
         )
     except jwt.InvalidTokenError:
         raise create_authentication_error() from None
-    result = await db.execute(
-        select(User, UserSession).join(UserSession).where(UserSession.id == UUID(claims["sub"]))
-    )
+    result = await db.execute(_SELECT_CALLER, {"session_id": UUID(claims["sub"])})
     row = result.one_or_none()
     if row is None:
         raise create_authentication_error()

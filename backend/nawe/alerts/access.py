@@ -38,7 +38,7 @@ class PhoneIdentity:
 
 async def authenticate_phone(runtime: CurrentRuntime, token: BearerToken) -> PhoneIdentity:
     """Release the connection at once: requests that hold one while they wait for a batch drain the pool."""
-    async with runtime.sessions() as db:
+    async with runtime.sessions(bind=runtime.autocommit_engine) as db:
         caller = await authenticate_token(runtime, db, token)
     return PhoneIdentity(caller.user.id, caller.session.id, caller.is_replaced)
 
@@ -61,7 +61,7 @@ async def lock_alert(db: AsyncSession, alert_id: UUID, *conditions: ColumnElemen
 
 
 async def list_open_alert_ids(runtime: Runtime, phone: PhoneIdentity) -> list[UUID]:
-    async with runtime.sessions() as db:
+    async with runtime.sessions(bind=runtime.autocommit_engine) as db:
         alert_ids = await db.scalars(
             select(Alert.id)
             .where(phone.build_alert_filter(), Alert.resolved_at.is_(None))

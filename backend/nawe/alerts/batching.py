@@ -6,7 +6,7 @@ from http import HTTPStatus
 from typing import Generic, TypeVar
 
 import structlog
-from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import DBAPIError, OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
 from nawe.errors import ApiError
@@ -63,10 +63,18 @@ class Batcher(Generic[ItemT, ResultT]):
     ) -> Sequence[ResultT | ApiError]:
         try:
             async with asyncio.timeout(BATCH_TIMEOUT_SECONDS):
-                return await self._process_batch(items)
+                return await self._process_with_reconnection(items)
         except Exception as error:
             logger.exception("alert_batch_failed", item_count=len(items))
             if is_retry or isinstance(error, DATABASE_UNAVAILABLE_ERRORS):
                 return [create_unavailable_error() for _ in items]
         # One item, such as a start that another process inserted first, must not fail the others.
         return [(await self._process_items([item], is_retry=True))[0] for item in items]
+
+    async def _process_with_reconnection(self, items: Sequence[ItemT]) -> Sequence[ResultT | ApiError]:
+        try:
+            return await self._process_batch(items)
+        except DBAPIError as error:
+            if not error.connection_invalidated:
+                raise
+        return await self._process_batch(items)

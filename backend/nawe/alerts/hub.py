@@ -19,7 +19,7 @@ from nawe.errors import ApiError
 from nawe.runtime import Runtime
 
 # The pause that lets changes accumulate, so that a burst costs one query and one publish.
-COALESCING_INTERVAL_SECONDS = 0.025
+COALESCING_INTERVAL_SECONDS = 0.015
 
 Snapshots = dict[UUID, AlertSnapshot]
 
@@ -62,6 +62,7 @@ class AlertHub:
         self._queue_subscriptions: set[Subscription] = set()
         # Reads run one at a time, so an older read never overwrites a newer one.
         self._reads: Batcher[Collection[UUID], Snapshots] = Batcher(self._read_batch)
+        self._queue_reads: Batcher[None, list[UUID]] = Batcher(self._read_queued_ids)
         self._outdated_ids: set[UUID] = set()
         self._has_outdated_ids = asyncio.Event()
         self._outgoing = Notification(sender_id=self._id)
@@ -70,6 +71,7 @@ class AlertHub:
     async def run(self) -> None:
         async with asyncio.TaskGroup() as tasks:
             tasks.create_task(self._reads.run())
+            tasks.create_task(self._queue_reads.run())
             tasks.create_task(self._refresh_outdated_alerts())
             tasks.create_task(self._publish_outgoing())
             tasks.create_task(receive_notifications(self._runtime, self._receive_notification))
@@ -101,9 +103,7 @@ class AlertHub:
         return snapshots[alert_id]
 
     async def read_queue(self) -> list[AlertSnapshot]:
-        async with self._sessions() as db:
-            alert_ids = await list_queued_alert_ids(db)
-        snapshots = await self._reads.submit(alert_ids)
+        snapshots = await self._reads.submit(await self._queue_reads.submit(None))
         return [snapshot for snapshot in snapshots.values() if snapshot.alert.lifecycle.is_queued]
 
     def announce_media(self, ping_alert_ids: set[UUID], audio_alert_ids: set[UUID]) -> None:
@@ -115,10 +115,7 @@ class AlertHub:
 
     async def poll(self) -> None:
         """Read everything that a socket shows, which covers every lost notification."""
-        queued_ids: list[UUID] = []
-        if self._queue_subscriptions:
-            async with self._sessions() as db:
-                queued_ids = await list_queued_alert_ids(db)
+        queued_ids = await self._queue_reads.submit(None) if self._queue_subscriptions else []
         self._cache = {
             alert_id: snapshot
             for alert_id, snapshot in self._cache.items()
@@ -126,6 +123,10 @@ class AlertHub:
             or (self._queue_subscriptions and snapshot.alert.cleared_at is None)
         }
         self._mark_outdated([*queued_ids, *self._cache, *self._subscriptions], audio_alert_ids=())
+
+    async def _read_queued_ids(self, requests: Sequence[None]) -> list[list[UUID]]:
+        async with self._sessions() as db:
+            return [await list_queued_alert_ids(db)] * len(requests)
 
     def _receive_notification(self, notification: Notification) -> None:
         if notification.sender_id != self._id:

@@ -21,7 +21,8 @@ PIPELINE_CONNECTION_COUNT = 3
 
 @asynccontextmanager
 async def lifespan(app: FastAPI, runtime: Runtime) -> AsyncIterator[None]:
-    engine = create_database_engine(runtime.settings.database_url, PIPELINE_CONNECTION_COUNT)
+    # A batch that meets a dead connection is repeated, which saves every other batch the ping's round trip.
+    engine = create_database_engine(runtime.settings.database_url, PIPELINE_CONNECTION_COUNT, pre_ping=False)
     pipeline = AlertPipeline(runtime, engine)
     app.state.alert_pipeline = pipeline
     pipeline_task = asyncio.create_task(pipeline.run())

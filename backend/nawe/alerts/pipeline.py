@@ -26,9 +26,9 @@ class AlertPipeline:
 
     def __init__(self, runtime: Runtime, engine: AsyncEngine) -> None:
         self.runtime = runtime
-        # Autocommit saves each read the round trips of BEGIN and ROLLBACK.
-        read_engine = engine.execution_options(isolation_level="AUTOCOMMIT")
-        self.hub = AlertHub(runtime, async_sessionmaker(read_engine))
+        # Autocommit saves two round trips. Pings and audio need no transaction: each row stands alone.
+        self._autocommit_sessions = async_sessionmaker(engine.execution_options(isolation_level="AUTOCOMMIT"))
+        self.hub = AlertHub(runtime, self._autocommit_sessions)
         self.phone_socket_limit = SocketLimit(MAX_PHONE_SOCKET_COUNT)
         self.tracking_socket_limit = SocketLimit(MAX_TRACKING_SOCKET_COUNT)
         self._sessions = async_sessionmaker(engine, expire_on_commit=False)
@@ -48,13 +48,16 @@ class AlertPipeline:
         await self._media.submit(item)
 
     async def _commit_media(self, items: Sequence[MediaItem]) -> list[ApiError | None]:
-        async with self._sessions.begin() as db:
+        async with self._autocommit_sessions() as db:
             results = await store_media(db, items)
+        self._announce_media(items)
+        return results
+
+    def _announce_media(self, items: Sequence[MediaItem]) -> None:
         self.hub.announce_media(
             ping_alert_ids={item.alert_id for item in items if not isinstance(item.content, AudioChunk)},
             audio_alert_ids={item.alert_id for item in items if isinstance(item.content, AudioChunk)},
         )
-        return results
 
     async def _commit_starts(self, starts: Sequence[AlertStart]) -> list[ApiError | None]:
         async with self._sessions.begin() as db:

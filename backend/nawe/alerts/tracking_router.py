@@ -40,7 +40,7 @@ async def serve_tracking_socket(websocket: WebSocket, pipeline: CurrentPipeline)
 
 async def _serve_tracking_page(socket: FrameSocket, pipeline: AlertPipeline) -> None:
     token = await socket.receive_token()
-    async with pipeline.runtime.sessions() as db:
+    async with pipeline.runtime.sessions(bind=pipeline.runtime.autocommit_engine) as db:
         alert_id = await find_tracked_alert_id(pipeline.runtime, db, token)
         trail = await load_trail(db, alert_id, TRACKING_TRAIL_LENGTH)
     async with pipeline.tracking_socket_limit.admit_socket(alert_id), asyncio.TaskGroup() as tasks:

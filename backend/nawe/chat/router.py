@@ -3,17 +3,19 @@
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
-from fastapi import APIRouter, FastAPI
+from fastapi import APIRouter, FastAPI, Request
 
 from nawe.chat import service
 from nawe.chat.analysis import load_indexes
+from nawe.chat.pacing import Pacer
 from nawe.chat.schemas import ChatRequest, ChatResponse
 from nawe.dependencies import ClientAddress, CurrentRuntime
 
 
 @asynccontextmanager
-async def _lifespan(_app: FastAPI) -> AsyncIterator[None]:
+async def _lifespan(app: FastAPI) -> AsyncIterator[None]:
     load_indexes()
+    app.state.chat_pacer = Pacer()
     yield
 
 
@@ -22,6 +24,8 @@ router = APIRouter(tags=["chat"], lifespan=_lifespan)
 
 @router.post("/chat")
 async def send_chat_message(
-    chat: ChatRequest, runtime: CurrentRuntime, client_address: ClientAddress
+    chat: ChatRequest, request: Request, runtime: CurrentRuntime, client_address: ClientAddress
 ) -> ChatResponse:
-    return await service.answer_message(runtime, chat, client_address)
+    pacer: Pacer = request.app.state.chat_pacer
+    with pacer.count_request():
+        return await service.answer_message(runtime, pacer, chat, client_address)

@@ -7,9 +7,10 @@ import structlog
 from sqlalchemy.exc import SQLAlchemyError
 
 from nawe.chat.analysis import DANGER_GUIDE_ID, Analysis, analyze_message, mentions_crisis
-from nawe.chat.content import load_guide_metadata, load_guide_texts
+from nawe.chat.content import GENERAL_HELPLINE_ID, SUICIDE_HELPLINE_ID, load_guide_metadata, load_guide_texts
 from nawe.chat.guide_assistant import compose_guide_reply
 from nawe.chat.masking import mask_identifiers
+from nawe.chat.pacing import Pacer
 from nawe.chat.ranking import SELF_HARM_GUIDE_ID
 from nawe.chat.referrals import choose_referrals, find_helplines
 from nawe.chat.reply_validation import find_reply_defect
@@ -52,6 +53,8 @@ async def _find_referrals(
     point = None if chat.lat is None or chat.lng is None else Point(chat.lat, chat.lng)
     try:
         async with asyncio.timeout(REFERRAL_TIMEOUT_SECONDS), runtime.sessions() as db:
+            if analysis.intent is Intent.CONCERN:
+                return await find_helplines(db, [GENERAL_HELPLINE_ID, SUICIDE_HELPLINE_ID])
             if guide and analysis.guide_ids[0] == SELF_HARM_GUIDE_ID:
                 # A line answers at once, day or night; an office nearby does not.
                 return await find_helplines(db, guide.helpline_ids)
@@ -104,11 +107,13 @@ async def _ask_assistant(runtime: Runtime, request: AssistantRequest) -> Assista
     )
 
 
-async def answer_message(runtime: Runtime, chat: ChatRequest, client_address: str) -> ChatResponse:
+async def answer_message(
+    runtime: Runtime, pacer: Pacer, chat: ChatRequest, client_address: str
+) -> ChatResponse:
     _validate_text(chat.text)
     earlier_texts = [turn.text for turn in chat.turns[-MAX_FORWARDED_TURN_COUNT:] if turn.role == "user"]
-    # A long message takes tens of milliseconds, which must not stall this process's alert sockets.
-    analysis = await asyncio.to_thread(analyze_message, chat.text, chat.language, earlier_texts)
+    async with pacer.pace_work():
+        analysis = analyze_message(chat.text, chat.language, earlier_texts)
     limit = RateLimit("chat", runtime.settings.chat_rate_limit)
     if analysis.is_crisis:
         # Users share addresses, so over the limit a crisis loses only the database lookup.

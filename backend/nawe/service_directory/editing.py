@@ -29,7 +29,7 @@ from nawe.service_directory.schemas import (
     DirectoryPage,
     DirectoryView,
 )
-from nawe.service_directory.shelters import conceal_cross_listed_shelters, is_confidential_service
+from nawe.service_directory.shelters import conceal_after_edit, is_confidential_service
 
 PAGE_SIZE = 25
 STAFF_SOURCE = "Nawe staff"
@@ -105,7 +105,7 @@ async def update_listing(db: AsyncSession, listing: ServiceListing, request: Dir
     if request.is_confirmed:
         confirm_listing(listing)
     db.add(listing)
-    await conceal_cross_listed_shelters(db)
+    await conceal_after_edit(db, listing)
 
 
 def confirm_listing(listing: ServiceListing) -> None:

@@ -3,7 +3,7 @@
 import re
 from collections.abc import Iterable
 
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from nawe.service_directory.enums import LocationPrecision, Province, ServiceCategory
@@ -48,12 +48,22 @@ class ShelterLookup:
             listing.town, listing.lat, listing.lng = shelter.town, shelter.lat, shelter.lng
 
 
-async def load_shelter_lookup(db: AsyncSession) -> ShelterLookup:
+async def load_shelter_lookup(db: AsyncSession, *conditions: ColumnElement[bool]) -> ShelterLookup:
     query = select(ServiceListing).where(
         ServiceListing.category == ServiceCategory.SHELTER,
         ServiceListing.location_precision == LocationPrecision.TOWN,
+        *conditions,
     )
     return ShelterLookup(await db.scalars(query.order_by(ServiceListing.id)))
+
+
+async def conceal_after_edit(db: AsyncSession, listing: ServiceListing) -> None:
+    """Only an edited shelter can affect other listings."""
+    if listing.category is ServiceCategory.SHELTER:
+        await conceal_cross_listed_shelters(db)
+        return
+    (await load_shelter_lookup(db, ServiceListing.province == listing.province)).conceal_listing(listing)
+    await db.flush()
 
 
 async def conceal_cross_listed_shelters(db: AsyncSession) -> None:

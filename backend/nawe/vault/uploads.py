@@ -6,7 +6,7 @@ from http import HTTPStatus
 from typing import NoReturn
 from uuid import UUID, uuid4
 
-from sqlalchemy import func, select, update
+from sqlalchemy import bindparam, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from nawe.accounts.authentication import identify_token, require_active_session
@@ -20,17 +20,20 @@ from nawe.vault.multipart import UploadReader
 from nawe.vault.quota import require_space_for_file, require_valid_file_size
 from nawe.vault.schemas import MAX_PART_SIZE_BYTES, UploadFields, UploadStatus
 
-# Fewer, larger writes save switches between the event loop and aiofiles' threads.
-_WRITE_SIZE_BYTES = 1024 * 1024
-# A slow link delivers small chunks, which should not wait in memory.
-_MAX_PENDING_CHUNK_COUNT = 32
+# Built once, because constructing a statement costs more than running it.
+_RECORD_PART = (
+    update(EvidenceFile)
+    .where(EvidenceFile.media_ref == bindparam("upload_media_ref"))
+    .values(received_bytes=func.greatest(EvidenceFile.received_bytes, bindparam("end_offset")))
+    .returning(EvidenceFile.received_bytes, EvidenceFile.deleted_at)
+)
 
 
 async def receive_part(
     runtime: Runtime, token: str, evidence_id: UUID, content_type: str, body: AsyncIterator[bytes]
 ) -> UploadStatus:
     """Authenticate `token`, and only then read `body`."""
-    async with _open_autocommit_session(runtime) as db:
+    async with runtime.sessions(bind=runtime.autocommit_engine) as db:
         caller = await identify_token(runtime, db, token)
         require_active_session(caller)
         file = await db.get(EvidenceFile, (caller.user.id, evidence_id))
@@ -52,11 +55,6 @@ async def receive_part(
             partial(runtime.providers.media.precompute_sha256, get_media_name(file), end_offset)
         )
     return await _record_part(runtime, file, end_offset)
-
-
-def _open_autocommit_session(runtime: Runtime) -> AsyncSession:
-    """Saves the BEGIN and COMMIT round trips of statements that run for every part."""
-    return runtime.sessions(bind=runtime.engine.execution_options(isolation_level="AUTOCOMMIT"))
 
 
 def _has_same_content(file: EvidenceFile, fields: UploadFields) -> bool:
@@ -119,9 +117,9 @@ async def _write_part(runtime: Runtime, file: EvidenceFile, chunks: AsyncIterato
     offset = file.received_bytes
     max_part_size = min(MAX_PART_SIZE_BYTES, file.size_bytes - offset)
     part_size = 0
-    written_size = 0
-    pending_chunks: list[bytes] = []
-    async with runtime.providers.media.open_for_writing(get_media_name(file), offset) as output:
+
+    async def read_chunks_within_limit() -> AsyncIterator[bytes]:
+        nonlocal part_size
         async for chunk in chunks:
             part_size += len(chunk)
             if part_size > max_part_size:
@@ -130,14 +128,9 @@ async def _write_part(runtime: Runtime, file: EvidenceFile, chunks: AsyncIterato
                     "part_too_large",
                     f"the part at offset={offset} exceeds {max_part_size} bytes",
                 )
-            pending_chunks.append(chunk)
-            if (
-                part_size - written_size >= _WRITE_SIZE_BYTES
-                or len(pending_chunks) >= _MAX_PENDING_CHUNK_COUNT
-            ):
-                await output.writelines(pending_chunks)
-                written_size, pending_chunks = part_size, []
-        await output.writelines(pending_chunks)
+            yield chunk
+
+    await runtime.providers.media.write_stream(get_media_name(file), offset, read_chunks_within_limit())
     if part_size == 0:
         raise ApiError(HTTPStatus.UNPROCESSABLE_ENTITY, "evidence_empty", "the part is empty")
     return offset + part_size
@@ -162,19 +155,17 @@ async def _verify_hash(runtime: Runtime, upload: EvidenceFile) -> None:
 
 
 async def _record_part(runtime: Runtime, upload: EvidenceFile, end_offset: int) -> UploadStatus:
-    async with _open_autocommit_session(runtime) as db:
-        file = await db.scalar(
-            update(EvidenceFile)
-            .where(EvidenceFile.media_ref == upload.media_ref)
-            .values(
-                received_bytes=func.greatest(EvidenceFile.received_bytes, end_offset),
-                updated_at=get_current_time(),
-            )
-            .returning(EvidenceFile)
-        )
-    if file is None:
+    parameters = {
+        "upload_media_ref": upload.media_ref,
+        "end_offset": end_offset,
+        "updated_at": get_current_time(),
+    }
+    async with runtime.autocommit_engine.connect() as connection:
+        row = (await connection.execute(_RECORD_PART, parameters)).one_or_none()
+    if row is None:
         await _abandon_superseded_part(runtime, upload)
-    return describe_upload(file)
+    upload.received_bytes, upload.deleted_at = row
+    return describe_upload(upload)
 
 
 async def _abandon_superseded_part(runtime: Runtime, upload: EvidenceFile) -> NoReturn:

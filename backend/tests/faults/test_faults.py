@@ -57,6 +57,17 @@ async def test_postgresql_crashes_and_restarts(cluster, traffic, invariants):
     await invariants.assert_nothing_lost()
 
 
+async def test_first_alert_after_a_postgresql_restart_is_not_refused(cluster, user):
+    async with PhoneClient(cluster.api_urls[0], user.token) as phone:
+        await phone.start_alert()
+        await phone.wait_for_reply(await phone.send_event("alert.resolve"))
+    await asyncio.to_thread(cluster.postgresql.kill)
+    await asyncio.to_thread(cluster.start_services)
+
+    async with PhoneClient(cluster.api_urls[0], user.token) as phone:
+        assert (await phone.start_alert())["type"] == "event.ack"
+
+
 async def test_phone_gets_only_retryable_errors_while_postgresql_is_down(cluster, user, http_client):
     """frontend/tests/alerts/engine-database-outage.test.ts checks that these answers start the SMS."""
     url = cluster.api_urls[0]
