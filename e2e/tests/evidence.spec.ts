@@ -111,6 +111,8 @@ test("marker text in a file, title and note is not in the phone's storage, the d
   await phone.getByTestId('export-item').click();
   await phone.getByTestId('export-create').click();
   await downloadShare(phone, () => phone.getByTestId('export-share').click());
+  // A shared file stays for 10 minutes or until the next start.
+  await phone.reload();
 
   await expect.poll(async () => (await readPhoneStorage(phone)).includes(MARKER)).toBe(false);
   const serverFiles = execFileSync('find', [servers.directory, '-type', 'f', '-exec', 'cat', '{}', '+'], {

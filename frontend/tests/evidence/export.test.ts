@@ -67,6 +67,12 @@ it("merges a case's events with the exhibits, dated in SAST", async () => {
   expect(getReport()).toMatch(/DV 12\/2026.*1 January 2026, 00:30.*Earlier.*Spoke to the clerk.*Later/s);
 });
 
+it("heads a case's PDF as a chronology, once", async () => {
+  const { runExport, getReport } = await createExporter();
+  await runExport({ format: 'summary', chronology: CHRONOLOGY });
+  expect(getReport().match(/<h\d>Chronology/g)).toEqual(['<h1>Chronology']);
+});
+
 it('labels an imported file as imported, with its import time', async () => {
   const { runExport, getReport } = await createExporter();
   await runExport();

@@ -1,7 +1,8 @@
+import { signedIn } from '../../src/account/slice';
 import { contactSaved } from '../../src/contacts/slice';
 import { deleteAccount, signOut, switchAccount } from '../../src/vault/account/account-actions';
 import { getVault } from '../../src/vault/get-vault';
-import { createTestRuntime, TEST_TOKEN } from '../support/runtime';
+import { createTestRuntime, TEST_PHONE, TEST_TOKEN } from '../support/runtime';
 import { createLockedVault, TEST_PIN } from './screen-helpers';
 import { DURESS_PIN, OTHER_PIN } from './test-phone';
 
@@ -49,4 +50,15 @@ it('moves to an account with no contacts when she starts a new vault', async () 
   );
   expect(runtime.session.getToken()).toBe('new-token');
   expect(runtime.store.getState().contacts.items).toEqual([]);
+});
+
+it("shows a reopened account's own number, not the one that was just verified", async () => {
+  const { runtime, api } = await createTestRuntime({ prepare: createLockedVault });
+  api.on('GET /account', () => ({ body: { phone: TEST_PHONE, displayName: 'Thandi' } }));
+  api.on('GET /contacts', () => ({ body: [] }));
+  runtime.store.dispatch(signedIn({ phone: '+27825550100' }));
+  await switchAccount(runtime, () =>
+    getVault(runtime).account.createVault({ pin: TEST_PIN, sessionToken: 'new-token' }),
+  );
+  expect(runtime.store.getState().account.phone).toBe(TEST_PHONE);
 });

@@ -54,7 +54,9 @@ function renderChronology(
         <td>${number}</td>
       </tr>`,
   );
-  return html`<h2>${translate('pdf.chronology')}</h2>
+  // A case's PDF already has this heading as its title.
+  const heading = request.chronology ? null : html`<h2>${translate('pdf.chronology')}</h2>`;
+  return html`${heading}
     <table>
       <thead>
         <tr>
@@ -173,5 +175,6 @@ export async function renderReport(
     }
     ${isPackage && renderGuide(context, buildGuideSteps(exhibits, apiBaseUrl))}
   `;
-  return renderPdfDocument({ title: translate(`export.formats.${format}`), language: 'en', body });
+  const title = translate(chronology ? 'pdf.chronology' : `export.formats.${format}`);
+  return renderPdfDocument({ title, language: 'en', body });
 }

@@ -10,21 +10,24 @@ import { getVault } from '../get-vault';
 import { selectCanSwitchAccount } from './alert-selectors';
 import type { AccountLink, AccountProfile } from './vault-account';
 
+type Profile = AccountProfile & { phone?: string };
+
 /** A reopened vault works offline too, with the contacts that the phone already holds. */
-async function fetchProfile({ store, http }: Runtime, token: string): Promise<AccountProfile | null> {
+async function fetchProfile({ store, http }: Runtime, token: string): Promise<Profile | null> {
   const { revision, syncedRevision } = store.getState().contacts;
   if (revision !== syncedRevision) return null;
   const options = { axios: http, headers: { Authorization: `Bearer ${token}` } };
   try {
     const [account, contacts] = await Promise.all([getAccount(options), listContacts(options)]);
-    return { displayName: account.data.displayName, contacts: contacts.data };
+    const { displayName, phone } = account.data;
+    return { displayName, phone, contacts: contacts.data };
   } catch (error) {
     logError('fetchProfile', error);
     return null;
   }
 }
 
-async function getProfile(runtime: Runtime, link: AccountLink): Promise<AccountProfile | null> {
+async function getProfile(runtime: Runtime, link: AccountLink): Promise<Profile | null> {
   if (link.result === 'restored') return link.profile;
   if (link.result === 'reopened') return fetchProfile(runtime, link.sessionToken);
   const { account, onboarding } = runtime.store.getState();
@@ -45,7 +48,9 @@ export async function switchAccount(
   const link = await linkVault();
   const profile = await getProfile(runtime, link);
   await session.setToken(link.sessionToken);
-  if (phone !== undefined && link.result !== 'reopened') store.dispatch(signedIn({ phone }));
+  // A reopened account keeps its own number, whichever one was just verified.
+  const accountPhone = link.result === 'reopened' ? profile?.phone : phone;
+  if (accountPhone !== undefined) store.dispatch(signedIn({ phone: accountPhone }));
   if (profile) {
     store.dispatch(displayNameChanged(profile.displayName ?? ''));
     store.dispatch(contactsRestored(profile.contacts));
