@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { PinGate } from '../lock/PinGate';
-import { findRoute } from './routes';
+import { PIN_ROUTE_NAMES } from './routes';
 import { ScreenErrorBoundary } from './ScreenErrorBoundary';
 
 interface ScreenLayoutProps {
@@ -11,6 +11,6 @@ interface ScreenLayoutProps {
 
 /** Both navigators wrap every screen in this layout, so no path reaches a PIN route ungated. */
 export function renderScreenLayout({ route, children }: ScreenLayoutProps): ReactElement {
-  const needsPin = findRoute(route.name)?.access === 'pin';
+  const needsPin = PIN_ROUTE_NAMES.includes(route.name);
   return <ScreenErrorBoundary>{needsPin ? <PinGate>{children}</PinGate> : children}</ScreenErrorBoundary>;
 }

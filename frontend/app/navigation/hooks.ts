@@ -1,4 +1,4 @@
-import { CommonActions, useNavigation, useRoute, type RouteProp } from '@react-navigation/native';
+import { useNavigation, useRoute, type RouteProp } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 
 import type { RootParamList } from './routes';
@@ -11,10 +11,4 @@ export function useAppNavigation(): AppNavigation {
 
 export function useRouteParams<Name extends keyof RootParamList>(): RootParamList[Name] {
   return useRoute<RouteProp<RootParamList, Name>>().params as RootParamList[Name];
-}
-
-/** Opens a route by a name that `findRoute` has confirmed. */
-export function useOpenRoute(): (routeName: string) => void {
-  const navigation = useNavigation();
-  return (routeName) => navigation.dispatch(CommonActions.navigate(routeName));
 }

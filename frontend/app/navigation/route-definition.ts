@@ -3,7 +3,7 @@ import type { ComponentType } from 'react';
 /** `public` also opens before sign-in; `pin` renders inside the PIN gate. */
 type RouteAccess = 'public' | 'signed-in' | 'pin';
 
-export interface RouteDefinition {
+interface RouteDefinition {
   access: RouteAccess;
   /** Requires the screen on first use, which keeps it out of the start-up path. */
   getComponent: () => ComponentType;

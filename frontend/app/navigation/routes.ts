@@ -10,7 +10,7 @@ import { reportsRoutes, type ReportsParamList } from '../reports/routes';
 import { safetyPlanRoutes, type SafetyPlanParamList } from '../safety-plan/routes';
 import { settingsRoutes, type SettingsParamList } from '../settings/routes';
 import { vaultRoutes, type VaultParamList } from '../vault/routes';
-import type { RouteDefinition } from './route-definition';
+import type { RouteDefinitions } from './route-definition';
 
 type FeatureParamList = CasesParamList &
   ChatParamList &
@@ -30,7 +30,7 @@ export type RootParamList = FeatureParamList & {
   Onboarding: undefined;
 };
 
-export const featureRoutes: Record<string, RouteDefinition> = {
+export const featureRoutes: RouteDefinitions<FeatureParamList> = {
   ...casesRoutes,
   ...chatRoutes,
   ...checkInRoutes,
@@ -45,6 +45,6 @@ export const featureRoutes: Record<string, RouteDefinition> = {
   ...vaultRoutes,
 };
 
-export function findRoute(name: string): RouteDefinition | undefined {
-  return featureRoutes[name];
-}
+export const PIN_ROUTE_NAMES = Object.entries(featureRoutes)
+  .filter(([, { access }]) => access === 'pin')
+  .map(([name]) => name);

@@ -5,8 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../src/components/Button';
 import { ButtonRow } from '../../src/components/ButtonRow';
-import { useOpenRoute } from '../navigation/hooks';
-import { findRoute } from '../navigation/routes';
+import { useAppNavigation } from '../navigation/hooks';
 
 const PUBLIC_LINKS = [
   { routeName: 'FindHelp', icon: MapPin, testID: 'onboarding-find-help' },
@@ -16,10 +15,10 @@ const PUBLIC_LINKS = [
 /** The screens that need no account. */
 export function PublicLinks(): ReactElement {
   const { t } = useTranslation('onboarding');
-  const openRoute = useOpenRoute();
+  const navigation = useAppNavigation();
   return (
     <ButtonRow>
-      {PUBLIC_LINKS.filter(({ routeName }) => findRoute(routeName)).map(({ routeName, icon, testID }) => (
+      {PUBLIC_LINKS.map(({ routeName, icon, testID }) => (
         <Button
           key={routeName}
           testID={testID}
@@ -27,7 +26,7 @@ export function PublicLinks(): ReactElement {
           isCompact
           icon={icon}
           label={t(`links.${routeName}`)}
-          onPress={() => openRoute(routeName)}
+          onPress={() => navigation.navigate(routeName)}
         />
       ))}
     </ButtonRow>

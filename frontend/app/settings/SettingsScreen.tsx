@@ -17,6 +17,7 @@ import { LANGUAGE_NAMES } from '../../src/i18n/languages';
 import { usePreferences } from '../../src/settings/hooks';
 import { useAppSelector } from '../../src/store/hooks';
 import { useAppNavigation } from '../navigation/hooks';
+import { EarlierVaultNotice } from '../tabs/EarlierVaultNotice';
 import { LanguageSheet } from './LanguageSheet';
 import { NameSheet } from './NameSheet';
 import { AlertsSection, HidingSection, SecuritySection } from './SettingsSections';
@@ -32,6 +33,7 @@ export function SettingsScreen(): ReactElement {
 
   return (
     <Screen testID="settings-screen" title={t('title')}>
+      <EarlierVaultNotice />
       <ListCard>
         <ListRow
           testID="settings-name"

@@ -13,10 +13,10 @@ import { Screen } from '../../src/components/Screen';
 import { Text } from '../../src/components/Text';
 import { usePreferences } from '../../src/settings/hooks';
 import { CheckInCard } from '../check-in/CheckInCard';
-import { useOpenRoute } from '../navigation/hooks';
-import { findRoute } from '../navigation/routes';
+import { useAppNavigation } from '../navigation/hooks';
 import { AlertReadiness } from '../panic/AlertReadiness';
 import { PanicButton } from '../panic/PanicButton';
+import { EarlierVaultNotice } from './EarlierVaultNotice';
 import { HomeTiles } from './HomeTiles';
 import { Readiness } from './Readiness';
 import { StorageWarning } from './StorageWarning';
@@ -49,7 +49,7 @@ function Greeting(): ReactElement {
 
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation('home');
-  const openRoute = useOpenRoute();
+  const navigation = useAppNavigation();
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
   // The panic button is in view on every return to Home.
   useFocusEffect(useCallback(() => scrollRef.current?.scrollTo({ y: 0, animated: false }), []));
@@ -61,18 +61,19 @@ export function HomeScreen(): ReactElement {
       </View>
       <OfflineBanner message={t('offline')} />
       <StorageWarning />
+      <EarlierVaultNotice />
       <AlertReadiness />
       <HomeTiles />
       <CheckInCard />
       <ListCard>
-        {SUPPORT_LINKS.filter(({ routeName }) => findRoute(routeName)).map(({ routeName, icon, testID }) => (
+        {SUPPORT_LINKS.map(({ routeName, icon, testID }) => (
           <ListRow
             key={routeName}
             testID={testID}
             icon={icon}
             title={t(`links.${routeName}.title`)}
             subtitle={t(`links.${routeName}.subtitle`)}
-            onPress={() => openRoute(routeName)}
+            onPress={() => navigation.navigate(routeName)}
           />
         ))}
       </ListCard>

@@ -13,8 +13,7 @@ import { IconBadge } from '../../src/components/IconBadge';
 import { Text } from '../../src/components/Text';
 import { useScreenSize } from '../../src/components/use-screen-size';
 import { spacing } from '../../src/theme';
-import { useOpenRoute } from '../navigation/hooks';
-import { findRoute } from '../navigation/routes';
+import { useAppNavigation } from '../navigation/hooks';
 
 const TILES = [
   { routeName: 'Vault', icon: Lock, testID: 'tile-vault' },
@@ -27,15 +26,15 @@ const TILES = [
 
 export function HomeTiles(): ReactElement {
   const { t } = useTranslation('home');
-  const openRoute = useOpenRoute();
+  const navigation = useAppNavigation();
   const { hasLargeText } = useScreenSize();
   return (
     <View style={styles.grid}>
-      {TILES.filter(({ routeName }) => findRoute(routeName)).map(({ routeName, icon, testID }) => (
+      {TILES.map(({ routeName, icon, testID }) => (
         <Card
           key={routeName}
           testID={testID}
-          onPress={() => openRoute(routeName)}
+          onPress={() => navigation.navigate(routeName)}
           style={hasLargeText ? styles.wideTile : styles.tile}
         >
           <IconBadge icon={icon} />

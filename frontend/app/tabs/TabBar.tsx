@@ -12,7 +12,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   const selectedName = state.routes[state.index]?.name;
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: Math.max(insets.bottom, 6) }]}>
-      {TABS.filter(({ name }) => state.routeNames.includes(name)).map(({ name, icon: Icon, testID }) => {
+      {TABS.map(({ name, icon: Icon, testID }) => {
         const isSelected = name === selectedName;
         const color = isSelected ? 'primary' : 'textMuted';
         return (

@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
-import { findRoute } from '../navigation/routes';
+import { featureRoutes } from '../navigation/routes';
 import { renderScreenLayout } from '../navigation/ScreenLayout';
 import { HomeScreen } from './HomeScreen';
 import { TabBar } from './TabBar';
@@ -16,11 +16,13 @@ export function TabNavigator(): ReactElement {
       screenOptions={{ headerShown: false }}
       tabBar={(props) => <TabBar {...props} />}
     >
-      <Tab.Screen name="Home" component={HomeScreen} />
-      {TABS.map(({ name }) => {
-        const route = findRoute(name);
-        return route && <Tab.Screen key={name} name={name} getComponent={route.getComponent} />;
-      })}
+      {TABS.map(({ name }) => (
+        <Tab.Screen
+          key={name}
+          name={name}
+          getComponent={name === 'Home' ? () => HomeScreen : featureRoutes[name].getComponent}
+        />
+      ))}
     </Tab.Navigator>
   );
 }

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { featureRoutes } from '../../app/navigation/routes';
+import { PIN_ROUTE_NAMES } from '../../app/navigation/routes';
 import { getVault } from '../../src/vault/get-vault';
 import { renderApp } from '../support/render-app';
 import { createFakeAdapters, TEST_TOKEN } from '../support/runtime';
@@ -39,16 +39,18 @@ it('reports stored data that could not be read', async () => {
   expect(screen.getByTestId('storage-warning')).toHaveTextContent(/could not be read/);
 });
 
-it.each(Object.keys(featureRoutes).filter((name) => featureRoutes[name].access === 'pin'))(
-  'shows the lock screen for route %s while locked',
-  async (routeName) => {
-    const { navigate } = await renderApp({
-      async prepare(runtime) {
-        await getVault(runtime).account.createVault({ pin: '482913', sessionToken: TEST_TOKEN });
-        getVault(runtime).lock();
-      },
-    });
-    await navigate(routeName);
-    expect(await screen.findByTestId('lock-screen')).toBeOnTheScreen();
-  },
-);
+it.each(PIN_ROUTE_NAMES)('shows the lock screen for route %s while locked', async (routeName) => {
+  const { navigate } = await renderApp({
+    async prepare(runtime) {
+      await getVault(runtime).account.createVault({ pin: '482913', sessionToken: TEST_TOKEN });
+      getVault(runtime).lock();
+    },
+  });
+  await navigate(routeName);
+  expect(await screen.findByTestId('lock-screen')).toBeOnTheScreen();
+});
+
+it('shows the six tiles', async () => {
+  await renderApp();
+  expect(screen.getAllByTestId(/^tile-/)).toHaveLength(6);
+});

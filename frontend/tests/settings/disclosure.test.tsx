@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { Alert, DeviceEventEmitter, Vibration } from 'react-native';
 
-import { featureRoutes } from '../../app/navigation/routes';
+import { PIN_ROUTE_NAMES } from '../../app/navigation/routes';
 import { getAlertEngine } from '../../src/alerts/service';
 import { writeFailed } from '../../src/store/storage-status-slice';
 import { getVault } from '../../src/vault/get-vault';
@@ -19,19 +19,16 @@ describe('while locked', () => {
       },
     });
   }
-  const pinRouteNames = Object.entries(featureRoutes)
-    .filter(([, { access }]) => access === 'pin')
-    .map(([name]) => name);
 
   it('requires the PIN for the vault, cases, reports and Settings', () => {
-    expect(pinRouteNames).toEqual(
+    expect(PIN_ROUTE_NAMES).toEqual(
       expect.arrayContaining(['Vault', 'Cases', 'Reports', 'SafetyPlan', 'Settings', 'Contacts']),
     );
   });
 
   it('reaches the lock at every route that needs the PIN', async () => {
     const { navigate, goBack } = await renderLockedApp();
-    for (const name of pinRouteNames) {
+    for (const name of PIN_ROUTE_NAMES) {
       await navigate(name);
       expect([name, screen.queryAllByTestId('lock-screen').length]).toEqual([name, 1]);
       await goBack();
