@@ -19,11 +19,14 @@ function readAppConfig(): AppConfig {
   if (typeof apiBaseUrl !== 'string')
     throw new Error('extra.apiBaseUrl is missing: build with EXPO_PUBLIC_API_URL set');
   const operatorContact: unknown = Constants.expoConfig?.extra?.operatorContact;
+  const hasOperatorContact = typeof operatorContact === 'string' && operatorContact.trim() !== '';
+  if (!hasOperatorContact && !__DEV__)
+    throw new Error('extra.operatorContact is missing: build a release with OPERATOR_CONTACT set');
   return {
     apiBaseUrl,
     isReleaseBuild: !__DEV__,
     appVersion: Constants.expoConfig?.version ?? '',
-    operatorContact: typeof operatorContact === 'string' ? operatorContact : undefined,
+    operatorContact: hasOperatorContact ? operatorContact : undefined,
   };
 }
 
