@@ -33,7 +33,7 @@ export function GuideScreen(): ReactElement {
   const language = useAppSelector((state) => state.account.language);
   const guide = getGuide(useRouteParams<'Guide'>().guideId, language);
   const isAfterRape = guide.id === 'after-rape';
-  const isCallUrgent = guide.id === 'suicidal-thoughts' || guide.id === 'strangulation';
+  const isCallUrgent = isAfterRape || guide.id === 'suicidal-thoughts' || guide.id === 'strangulation';
   const helplines = (
     <Section title={t('sections.call')}>
       <HelplineList helplines={guide.helplineIds.map(getHelpline)} />

@@ -7,7 +7,8 @@ import zu from '../../../content/guides/zu.json';
 import type { ServiceFilter } from '../find-help/services';
 import type { Language } from '../i18n/languages';
 
-export const GUIDE_TOPICS = ['safety', 'health', 'law', 'support'] as const;
+/** Health comes first, because care after rape has a deadline. */
+export const GUIDE_TOPICS = ['health', 'safety', 'law', 'support'] as const;
 
 export type GuideId = keyof typeof index;
 export type GuideTopic = (typeof GUIDE_TOPICS)[number];
