@@ -106,9 +106,9 @@ async def test_an_alert_continues_through_a_rolling_restart(deployment, proxy_cl
             await deployment.stop_process(port)
             await deployment.start_api(port)
 
-    async with PhoneClient(deployment.url, user.token) as phone:
+    async with PhoneClient(deployment.url, user.token) as phone, asyncio.TaskGroup() as tasks:
         await phone.start_alert()
-        restart = asyncio.create_task(restart_each_process())
+        restart = tasks.create_task(restart_each_process())
         while not restart.done():
             ping_count += 1
             try:
@@ -118,7 +118,6 @@ async def test_an_alert_continues_through_a_rolling_restart(deployment, proxy_cl
                 await reconnect_phone(phone)
             assert (await proxy_client.get("/alerts", headers=user.headers)).status_code == 200
             await asyncio.sleep(0.5)
-        await restart
         await wait_until(lambda: not phone.unacknowledged)
 
     async with ConsoleClient(deployment.url, dispatcher.headers | {"Origin": deployment.url}) as console:
