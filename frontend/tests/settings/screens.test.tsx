@@ -5,6 +5,7 @@ import type { Runtime } from '../../src/runtime/runtime';
 import { updatePreferences } from '../../src/settings/preferences';
 import { saveEmergencyProfile } from '../../src/settings/records';
 import { getVault } from '../../src/vault/get-vault';
+import { saveReport } from '../reports/support';
 import { renderApp } from '../support/render-app';
 import {
   createOpenVault,
@@ -106,6 +107,21 @@ it('warns at sign-out about items that are not backed up', async () => {
   await renderSettings((runtime) => saveEntry(runtime, 'What happened'));
   await pressControl('settings-sign-out');
   expect(screen.getByTestId('sign-out-unsynced')).toHaveTextContent(/1 item is not backed up/);
+});
+
+it('warns at sign-out about a report that is waiting to be sent', async () => {
+  const { runtime, adapters } = await renderSettings();
+  await act(() => adapters.platform.network.setOnline(false));
+  await act(() => saveReport(runtime, { status: 'queued' }));
+  await pressControl('settings-sign-out');
+  expect(await screen.findByTestId('sign-out-unsent-report')).toHaveTextContent(/not been sent yet/);
+});
+
+it('does not warn at sign-out about a draft report', async () => {
+  const { vault } = await renderSettings((runtime) => saveReport(runtime, { status: 'draft' }));
+  await act(() => vault.records.waitUntilReady());
+  await pressControl('settings-sign-out');
+  expect(screen.queryByTestId('sign-out-unsent-report')).toBeNull();
 });
 
 it('counts a wrong PIN in the calculator practice toward the lockout, and raises no alert', async () => {
