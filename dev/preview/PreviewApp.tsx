@@ -11,6 +11,7 @@ import { createPreviewLauncherAdapters } from '../adapters/launcher';
 import { createPreviewPlatformAdapters } from '../adapters/platform';
 import { createPreviewRemindersAdapters } from '../adapters/reminders';
 import { createPreviewVaultAdapters } from '../adapters/vault';
+import { runWriteBatch } from '../adapters/vault/file-table';
 import { emulateFontScale } from './font-scale';
 import { seedVault } from './sample-data';
 
@@ -32,7 +33,8 @@ export function createPreviewApp(): ComponentType {
     reminders: createPreviewRemindersAdapters(),
     launcher: createPreviewLauncherAdapters(),
   };
-  window.seedNaweVault = async (itemCount) => seedVault(getVault(await loadRuntime(adapters)), itemCount);
+  window.seedNaweVault = (itemCount) =>
+    runWriteBatch(async () => seedVault(getVault(await loadRuntime(adapters)), itemCount));
   return function PreviewApp(): ReactElement {
     return <App adapters={adapters} />;
   };

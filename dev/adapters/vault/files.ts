@@ -1,25 +1,17 @@
-import { createStore, del, delMany, get, promisifyRequest, set } from 'idb-keyval';
-
 import type { FilesAdapter } from '../../../frontend/src/adapters/vault';
-
-const store = createStore('nawe-preview-files', 'files');
+import { deleteFiles, getFile, listDescendants, setFile } from './file-table';
 
 export const PREVIEW_CACHE_DIRECTORY = 'file:///cache';
 
 /** Returns a stored file, so that a stand-in can show or download it. */
 export async function readPreviewFile(uri: string): Promise<Blob> {
-  const blob = await get<Blob>(uri, store);
+  const blob = await getFile(uri);
   if (!blob) throw new Error(`uri=${uri} does not exist`);
   return blob;
 }
 
 export function writePreviewFile(uri: string, blob: Blob): Promise<void> {
-  return set(uri, new File([blob], 'file', { type: blob.type }), store);
-}
-
-function listDescendants(uri: string): Promise<string[]> {
-  const range = IDBKeyRange.bound(`${uri}/`, `${uri}/\uffff`);
-  return store('readonly', (files) => promisifyRequest(files.getAllKeys(range))) as Promise<string[]>;
+  return setFile(uri, new File([blob], 'file', { type: blob.type }));
 }
 
 /** Keeps one Blob per URI in IndexedDB. A writer's bytes are stored when it closes. */
@@ -31,8 +23,8 @@ export function createPreviewFiles(): FilesAdapter {
       const { quota = Infinity, usage = 0 } = await navigator.storage.estimate();
       return quota - usage;
     },
-    getSize: async (uri) => (await get<Blob>(uri, store))?.size ?? null,
-    getModificationTimeMs: async (uri) => (await get<File>(uri, store))?.lastModified ?? null,
+    getSize: async (uri) => (await getFile(uri))?.size ?? null,
+    getModificationTimeMs: async (uri) => (await getFile(uri))?.lastModified ?? null,
     async listDirectory(uri) {
       const descendants = await listDescendants(uri);
       return [...new Set(descendants.map((key) => key.slice(uri.length + 1).replace(/\/.*/, '')))];
@@ -47,7 +39,7 @@ export function createPreviewFiles(): FilesAdapter {
       };
     },
     async openWriter(uri, options) {
-      const existing = options?.append ? await get<Blob>(uri, store) : undefined;
+      const existing = options?.append ? await getFile(uri) : undefined;
       const parts: BlobPart[] = existing ? [existing] : [];
       return {
         write(bytes) {
@@ -59,9 +51,9 @@ export function createPreviewFiles(): FilesAdapter {
     },
     async move(sourceUri, destinationUri) {
       await writePreviewFile(destinationUri, await readPreviewFile(sourceUri));
-      await del(sourceUri, store);
+      await deleteFiles([sourceUri]);
     },
-    remove: async (uri) => delMany([uri, ...(await listDescendants(uri))], store),
+    remove: async (uri) => deleteFiles([uri, ...(await listDescendants(uri))]),
     createFormDataFile: readPreviewFile,
   };
 }
