@@ -42,12 +42,12 @@ class _TaskRunner:
         self._loop = asyncio.new_event_loop()
         threading.Thread(target=self._loop.run_forever, name="task-loop", daemon=True).start()
         self._resources = AsyncExitStack()
-        self._runtime: Runtime = self._run(
+        self._runtime: Runtime = self._run_coroutine(
             self._resources.enter_async_context(open_runtime(settings, providers))
         )
 
     def run_task(self, definition: TaskDefinition, *arguments: str) -> None:
-        self._run(self._await_task(definition, arguments))
+        self._run_coroutine(self._await_task(definition, arguments))
 
     async def _await_task(self, definition: TaskDefinition, arguments: Sequence[str]) -> None:
         try:
@@ -56,7 +56,7 @@ class _TaskRunner:
             # Celery would log the error's message, which may quote personal data.
             logger.exception("task_failed", task=definition.name)
 
-    def _run(self, coroutine: Coroutine[object, object, ResultT]) -> ResultT:
+    def _run_coroutine(self, coroutine: Coroutine[object, object, ResultT]) -> ResultT:
         return asyncio.run_coroutine_threadsafe(coroutine, self._loop).result()
 
 

@@ -38,7 +38,7 @@ class Batcher(Generic[ItemT, ResultT]):
         self._process_batch = process_batch
         self._queue: asyncio.Queue[tuple[ItemT, asyncio.Future[ResultT | ApiError]]] = asyncio.Queue()
 
-    async def submit(self, item: ItemT) -> ResultT:
+    async def submit_item(self, item: ItemT) -> ResultT:
         if self._queue.qsize() >= MAX_QUEUE_SIZE:
             raise create_unavailable_error()
         future: asyncio.Future[ResultT | ApiError] = asyncio.get_running_loop().create_future()

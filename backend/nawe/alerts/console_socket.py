@@ -122,7 +122,7 @@ class ConsoleSession:
         sent_state: tuple[AlertSnapshot, int | None] | None = None
         with self._hub.open_subscription() as subscription:
             subscription.wants_audio = True
-            snapshot: AlertSnapshot | None = await self._hub.subscribe(subscription, alert_id)
+            snapshot: AlertSnapshot | None = await self._hub.subscribe_to_alert(subscription, alert_id)
             while snapshot is not None:
                 async with self._runtime.sessions() as db:
                     chunks = await load_audio_chunks(db, alert_id, sent_sequences)

@@ -29,14 +29,14 @@ class DispatchService:
     dispatcher_id: UUID
 
     async def list_queue(self) -> list[AlertSummary]:
-        self._audit("queue")
+        self._record_audit_entry("queue")
         snapshots = await load_snapshots(self.db, await list_queued_alert_ids(self.db), cache={})
         return sorted(
             map(build_summary, snapshots.values()), key=lambda alert: (alert.urgency, alert.started_at)
         )
 
     async def list_history(self, before: UUID | None, limit: int) -> AlertHistoryPage:
-        self._audit("history")
+        self._record_audit_entry("history")
         query = (
             select(Alert.id)
             .where(Alert.cleared_at.is_not(None))
@@ -54,7 +54,7 @@ class DispatchService:
         )
 
     async def view_alert(self, alert_id: UUID, action: str = "view") -> AlertDetail:
-        self._audit(action, alert_id)
+        self._record_audit_entry(action, alert_id)
         return await load_detail(self.db, await load_snapshot(self.db, alert_id))
 
     async def change_alert(
@@ -72,7 +72,7 @@ class DispatchService:
         record_event(self.runtime, self.db, alert, TimelineKind.NOTE, staff_id=self.dispatcher_id, note=note)
         return await self.view_alert(alert_id, action=TimelineKind.NOTE)
 
-    def _audit(self, action: str, alert_id: UUID | None = None) -> None:
+    def _record_audit_entry(self, action: str, alert_id: UUID | None = None) -> None:
         record_audit_entry(
             self.db, staff_id=self.dispatcher_id, action=f"alert.{action}", subject_id=alert_id
         )

@@ -37,7 +37,7 @@ async def escalate_unattended_alerts(runtime: Runtime) -> None:
         due_alerts = await _lock_alerts(db, Alert.escalation_due_at <= now)
         for alert in due_alerts:
             await apply_transition(
-                runtime, db, alert, partial(lifecycle.escalate, now=now), TimelineKind.ESCALATED
+                runtime, db, alert, partial(lifecycle.escalate_alert, now=now), TimelineKind.ESCALATED
             )
         if due_alerts:
             await _notify_supervisors(runtime, db)

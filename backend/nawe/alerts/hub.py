@@ -35,9 +35,9 @@ class Subscription:
 
     def add_change(self, alert_id: UUID, snapshot: AlertSnapshot | None) -> None:
         self._changes[alert_id] = snapshot
-        self.wake()
+        self.notify_subscriber()
 
-    def wake(self) -> None:
+    def notify_subscriber(self) -> None:
         self._is_awake.set()
 
     async def wait_for_changes(
@@ -90,20 +90,20 @@ class AlertHub:
                 if not self._subscriptions[alert_id]:
                     del self._subscriptions[alert_id]
 
-    async def subscribe(self, subscription: Subscription, alert_id: UUID) -> AlertSnapshot:
+    async def subscribe_to_alert(self, subscription: Subscription, alert_id: UUID) -> AlertSnapshot:
         """Return the current snapshot. `subscription` then receives every later one."""
         subscription.alert_ids.add(alert_id)
         self._subscriptions[alert_id].add(subscription)
         return await self.read_alert(alert_id)
 
     async def read_alert(self, alert_id: UUID) -> AlertSnapshot:
-        snapshots = await self._reads.submit([alert_id])
+        snapshots = await self._reads.submit_item([alert_id])
         if alert_id not in snapshots:
             raise create_not_found_error()
         return snapshots[alert_id]
 
     async def read_queue(self) -> list[AlertSnapshot]:
-        snapshots = await self._reads.submit(await self._queue_reads.submit(None))
+        snapshots = await self._reads.submit_item(await self._queue_reads.submit_item(None))
         return [snapshot for snapshot in snapshots.values() if snapshot.alert.lifecycle.is_queued]
 
     def announce_media(self, ping_alert_ids: set[UUID], audio_alert_ids: set[UUID]) -> None:
@@ -113,9 +113,9 @@ class AlertHub:
         self._outgoing.audio_alert_ids |= audio_alert_ids
         self._has_outgoing.set()
 
-    async def poll(self) -> None:
+    async def poll_database(self) -> None:
         """Read everything that a socket shows, which covers every lost notification."""
-        queued_ids = await self._queue_reads.submit(None) if self._queue_subscriptions else []
+        queued_ids = await self._queue_reads.submit_item(None) if self._queue_subscriptions else []
         self._cache = {
             alert_id: snapshot
             for alert_id, snapshot in self._cache.items()
@@ -141,7 +141,7 @@ class AlertHub:
         for alert_id in audio_alert_ids:
             for subscription in self._subscriptions.get(alert_id, ()):
                 if subscription.wants_audio:
-                    subscription.wake()
+                    subscription.notify_subscriber()
 
     async def _refresh_outdated_alerts(self) -> None:
         while True:
@@ -150,7 +150,7 @@ class AlertHub:
             alert_ids, self._outdated_ids = self._outdated_ids, set()
             # The batcher has logged the failure, and the next poll reads these alerts again.
             with suppress(ApiError):
-                await self._reads.submit(alert_ids)
+                await self._reads.submit_item(alert_ids)
             await asyncio.sleep(COALESCING_INTERVAL_SECONDS)
 
     async def _publish_outgoing(self) -> None:

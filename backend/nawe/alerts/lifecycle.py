@@ -126,7 +126,7 @@ def take_over(current: Lifecycle, *, dispatcher_id: UUID, now: datetime) -> Life
     )
 
 
-def acknowledge(current: Lifecycle, *, dispatcher_id: UUID, now: datetime) -> Lifecycle:
+def acknowledge_alert(current: Lifecycle, *, dispatcher_id: UUID, now: datetime) -> Lifecycle:
     if current.dispatcher_id not in (None, dispatcher_id):
         raise TransitionError(
             "alert_owned_by_other", f"dispatcher_id={current.dispatcher_id} owns this alert"
@@ -142,7 +142,7 @@ def record_response(
     eta: timedelta | None,
     now: datetime,
 ) -> Lifecycle:
-    owned = acknowledge(current, dispatcher_id=dispatcher_id, now=now)
+    owned = acknowledge_alert(current, dispatcher_id=dispatcher_id, now=now)
     if owned.response is response is ResponseStage.ARRIVED:
         return owned
     if owned.response is ResponseStage.ARRIVED or response is ResponseStage.NONE:
@@ -163,7 +163,7 @@ def resolve_by_dispatcher(
 ) -> Lifecycle:
     if current.outcome is outcome and current.dispatcher_id == dispatcher_id:
         return current
-    owned = acknowledge(current, dispatcher_id=dispatcher_id, now=now)
+    owned = acknowledge_alert(current, dispatcher_id=dispatcher_id, now=now)
     return replace(
         owned,
         state=AlertState.RESOLVED,
@@ -180,7 +180,7 @@ def clear_from_queue(current: Lifecycle, *, now: datetime) -> Lifecycle:
     return replace(current, cleared_at=current.cleared_at or now)
 
 
-def escalate(current: Lifecycle, *, now: datetime) -> Lifecycle:
+def escalate_alert(current: Lifecycle, *, now: datetime) -> Lifecycle:
     """Raise or repeat the alarm. The caller decides that the alert is due."""
     if current.escalation_due_at is None:
         return current

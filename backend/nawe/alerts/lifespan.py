@@ -28,7 +28,7 @@ async def lifespan(app: FastAPI, runtime: Runtime) -> AsyncIterator[None]:
     pipeline_task = asyncio.create_task(pipeline.run())
     try:
         async with (
-            run_periodically(pipeline.hub.poll, POLL_INTERVAL_SECONDS),
+            run_periodically(pipeline.hub.poll_database, POLL_INTERVAL_SECONDS),
             run_periodically(partial(escalate_unattended_alerts, runtime), POLL_INTERVAL_SECONDS),
             run_periodically(partial(expire_check_ins, runtime), POLL_INTERVAL_SECONDS),
         ):

@@ -52,13 +52,13 @@ async def receive_notifications(runtime: Runtime, handle: Callable[[Notification
     """Listen until cancelled, and subscribe again whenever Redis stops or freezes."""
     while True:
         try:
-            await _listen(runtime, handle)
+            await _receive_notifications(runtime, handle)
         except (RedisError, OSError, ValidationError) as error:
             logger.warning("alert_subscription_lost", error_type=type(error).__name__)
         await asyncio.sleep(RESUBSCRIBE_DELAY_SECONDS)
 
 
-async def _listen(runtime: Runtime, handle: Callable[[Notification], None]) -> None:
+async def _receive_notifications(runtime: Runtime, handle: Callable[[Notification], None]) -> None:
     redis = Redis.from_url(runtime.settings.redis_url)
     async with redis, redis.pubsub() as subscription:
         async with asyncio.timeout(PING_INTERVAL_SECONDS):

@@ -26,7 +26,7 @@ router = APIRouter(prefix="/alerts", tags=["alerts"])
 @router.websocket("/socket")
 async def serve_phone_socket(websocket: WebSocket, pipeline: CurrentPipeline) -> None:
     socket = FrameSocket(websocket)
-    await socket.serve(serve_phone(socket, pipeline))
+    await socket.serve_session(serve_phone(socket, pipeline))
 
 
 @router.post("")

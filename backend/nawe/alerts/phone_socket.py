@@ -121,7 +121,9 @@ class _PhoneSession:
                 item = MediaItem(self._phone, frame.alert_id, frame)
                 await self._queue_media(item, _build_acknowledgement(message))
             case _:
-                await self._acknowledge(self._apply_control_event(frame), _build_acknowledgement(message))
+                await self._send_acknowledgement(
+                    self._apply_control_event(frame), _build_acknowledgement(message)
+                )
 
     async def _apply_control_event(
         self, frame: AlertStartFrame | AlertCancelFrame | AlertResolveFrame
@@ -143,10 +145,10 @@ class _PhoneSession:
         await asyncio.sleep(0)
 
     async def _commit_media(self, item: MediaItem, acknowledgement: EventAckFrame) -> None:
-        await self._acknowledge(self._pipeline.add_media(item), acknowledgement)
+        await self._send_acknowledgement(self._pipeline.add_media(item), acknowledgement)
         self._uncommitted_frames.release()
 
-    async def _acknowledge(self, operation: Awaitable[None], acknowledgement: EventAckFrame) -> None:
+    async def _send_acknowledgement(self, operation: Awaitable[None], acknowledgement: EventAckFrame) -> None:
         """Answer with `acknowledgement` if `operation` succeeds and with `error` if it is refused."""
         try:
             await operation
@@ -161,7 +163,7 @@ class _PhoneSession:
     async def _send_current_state(self, alert_id: UUID) -> None:
         # The reply below carries the state, so `_send_changes` must not send it as well.
         self._sent_versions.pop(alert_id, None)
-        snapshot = await self._pipeline.hub.subscribe(self._subscription, alert_id)
+        snapshot = await self._pipeline.hub.subscribe_to_alert(self._subscription, alert_id)
         for contact in snapshot.contacts:
             self._sent_statuses[alert_id, contact.id] = contact.status
         await self._send_state(snapshot)

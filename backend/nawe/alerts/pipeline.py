@@ -42,10 +42,10 @@ class AlertPipeline:
             tasks.create_task(self._media.run())
 
     async def start_alert(self, phone: PhoneIdentity, request: StartAlertRequest) -> None:
-        await self._starts.submit(AlertStart(phone.session_id, request, get_current_time()))
+        await self._starts.submit_item(AlertStart(phone.session_id, request, get_current_time()))
 
     async def add_media(self, item: MediaItem) -> None:
-        await self._media.submit(item)
+        await self._media.submit_item(item)
 
     async def _commit_media(self, items: Sequence[MediaItem]) -> list[ApiError | None]:
         async with self._autocommit_sessions() as db:

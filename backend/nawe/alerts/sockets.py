@@ -47,7 +47,7 @@ class FrameSocket:
     def __init__(self, websocket: WebSocket) -> None:
         self.websocket = websocket
 
-    async def serve(self, session: Coroutine[None, None, None]) -> None:
+    async def serve_session(self, session: Coroutine[None, None, None]) -> None:
         """Accept the socket and run `session`. A refusal or outage that escapes it closes the socket."""
         await self.websocket.accept()
         refusal: ApiError | None = None

@@ -51,9 +51,9 @@ async def start_alerts(
 ) -> list[ApiError | None]:
     """Create each alert, or merge into the one with its id. Return an error per refused start."""
     batch = _StartBatch(runtime, db)
-    await batch.load(starts)
+    await batch.load_rows(starts)
     results = [await batch.add_start(start) for start in starts]
-    await batch.save()
+    await batch.save_rows()
     return results
 
 
@@ -72,7 +72,7 @@ class _StartBatch:
         self._recipients: dict[Alert, list[AlertRecipient]] = {}
         self._ping_rows: list[Row] = []
 
-    async def load(self, starts: Sequence[AlertStart]) -> None:
+    async def load_rows(self, starts: Sequence[AlertStart]) -> None:
         rows = await self._db.execute(
             select(User, UserSession, AlertPreference.is_location_secret)
             .join_from(User, UserSession)
@@ -118,11 +118,11 @@ class _StartBatch:
         if not phone.can_access(alert.user_id, alert.session_id):
             return ApiError(HTTPStatus.CONFLICT, "alert_id_conflict", f"alertId={alert.id} is in use")
         if alert in self._new_alerts or alert in self._recipients:
-            await self.save()
+            await self.save_rows()
         await self._merge_start(start, caller, alert)
         return None
 
-    async def save(self) -> None:
+    async def save_rows(self) -> None:
         self._db.add_all(self._new_alerts)
         await self._db.flush()
         self._db.add_all(self._events)

@@ -35,7 +35,7 @@ async def get_tracked_alert(
 @router.websocket("/socket")
 async def serve_tracking_socket(websocket: WebSocket, pipeline: CurrentPipeline) -> None:
     socket = FrameSocket(websocket)
-    await socket.serve(_serve_tracking_page(socket, pipeline))
+    await socket.serve_session(_serve_tracking_page(socket, pipeline))
 
 
 async def _serve_tracking_page(socket: FrameSocket, pipeline: AlertPipeline) -> None:
@@ -61,7 +61,7 @@ async def _send_updates(
     last_reading = unsent_trail[-1] if unsent_trail else None
     sent_alert = None
     with pipeline.hub.open_subscription() as subscription:
-        snapshot = await pipeline.hub.subscribe(subscription, alert_id)
+        snapshot = await pipeline.hub.subscribe_to_alert(subscription, alert_id)
         while True:
             if snapshot.reading is not None and snapshot.reading != last_reading:
                 last_reading = snapshot.reading

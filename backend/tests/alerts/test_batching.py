@@ -6,7 +6,7 @@ from nawe.alerts.batching import Batcher
 async def submit_together(process_batch, items):
     batcher = Batcher(process_batch)
     runner = asyncio.create_task(batcher.run())
-    results = await asyncio.gather(*map(batcher.submit, items), return_exceptions=True)
+    results = await asyncio.gather(*map(batcher.submit_item, items), return_exceptions=True)
     runner.cancel()
     return results
 

@@ -22,7 +22,7 @@ NOW = datetime(2027, 1, 1, tzinfo=UTC)
 FIRST_DISPATCHER_ID = UUID(int=1)
 SECOND_DISPATCHER_ID = UUID(int=2)
 ACTIVE = lifecycle.create_lifecycle(AlertSource.BUTTON, is_duress=False, now=NOW)
-ACKNOWLEDGED = lifecycle.acknowledge(ACTIVE, dispatcher_id=FIRST_DISPATCHER_ID, now=NOW)
+ACKNOWLEDGED = lifecycle.acknowledge_alert(ACTIVE, dispatcher_id=FIRST_DISPATCHER_ID, now=NOW)
 
 dispatcher_ids = st.sampled_from([FIRST_DISPATCHER_ID, SECOND_DISPATCHER_ID])
 
@@ -34,7 +34,7 @@ def bind_arguments(function, **strategies):
 transitions = st.one_of(
     bind_arguments(lifecycle.cancel_by_phone, elapsed_ms=st.integers(0, 20_000)),
     bind_arguments(lifecycle.end_by_phone, state=st.just(AlertState.RESOLVED)),
-    bind_arguments(lifecycle.acknowledge, dispatcher_id=dispatcher_ids),
+    bind_arguments(lifecycle.acknowledge_alert, dispatcher_id=dispatcher_ids),
     bind_arguments(lifecycle.take_over, dispatcher_id=dispatcher_ids),
     bind_arguments(
         lifecycle.record_response,
@@ -49,7 +49,7 @@ transitions = st.one_of(
     ),
     st.just(lambda current, now: lifecycle.mark_duress(current)),
     st.just(lifecycle.clear_from_queue),
-    st.just(lifecycle.escalate),
+    st.just(lifecycle.escalate_alert),
     st.just(lifecycle.mark_dispatcher_disconnected),
 )
 
@@ -114,13 +114,13 @@ def test_cancel_after_the_window_is_refused():
 
 
 def test_unacknowledged_alert_escalates_after_30_seconds_and_then_every_minute():
-    escalated = lifecycle.escalate(ACTIVE, now=ACTIVE.escalation_due_at)
+    escalated = lifecycle.escalate_alert(ACTIVE, now=ACTIVE.escalation_due_at)
     assert ACTIVE.escalation_due_at == NOW + timedelta(seconds=30)
     assert escalated.escalation_due_at == NOW + timedelta(seconds=90)
 
 
 def test_alarm_returns_2_minutes_after_acknowledgement_without_a_responder():
-    escalated = lifecycle.escalate(ACKNOWLEDGED, now=ACKNOWLEDGED.escalation_due_at)
+    escalated = lifecycle.escalate_alert(ACKNOWLEDGED, now=ACKNOWLEDGED.escalation_due_at)
     assert ACKNOWLEDGED.escalation_due_at == NOW + timedelta(minutes=2)
     assert escalated.alarm is AlarmReason.NO_RESPONDER_SENT
 

@@ -12,12 +12,12 @@ setInterval(() => {
   listeners.forEach((listener) => listener());
 }, TICK_INTERVAL_MS);
 
-function subscribe(listener: () => void): () => void {
+function subscribeToTicks(listener: () => void): () => void {
   listeners.add(listener);
   return () => listeners.delete(listener);
 }
 
 /** The server's time, from one timer that every clock on the page shares. */
 export function useServerNowMs(): number {
-  return useSyncExternalStore(subscribe, () => tickTimeMs);
+  return useSyncExternalStore(subscribeToTicks, () => tickTimeMs);
 }

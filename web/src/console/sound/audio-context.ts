@@ -12,13 +12,13 @@ export function enableSound(): void {
 document.addEventListener('click', enableSound);
 document.addEventListener('keydown', enableSound);
 
-function subscribe(listener: () => void): () => void {
+function subscribeToChanges(listener: () => void): () => void {
   audioContext.addEventListener('statechange', listener);
   return () => audioContext.removeEventListener('statechange', listener);
 }
 
 export function useIsSoundEnabled(): boolean {
-  return useSyncExternalStore(subscribe, () => audioContext.state === 'running');
+  return useSyncExternalStore(subscribeToChanges, () => audioContext.state === 'running');
 }
 
 export function createAudioSource(samples: Float32Array, sampleRateHz: number): AudioBufferSourceNode {
