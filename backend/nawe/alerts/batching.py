@@ -29,7 +29,7 @@ def create_unavailable_error() -> ApiError:
 class Batcher(Generic[ItemT, ResultT]):
     """Runs `process_batch` for one batch at a time. Items must be idempotent.
 
-    `process_batch` returns one value per item, in order. `submit` raises a value that is an ApiError.
+    `process_batch` returns one value per item, in order. `submit_item` raises an ApiError value.
     """
 
     def __init__(
