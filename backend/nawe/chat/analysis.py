@@ -4,8 +4,9 @@ from collections.abc import Sequence
 from dataclasses import dataclass, replace
 
 from nawe.chat.content import load_guide_texts
-from nawe.chat.crisis import CrisisKind, classify_crisis, match_crisis_rules
+from nawe.chat.crisis import match_crisis_rules
 from nawe.chat.message import Message
+from nawe.chat.prediction import CrisisKind, predict_labels
 from nawe.chat.ranking import SELF_HARM_GUIDE_ID, RankedGuide, rank_guides
 from nawe.languages import Language
 from nawe.providers.assistant import Intent
@@ -13,10 +14,13 @@ from nawe.providers.assistant import Intent
 DANGER_GUIDE_ID = "safety-planning"
 DISTRESS_GUIDE_ID = "coping-with-trauma"
 HIGH_RISK_GUIDE_IDS = frozenset({DANGER_GUIDE_ID, DISTRESS_GUIDE_ID, "what-is-abuse"})
+URGENT_GUIDE_IDS = frozenset({"strangulation", "after-rape", "child-abuse"})
 
-CRISIS_THRESHOLD = 0.5
-HIGH_RISK_CRISIS_THRESHOLD = 0.3
-UNEXPLAINED_CRISIS_THRESHOLD = 0.2
+CERTAIN_CRISIS_THRESHOLD = 0.7
+LIKELY_CRISIS_THRESHOLD = 0.4
+CRISIS_THRESHOLD = 0.25
+HIGH_RISK_CRISIS_THRESHOLD = 0.15
+UNEXPLAINED_CRISIS_THRESHOLD = 0.09
 
 MAX_GUIDE_COUNT = 3
 MIN_SECONDARY_SCORE = 8
@@ -33,7 +37,9 @@ MAX_PLEA_WORD_COUNT = 2
 # Each names a detail that a follow-up can ask for and that a guide's passage can contain.
 DETAIL_CONCEPTS = frozenset({"cost", "documents", "deadline", "location"})
 SETBACK_CONCEPTS = frozenset({"setback", "refusal"})
-FOLLOW_UP_CONCEPTS = DETAIL_CONCEPTS | SETBACK_CONCEPTS | {"question", "elaboration"}
+FOLLOW_UP_CONCEPTS = (
+    DETAIL_CONCEPTS | SETBACK_CONCEPTS | {"question", "elaboration", "third_party", "receive"}
+)
 
 
 @dataclass(frozen=True)
@@ -53,6 +59,10 @@ def _select_guide_ids(ranking: Sequence[RankedGuide]) -> tuple[str, ...]:
 
 def _get_top_score(ranking: Sequence[RankedGuide]) -> float:
     return ranking[0].score if ranking else 0
+
+
+def _get_top_lexical_score(ranking: Sequence[RankedGuide]) -> float:
+    return ranking[0].lexical_score if ranking else 0
 
 
 def _find_topic(earlier_texts: Sequence[str], language: Language) -> tuple[str, frozenset[str]] | None:
@@ -96,7 +106,7 @@ def _classify_intent(concepts: frozenset[str], guide_ids: Sequence[str]) -> Inte
 
 def _analyze_topic(message: Message, earlier_texts: Sequence[str], language: Language) -> Analysis:
     ranking = rank_guides(message, language)
-    own_score = _get_top_score(ranking)
+    own_score = _get_top_lexical_score(ranking)
     is_short = len(message.words) <= MAX_COURTESY_WORD_COUNT
     has_no_topic = not ranking or (is_short and own_score < NEW_TOPIC_SCORE)
     # "I am not okay" contains an acknowledgement but is not one.
@@ -109,7 +119,7 @@ def _analyze_topic(message: Message, earlier_texts: Sequence[str], language: Lan
     if needs_context and (topic := _find_topic(earlier_texts, language)):
         topic_guide_id, context_concepts = topic
         ranking = rank_guides(message, language, context_concepts)
-        is_same_topic = _get_top_score(ranking) < NEW_TOPIC_SCORE or ranking[0].id == topic_guide_id
+        is_same_topic = _get_top_lexical_score(ranking) < NEW_TOPIC_SCORE or ranking[0].id == topic_guide_id
         follow_up = _analyze_follow_up(message, topic_guide_id, language)
         if follow_up and (names_no_subject or is_same_topic):
             return follow_up
@@ -121,14 +131,15 @@ def _analyze_topic(message: Message, earlier_texts: Sequence[str], language: Lan
     )
 
 
-def _analyze_crisis(kind: CrisisKind, analysis: Analysis, language: Language) -> Analysis:
+def _analyze_crisis(kind: CrisisKind, message: Message, analysis: Analysis, language: Language) -> Analysis:
     if kind is CrisisKind.SELF_HARM:
         guide_ids = tuple(dict.fromkeys((SELF_HARM_GUIDE_ID, *analysis.guide_ids)))
         return Analysis(Intent.QUESTION, guide_ids[:MAX_GUIDE_COUNT], is_crisis=True)
     guide_ids = analysis.guide_ids or (DANGER_GUIDE_ID,)
-    # Advice on planning ahead is linked but not quoted to someone who is in danger now.
-    guide = load_guide_texts(language)[guide_ids[0]]
-    passages = () if guide_ids[0] == DANGER_GUIDE_ID else (guide.summary,)
+    # Advice that can wait is linked but not quoted to someone who is in danger now, unless they asked.
+    is_requested = "question" in message.concepts and guide_ids[0] not in HIGH_RISK_GUIDE_IDS
+    is_quoted = is_requested or guide_ids[0] in URGENT_GUIDE_IDS
+    passages = (load_guide_texts(language)[guide_ids[0]].summary,) if is_quoted else ()
     return Analysis(Intent.DANGER, guide_ids, passages, is_crisis=True)
 
 
@@ -142,33 +153,50 @@ def _detect_crisis(message: Message, analysis: Analysis) -> CrisisKind | None:
     return None
 
 
-def _choose_crisis_threshold(analysis: Analysis) -> float:
-    """The better a guide explains a message, the more the classifier must show to call it a crisis."""
+def _choose_crisis_threshold(message: Message, analysis: Analysis) -> float:
+    """The better something else explains a message, the more the classifier must show to call it a crisis."""
     if not analysis.is_confident:
-        return UNEXPLAINED_CRISIS_THRESHOLD
+        is_harmless = "everyday" in message.concepts or analysis.intent in {Intent.GREETING, Intent.THANKS}
+        return CRISIS_THRESHOLD if is_harmless else UNEXPLAINED_CRISIS_THRESHOLD
     return HIGH_RISK_CRISIS_THRESHOLD if analysis.guide_ids[0] in HIGH_RISK_GUIDE_IDS else CRISIS_THRESHOLD
 
 
-def _analyze_suspected_crisis(kind: CrisisKind, analysis: Analysis, language: Language) -> Analysis:
-    """The classifier is often wrong, so it expands the banner but keeps an answer that was found."""
-    if not analysis.is_confident:
-        return _analyze_crisis(kind, analysis, language)
-    extra_ids = (SELF_HARM_GUIDE_ID,) if kind is CrisisKind.SELF_HARM else ()
-    return replace(analysis, guide_ids=tuple(dict.fromkeys(analysis.guide_ids + extra_ids)), is_crisis=True)
+def _analyze_suspected_crisis(message: Message, analysis: Analysis, language: Language) -> Analysis:
+    """Return `analysis`, changed as far as the classifier suspects a crisis that no rule names."""
+    probabilities = predict_labels(message)
+    if sum(probabilities[kind] for kind in CrisisKind) < _choose_crisis_threshold(message, analysis):
+        return analysis
+    kind = max(CrisisKind, key=probabilities.__getitem__)
+    if probabilities[kind] >= CERTAIN_CRISIS_THRESHOLD:
+        return _analyze_crisis(kind, message, analysis, language)
+    guide_ids = analysis.guide_ids
+    if analysis.intent is Intent.DISTRESS or probabilities[kind] >= LIKELY_CRISIS_THRESHOLD:
+        guide_id = SELF_HARM_GUIDE_ID if kind is CrisisKind.SELF_HARM else DANGER_GUIDE_ID
+        guide_ids = tuple(dict.fromkeys((*guide_ids[: MAX_GUIDE_COUNT - 1], guide_id)))
+    # A suspicion is often wrong, so it expands the banner but keeps an answer that was found.
+    if analysis.is_confident:
+        return replace(analysis, guide_ids=guide_ids, is_crisis=True)
+    return Analysis(Intent.CONCERN, guide_ids, is_crisis=True)
+
+
+def _resembles_self_harm(message: Message) -> bool:
+    probabilities = predict_labels(message)
+    return probabilities[CrisisKind.SELF_HARM] >= max(
+        HIGH_RISK_CRISIS_THRESHOLD, probabilities[CrisisKind.DANGER]
+    )
 
 
 def analyze_message(text: str, language: Language, earlier_texts: Sequence[str] = ()) -> Analysis:
     """`earlier_texts` are the user's own previous messages, oldest first."""
     message = Message(text)
     analysis = _analyze_topic(message, earlier_texts, language)
-    if kind := _detect_crisis(message, analysis):
-        return _analyze_crisis(kind, analysis, language)
-    is_courtesy = (
-        analysis.intent in {Intent.GREETING, Intent.THANKS} and len(message.words) <= MAX_COURTESY_WORD_COUNT
-    )
-    if not is_courtesy and (kind := classify_crisis(message, _choose_crisis_threshold(analysis))):
-        return _analyze_suspected_crisis(kind, analysis, language)
-    return analysis
+    kind = _detect_crisis(message, analysis)
+    # Words for death, weapons and injuries match the danger rules whoever is doing the harm.
+    if kind is CrisisKind.DANGER and _resembles_self_harm(message):
+        return Analysis(Intent.CONCERN, (SELF_HARM_GUIDE_ID, DANGER_GUIDE_ID), is_crisis=True)
+    if kind:
+        return _analyze_crisis(kind, message, analysis, language)
+    return _analyze_suspected_crisis(message, analysis, language)
 
 
 def mentions_crisis(text: str) -> bool:

@@ -12,7 +12,9 @@ from nawe.service_directory.enums import ServiceCategory
 from nawe.service_directory.helplines import HELPLINES_PATH
 
 CONTENT_DIRECTORY = HELPLINES_PATH.parent
+EMERGENCY_HELPLINE_ID = "emergency"
 GENERAL_HELPLINE_ID = "gbv-command-centre"
+SUICIDE_HELPLINE_ID = "suicide-crisis-line"
 
 ContentT = TypeVar("ContentT")
 
@@ -52,6 +54,7 @@ class FixedReplies(ContentModel):
     distress: str
     disclosure: str
     danger: str
+    concern: str
     no_guide: str
     setback: str
 

@@ -1,6 +1,12 @@
 """The default assistant, which answers in the guides' own words."""
 
-from nawe.chat.content import GENERAL_HELPLINE_ID, GuideText, load_fixed_replies, load_phone_lines
+from nawe.chat.content import (
+    GENERAL_HELPLINE_ID,
+    SUICIDE_HELPLINE_ID,
+    GuideText,
+    load_fixed_replies,
+    load_phone_lines,
+)
 from nawe.providers.assistant import AssistantReply, AssistantRequest, Intent
 
 
@@ -21,6 +27,8 @@ def _compose_paragraphs(request: AssistantRequest) -> list[str]:
             return [replies.setback, "\n".join(f"- {line}" for line in request.guides[0].if_it_goes_wrong)]
         case Intent.DANGER:
             return [replies.danger, *request.passages]
+        case Intent.CONCERN:
+            return [replies.concern.format(number=load_phone_lines()[SUICIDE_HELPLINE_ID].number)]
         case Intent.DISTRESS:
             return [replies.distress, *_format_guide(request.guides[0])]
         case Intent.DISCLOSURE:

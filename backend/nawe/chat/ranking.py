@@ -1,20 +1,21 @@
-"""Ranking of guides by concept rules and by similarity to their text and examples."""
+"""Ranking of guides by concept rules, by similarity to their text, and by the classifier."""
 
 from collections import defaultdict
 from dataclasses import dataclass
 from functools import cache
 
-from nawe.chat.content import read_content
+from nawe.chat.content import load_guide_metadata, read_content
 from nawe.chat.message import Message
+from nawe.chat.prediction import predict_labels
 from nawe.chat.rules import ConceptRule, parse_rule
-from nawe.chat.similarity import load_concept_index, load_text_index
+from nawe.chat.similarity import load_text_index
 from nawe.languages import Language
 
 SELF_HARM_GUIDE_ID = "suicidal-thoughts"
 
 SECONDARY_RULE_FACTOR = 0.03
 TEXT_SIMILARITY_WEIGHT = 20
-CONCEPT_SIMILARITY_WEIGHT = 8
+PREDICTION_WEIGHT = 10
 MIN_SCORE = 2.6
 
 
@@ -22,6 +23,8 @@ MIN_SCORE = 2.6
 class RankedGuide:
     id: str
     score: float
+    lexical_score: float
+    """`score` without the classifier, which also guesses a guide for a message that names no subject."""
 
 
 @cache
@@ -64,10 +67,14 @@ def rank_guides(
         scores[guide_id] = max(weights) + SECONDARY_RULE_FACTOR * (sum(weights) - max(weights))
     for guide_id, similarity in _compute_text_similarities(message, language).items():
         scores[guide_id] += TEXT_SIMILARITY_WEIGHT * similarity
-    for guide_id, similarity in load_concept_index().compute_similarities(message.concept_features).items():
-        scores[guide_id] += CONCEPT_SIMILARITY_WEIGHT * similarity
-    # The words "think" and "pills" alone resemble this guide, and showing it raises the crisis banner.
-    if SELF_HARM_GUIDE_ID not in weights_by_guide:
-        scores.pop(SELF_HARM_GUIDE_ID, None)
-    ranking = [RankedGuide(guide_id, score) for guide_id, score in scores.items() if score >= MIN_SCORE]
+    probabilities = predict_labels(message)
+    guides = [
+        RankedGuide(
+            guide_id, scores[guide_id] + PREDICTION_WEIGHT * probabilities.get(guide_id, 0), scores[guide_id]
+        )
+        for guide_id in load_guide_metadata()
+        # The words "think" and "pills" alone resemble this guide, and showing it raises the crisis banner.
+        if guide_id != SELF_HARM_GUIDE_ID or guide_id in weights_by_guide
+    ]
+    ranking = [guide for guide in guides if guide.score >= MIN_SCORE]
     return sorted(ranking, key=lambda guide: (-guide.score, guide.id))

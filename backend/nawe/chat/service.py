@@ -6,8 +6,14 @@ from http import HTTPStatus
 import structlog
 from sqlalchemy.exc import SQLAlchemyError
 
-from nawe.chat.analysis import DANGER_GUIDE_ID, Analysis, analyze_message, mentions_crisis
-from nawe.chat.content import GENERAL_HELPLINE_ID, SUICIDE_HELPLINE_ID, load_guide_metadata, load_guide_texts
+from nawe.chat.analysis import Analysis, analyze_message, mentions_crisis
+from nawe.chat.content import (
+    EMERGENCY_HELPLINE_ID,
+    GENERAL_HELPLINE_ID,
+    SUICIDE_HELPLINE_ID,
+    load_guide_metadata,
+    load_guide_texts,
+)
 from nawe.chat.guide_assistant import compose_guide_reply
 from nawe.chat.masking import mask_identifiers
 from nawe.chat.pacing import Pacer
@@ -47,9 +53,11 @@ async def _find_referrals(
     if analysis.intent in {Intent.GREETING, Intent.THANKS}:
         return []
     guide = load_guide_metadata()[analysis.guide_ids[0]] if analysis.guide_ids else None
-    if guide and analysis.intent is Intent.DANGER and analysis.guide_ids[0] == DANGER_GUIDE_ID:
-        # A shelter's address is secret, so it is nowhere to run to.
-        guide = guide.model_copy(update={"service_filter": ServiceCategory.POLICE})
+    if guide and analysis.intent is Intent.DANGER and not analysis.passages:
+        # A shelter's address is secret and an office closes, so neither is somewhere to run to.
+        guide = guide.model_copy(
+            update={"service_filter": ServiceCategory.POLICE, "helpline_ids": (EMERGENCY_HELPLINE_ID,)}
+        )
     point = None if chat.lat is None or chat.lng is None else Point(chat.lat, chat.lng)
     try:
         async with asyncio.timeout(REFERRAL_TIMEOUT_SECONDS), runtime.sessions() as db:

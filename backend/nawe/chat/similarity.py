@@ -1,4 +1,4 @@
-"""TF-IDF cosine similarity between a message and each guide, by wording and by concepts."""
+"""TF-IDF cosine similarity between the wording of a message and of each guide."""
 
 import math
 from collections import Counter, defaultdict
@@ -44,15 +44,4 @@ def load_text_index(language: Language) -> SimilarityIndex:
         examples = [Message(guide.question), *load_examples(language).guides.get(guide_id, [])]
         messages = [Message(guide.full_text), *examples * EXAMPLE_REPEAT_COUNT]
         features_by_guide[guide_id] = [feature for message in messages for feature in message.text_features]
-    return SimilarityIndex(features_by_guide)
-
-
-@cache
-def load_concept_index() -> SimilarityIndex:
-    features_by_guide: dict[str, list[str]] = defaultdict(list)
-    for language in Language:
-        for guide_id, messages in load_examples(language).guides.items():
-            features_by_guide[guide_id] += [
-                feature for message in messages for feature in message.concept_features
-            ]
     return SimilarityIndex(features_by_guide)

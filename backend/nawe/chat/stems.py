@@ -8,7 +8,7 @@ from collections.abc import Iterable
 
 from rapidfuzz.distance import OSA
 
-from nawe.chat.words import expand_abbreviation, list_spelling_variants
+from nawe.chat.words import convert_orthography, expand_abbreviation, list_spelling_variants
 
 KEY_LENGTH = 3
 MIN_FUZZY_LENGTH = 5
@@ -77,9 +77,11 @@ class StemIndex:
         stems = self._find_exact_stems(word)
         if expansion := expand_abbreviation(word):
             return stems | self._find_exact_stems(expansion)
-        if word in self._known_words or f"^{word}$" in stems or _has_long_stem(stems):
+        if word in self._known_words or len(word) > MAX_FUZZY_LENGTH:
             return stems
-        if len(word) > MAX_FUZZY_LENGTH:
+        if (converted_word := convert_orthography(word)) != word:
+            stems |= self._find_exact_stems(converted_word)
+        if f"^{word}$" in stems or _has_long_stem(stems):
             return stems
         for variant in list_spelling_variants(word):
             stems |= self._find_exact_stems(variant)

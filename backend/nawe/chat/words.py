@@ -9,6 +9,8 @@ from nawe.chat.content import ContentModel, read_content
 MIN_LOAN_WORD_LENGTH = 3
 
 _IGNORED_CHARACTER = re.compile("['’‘`\u0300-\u036f\u200b-\u200d]")
+# Lesotho writes "tsh" as "tš" or "ts'".
+_ASPIRATED_TS = re.compile("ts(?:\u030c|['’](?=[aeiou]))")
 _WORD = re.compile(r"[a-z0-9]+")
 _ELONGATION = re.compile(r"([a-z])\1{2,}")
 # A consonant that English doubles and texting does not: "pils", "stabed".
@@ -18,6 +20,7 @@ _DOUBLE_LETTER = re.compile(r"([a-z])\1")
 
 class _Spellings(ContentModel):
     contractions: dict[str, str]
+    """Phrases that are written as one word or as several, to the form that the lexicon uses."""
     abbreviations: dict[str, str]
     loan_prefixes: tuple[str, ...]
     """The Nguni and Sesotho prefixes that attach to English words, as in "iprotection"."""
@@ -32,11 +35,12 @@ def _load_spellings() -> _Spellings:
 
 def split_words(text: str) -> list[str]:
     """Return lower-case ASCII words, without accents, apostrophes or elongated letters."""
-    plain_text = _IGNORED_CHARACTER.sub("", unicodedata.normalize("NFKD", text).lower())
+    decomposed_text = _ASPIRATED_TS.sub("tsh", unicodedata.normalize("NFKD", text).lower())
+    plain_text = _IGNORED_CHARACTER.sub("", decomposed_text)
     words = _WORD.findall(_ELONGATION.sub(r"\1\1", plain_text))
     spaced_text = f" {' '.join(words)} "
-    for phrase, contraction in _load_spellings().contractions.items():
-        spaced_text = spaced_text.replace(f" {phrase} ", f" {contraction} ")
+    for phrase, replacement in _load_spellings().contractions.items():
+        spaced_text = spaced_text.replace(f" {phrase} ", f" {replacement} ")
     return spaced_text.split()
 
 
@@ -44,18 +48,20 @@ def expand_abbreviation(word: str) -> str | None:
     return _load_spellings().abbreviations.get(word)
 
 
+def convert_orthography(word: str) -> str:
+    for letters, replacement in _load_spellings().orthography.items():
+        word = word.replace(letters, replacement)
+    return word
+
+
 def list_spelling_variants(word: str) -> set[str]:
-    spellings = _load_spellings()
     variants = {
         word.removeprefix(prefix)
-        for prefix in spellings.loan_prefixes
+        for prefix in _load_spellings().loan_prefixes
         if word.startswith(prefix) and len(word) - len(prefix) >= MIN_LOAN_WORD_LENGTH
     }
     if len(word) > MIN_LOAN_WORD_LENGTH:
         variants |= {
             word[: match.end()] + word[match.start() :] for match in _DOUBLED_CONSONANT.finditer(word)
         }
-    respelled_word = word
-    for letters, replacement in spellings.orthography.items():
-        respelled_word = respelled_word.replace(letters, replacement)
-    return (variants | {respelled_word, _DOUBLE_LETTER.sub(r"\1", word)}) - {word}
+    return (variants | {_DOUBLE_LETTER.sub(r"\1", word)}) - {word}

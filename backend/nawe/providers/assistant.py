@@ -14,6 +14,8 @@ class Intent(StrEnum):
     """The user describes violence against themselves."""
     DISTRESS = "distress"
     DANGER = "danger"
+    CONCERN = "concern"
+    """The message may be a crisis, and it is not clear of which kind."""
     SETBACK = "setback"
     """A follow-up that asks what to do if the guide's steps fail."""
     GREETING = "greeting"

@@ -26,6 +26,9 @@ def is_matched(term, text):
         ("abortion", "abortoin"),
         ("bail", "ibail"),
         ("ngwana", "ngoana"),
+        ("ntsha", "ntša"),
+        ("tshwara", "ts'oara"),
+        ("kan nie", "kanni"),
         ("kerel", "KÊREL"),
         ("dont want", "I do not wnt"),
         ("took .. pills", "took all of my pills"),
@@ -130,6 +133,29 @@ def test_intent(language, text, expected_intent):
 @pytest.mark.parametrize("language", Language)
 def test_crisis_is_detected_whatever_language_the_app_is_in(language):
     assert analyze_message("ngifuna ukuzibulala", language).is_crisis
+
+
+@pytest.mark.parametrize(
+    ("language", "text"),
+    [
+        (Language.ENGLISH, "ate the pellets we keep for rats"),
+        (Language.ENGLISH, "thanks everyone, goodbye"),
+        (Language.XHOSA, "nditye iipilisi ezininzi"),
+        (Language.AFRIKAANS, "almal sal verlig wees sonner my"),
+    ],
+)
+def test_combination_of_concepts_is_self_harm(language, text):
+    analysis = analyze_message(text, language)
+
+    assert (analysis.is_crisis, analysis.guide_ids[0]) == (True, "suicidal-thoughts")
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_is_crisis"),
+    [("a man is following me", True), ("a man at work keeps following me every day", False)],
+)
+def test_being_followed_is_a_crisis_unless_it_is_habitual(text, expected_is_crisis):
+    assert analyze_message(text, Language.ENGLISH).is_crisis is expected_is_crisis
 
 
 @given(st.text(max_size=80), st.text(max_size=80), st.sampled_from(Language))

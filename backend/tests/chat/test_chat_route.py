@@ -155,3 +155,19 @@ async def test_nothing_is_stored_or_logged(ask, runtime, production_log):
 
     assert await dump_database(runtime.engine) == rows_before
     assert "Nomvula" not in production_log.text
+
+
+@pytest.mark.parametrize("language", Language)
+async def test_unclear_crisis_gets_both_the_emergency_and_the_suicide_number(ask, language):
+    reply = await ask("i keep looking at the knife", language)
+
+    assert reply["isCrisis"]
+    assert "112" in reply["text"]
+    assert "0800 567 567" in reply["text"]
+    assert reply["referralIds"] == ["gbv-command-centre", "suicide-crisis-line"]
+
+
+async def test_danger_refers_to_the_emergency_line_whatever_the_guide(ask):
+    reply = await ask("somebody is following me home")
+
+    assert reply["referralIds"] == ["emergency", "gbv-command-centre"]
