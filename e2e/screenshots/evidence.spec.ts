@@ -47,6 +47,7 @@ test('adding evidence', async ({ phone, inbox, language }) => {
   await phone.getByTestId('capture-start').click();
   await captureScreen(phone, 'evidence-camera');
   await phone.getByTestId('capture-stop').click();
+  await expect(phone.getByTestId('evidence-details-step')).toBeVisible();
   await captureScreen(phone, 'evidence-details');
   await phone.getByTestId('incident-add').click();
   await captureAt(phone, 'incident', 'evidence-details-date');

@@ -36,6 +36,8 @@ test('lock', async ({ phone, inbox, language }) => {
   await captureScreen(phone, 'lock-lockout');
   await getVisible(phone, 'forgot-pin').click();
   await captureScreen(phone, 'lock-forgot-pin');
+  await getVisible(phone, 'start-new-vault').click();
+  await captureScreen(phone, 'lock-new-vault');
 });
 
 test('restore', async ({ phone, openPhone, inbox, language }) => {
