@@ -166,5 +166,6 @@ export class Vault {
     if (!session) return;
     this.importPanicEvidence();
     this.runMaintenance('refreshUsage', () => this.backup.refreshUsage());
+    this.runMaintenance('reconcileBackup', () => this.backup.reconcile());
   }
 }

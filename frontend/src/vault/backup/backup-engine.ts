@@ -11,6 +11,7 @@ import type { RecordStore } from '../records/record-store';
 import type { StorageRegistry } from '../storage/storage-registry';
 import { DecoyBackup } from './decoy-backup';
 import { disconnectIfRefused } from './disconnect';
+import { reconcileBackup } from './reconciliation';
 import { VaultBackup } from './vault-backup';
 import type { StorageUsage } from './vault-server';
 
@@ -143,6 +144,20 @@ export class BackupEngine {
     } catch (error) {
       if (!(await disconnectIfRefused(this.keyring, vaultId, token, error))) logError('refreshUsage', error);
     }
+  }
+
+  /** Queues what the server has lost of the open vault. Call `refreshUsage` first. */
+  async reconcile(): Promise<void> {
+    const { environment, keyring } = this;
+    const session = this.lock.session.get();
+    if (!session || session.isDecoy || this.isThrottled || !environment.network.getState().isOnline) return;
+    const { vaultId, storage } = session;
+    const { sessionToken: token, isRegistered, isRestorePending } = keyring.getEntry(vaultId);
+    const usage = this.usageByVaultId.get(vaultId);
+    // During a restore the server's records can be newer than the phone's.
+    if (token === null || !usage || !isRegistered || isRestorePending) return;
+    const records = await this.records.listAll();
+    await reconcileBackup({ environment, keyring, storage, token, records, usedBytes: usage.usedBytes });
   }
 
   private findCurrentVaultId(): string | undefined {

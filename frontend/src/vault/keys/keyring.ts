@@ -29,6 +29,8 @@ export interface VaultEntry {
   isReplaced: boolean;
   isRegistered: boolean;
   isRestorePending: boolean;
+  /** Wall time of the last comparison with the server's records; absent before the first. */
+  reconciledAtMs?: number;
   /** Set while the server lacks `wrappedKey`. */
   pendingPinHash: string | null;
   /** Credentials that the server may still hold, oldest first. */

@@ -74,6 +74,13 @@ export class JobQueue {
     return this.mutex.runExclusive(() => this.writeJob(job, applyChange));
   }
 
+  /** Never supersedes a job. `isNeeded` runs under the mutex, so no deletion can interleave. */
+  putJobIfAbsent(job: Job, isNeeded: () => boolean | Promise<boolean>): Promise<void> {
+    return this.mutex.runExclusive(async () => {
+      if (!this.findJob(JOB_SUBJECTS[job.type], job.id) && (await isNeeded())) await this.writeJob(job);
+    });
+  }
+
   /** Replaces `job` by `next`, or removes it if `next` is null. Does nothing if it was superseded. */
   advanceJob(job: Job, next: Job | null): Promise<void> {
     return this.mutex.runExclusive(async () => {
