@@ -35,7 +35,7 @@ function renderTrail(): void {
   }
 }
 
-function renderPage(): void {
+function refreshPage(): void {
   renderPage(state, translate);
   setText('map-message', mapMessage ? translate(mapMessage) : '');
   getElement('street-map').hidden = !streetMap;
@@ -44,20 +44,20 @@ function renderPage(): void {
 
 function setState(nextState: PageState): void {
   state = nextState;
-  renderPage();
+  refreshPage();
 }
 
 function setLanguage(language: PageLanguage): void {
   translate = createTranslator(language);
   languageSelect.value = document.documentElement.lang = language;
   renderLabels(translate);
-  renderPage();
+  refreshPage();
 }
 
 function setStreetMap(nextStreetMap: StreetMap | undefined, message?: MessageKey): void {
   streetMap = nextStreetMap;
   mapMessage = message;
-  renderPage();
+  refreshPage();
 }
 
 languageSelect.addEventListener('change', () => {
@@ -78,7 +78,7 @@ showMapButton.addEventListener('click', () => {
 
 const browserLanguage = navigator.language.slice(0, 2);
 setLanguage(isPageLanguage(browserLanguage) ? browserLanguage : 'en');
-setInterval(renderPage, RENDER_INTERVAL_MS);
+setInterval(refreshPage, RENDER_INTERVAL_MS);
 
 followAlert(token, {
   onUpdate(update): void {
