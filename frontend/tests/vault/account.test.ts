@@ -25,6 +25,35 @@ it('brings everything back after a sign-out with a new session and the PIN', asy
   expect(phone.account.files.has(id)).toBe(true);
 });
 
+it('returns to the first account after a sign-out if the key registration response was lost', async () => {
+  const phone = await new TestPhone().start();
+  phone.server.afterKeyUpdate = () => {
+    phone.server.afterKeyUpdate = () => {};
+    phone.platform.network.setOnline(false);
+    throw new Error('the response was lost');
+  };
+  await phone.createVault();
+  await phone.vault.account.signOut();
+  phone.platform.network.setOnline(true);
+  await phone.unlock();
+  await phone.vault.account.linkOpenVault(phone.server.signIn());
+  const id = await phone.saveNote('case');
+  await flushMicrotasks();
+  expect(phone.account.records.has(id)).toBe(true);
+});
+
+it('registers the key with the new account after a sign-out if it never reached the server', async () => {
+  const phone = await new TestPhone().start();
+  phone.platform.network.setOnline(false);
+  await phone.createVault();
+  await phone.vault.account.signOut();
+  phone.platform.network.setOnline(true);
+  await phone.unlock();
+  const { sessionToken } = await phone.vault.account.linkOpenVault(phone.server.signIn());
+  await flushMicrotasks();
+  expect(phone.server.getAccount(sessionToken).key).not.toBeNull();
+});
+
 it('keeps only the deletion request after an offline deletion, and delivers it later', async () => {
   const phone = await createPhone();
   await phone.saveFile(createBytes(10));

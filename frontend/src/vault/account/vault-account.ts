@@ -2,7 +2,7 @@ import type { RestorationResponse } from '../../api/generated';
 import { DecryptionError } from '../../crypto/aes-gcm';
 import { tryCredentials } from '../backup/try-credentials';
 import type { VaultEnvironment } from '../environment';
-import { VaultError } from '../errors';
+import { isVaultError, VaultError } from '../errors';
 import { computePinHash, derivePinSecrets, unwrapPrivateKey } from '../keys/key-derivation';
 import type { Keyring, VaultEntry } from '../keys/keyring';
 import { buildEntry, findEntriesByPin, generateEntry } from '../keys/vault-entry';
@@ -91,15 +91,25 @@ export class VaultAccount {
       await this.putEntry(entry);
       return { sessionToken: entry.sessionToken ?? sessionToken, result: 'reopened' };
     }
-    if (!entry.isRegistered) {
+    const restoration = await tryCredentials([credentials, ...entry.previousCredentials], (candidate) =>
+      this.environment.server.restoreAccount(sessionToken, candidate),
+    ).catch((error: unknown) => {
+      // A lost response leaves `isRegistered` false, so only a refusal shows that no account has the key.
+      if (entry.isRegistered || !isVaultError(error, 'credentials_refused')) throw error;
+      return null;
+    });
+    if (!restoration) {
       await this.putEntry({ ...entry, sessionToken });
       return { sessionToken, result: 'reopened' };
     }
-    const { token, displayName, contacts } = await tryCredentials(
-      [credentials, ...entry.previousCredentials],
-      (candidate) => this.environment.server.restoreAccount(sessionToken, candidate),
-    );
-    await this.putEntry({ ...entry, sessionToken: token, isReplaced: false, isRestorePending: true });
+    const { token, displayName, contacts } = restoration;
+    await this.putEntry({
+      ...entry,
+      sessionToken: token,
+      isRegistered: true,
+      isReplaced: false,
+      isRestorePending: true,
+    });
     return { sessionToken: token, result: 'restored', profile: { displayName, contacts } };
   }
 
