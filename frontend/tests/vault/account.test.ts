@@ -1,3 +1,4 @@
+import { MAX_PIN_ATTEMPT_COUNT } from '../../src/vault/lock/attempt-counter';
 import {
   createBytes,
   createPhone,
@@ -6,6 +7,7 @@ import {
   PIN,
   TestPhone,
   waitUntil,
+  WRONG_PIN,
 } from './test-phone';
 
 it('brings everything back after a sign-out with a new session and the PIN', async () => {
@@ -114,6 +116,25 @@ describe('a new vault', () => {
     const { sessionToken } = await phone.vault.account.makeOpenVaultPrimary();
     expect(phone.server.getAccount(sessionToken)).toBe(oldAccount);
     expect(phone.vault.state.get().isEarlierVault).toBe(false);
+  });
+
+  async function createPhoneWithFailedAttempts(attemptCount: number) {
+    const phone = await createPhone();
+    phone.vault.lock();
+    for (let index = 0; index < attemptCount; index += 1) await phone.unlock(WRONG_PIN);
+    return phone;
+  }
+
+  it("counts its PIN toward the old vault's attempt limit", async () => {
+    const phone = await createPhoneWithFailedAttempts(MAX_PIN_ATTEMPT_COUNT - 1);
+    await phone.createVault(OTHER_PIN);
+    phone.vault.lock();
+    expect((await phone.unlock(PIN)).outcome).not.toBe('correct');
+  });
+
+  it.each([PIN, OTHER_PIN])('is refused with pin=%s while the old vault is locked out', async (pin) => {
+    const phone = await createPhoneWithFailedAttempts(MAX_PIN_ATTEMPT_COUNT);
+    await expect(phone.createVault(pin)).rejects.toMatchObject({ code: 'account_switch_unavailable' });
   });
 
   it('cannot be used to delete the old vault', async () => {

@@ -5,7 +5,7 @@ import type { VaultEnvironment } from '../environment';
 import { isVaultError, VaultError } from '../errors';
 import { computePinHash, derivePinSecrets, unwrapPrivateKey } from '../keys/key-derivation';
 import type { Keyring, VaultEntry } from '../keys/keyring';
-import { buildEntry, findEntriesByPin, generateEntry } from '../keys/vault-entry';
+import { buildEntry, generateEntry } from '../keys/vault-entry';
 import type { VaultLock } from '../lock/vault-lock';
 import type { StorageRegistry } from '../storage/storage-registry';
 import type { PendingRequests } from './pending-requests';
@@ -34,8 +34,7 @@ export class VaultAccount {
   async createVault({ pin, sessionToken }: { pin: string; sessionToken: string }): Promise<AccountLink> {
     const { crypto } = this.environment;
     const openEntry = this.lock.prepareUnlock();
-    await this.storages.waitUntilLoaded();
-    const [match] = await findEntriesByPin(crypto, this.keyring.getEntries(), pin);
+    const match = await this.lock.checkNewPin(pin);
     if (match) {
       openEntry(match);
       return this.linkOpenVault(sessionToken);

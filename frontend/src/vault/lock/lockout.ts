@@ -81,6 +81,13 @@ export class Lockout {
     );
   }
 
+  /** Leaves the prompt's counter alone, because a change in it would reveal a concealed vault. */
+  recordHiddenFailure(vaultIds: string[]): Promise<void> {
+    const counters = this.getCounters();
+    for (const id of vaultIds) counters[id] = countFailure(counters[id] ?? INITIAL_COUNTER);
+    return this.saveCounters(counters);
+  }
+
   recordSuccess(vaultId: string): Promise<void> {
     const otherCounters = Object.entries(this.getCounters()).filter(
       ([id]) => id !== PROMPT_COUNTER_ID && id !== vaultId,

@@ -72,6 +72,25 @@ export class VaultLock {
   }
 
   /**
+   * Returns the entry that the PIN chosen for a new vault already opens, and otherwise counts a
+   * failed attempt against every real vault. A lockout rejects every PIN: treating a match as wrong
+   * would create a second vault with that PIN and make the first unreachable.
+   */
+  checkNewPin(pin: string): Promise<UnwrappedEntry | undefined> {
+    return this.mutex.runExclusive(async () => {
+      await this.storages.waitUntilLoaded();
+      const vaultIds = this.getRealVaultIds();
+      if (vaultIds.length === 0) return undefined;
+      if (vaultIds.some((id) => this.lockout.getRemainingMs(id) > 0)) {
+        throw new VaultError('account_switch_unavailable', 'a vault in the keyring is locked out');
+      }
+      const [match] = await findEntriesByPin(this.environment.crypto, this.keyring.getEntries(), pin);
+      if (!match) await this.lockout.recordHiddenFailure(vaultIds);
+      return match;
+    });
+  }
+
+  /**
    * Returns the function that opens an entry whose PIN the caller has checked. A `lock` in between,
    * such as a quick exit during key derivation, takes precedence; a silent alert is raised anyway.
    */
@@ -124,8 +143,7 @@ export class VaultLock {
       const matches = await findEntriesByPin(this.environment.crypto, entries, pin);
       const match = matches.find(({ entry }) => this.lockout.getRemainingMs(entry.id) === 0);
       if (!match) {
-        const realEntries = entries.filter(({ realVaultId }) => realVaultId === null);
-        await this.lockout.recordFailure(realEntries.map(({ id }) => id));
+        await this.lockout.recordFailure(this.getRealVaultIds());
         return { result: this.getRefusal() };
       }
       // A failed write must not keep the correct PIN from opening the vault.
@@ -134,6 +152,10 @@ export class VaultLock {
         .catch((error: unknown) => logError('resetLockout', error));
       return { result: { outcome: match.entry.realVaultId === null ? 'correct' : 'duress' }, match };
     });
+  }
+
+  private getRealVaultIds(): string[] {
+    return this.keyring.getEntries().flatMap(({ id, realVaultId }) => (realVaultId === null ? [id] : []));
   }
 
   private getRefusal(): PinResult {
