@@ -16,7 +16,7 @@ export const SIPHO = {
   phone: '+27845550193',
   notifyOnPanic: true,
 };
-export const MUTED_CONTACT = {
+const MUTED_CONTACT = {
   id: '00000000-0000-4000-8000-000000000003',
   name: 'Mama',
   phone: '+27725550194',

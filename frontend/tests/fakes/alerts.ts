@@ -16,7 +16,7 @@ const BUFFERS_PER_SECOND = 4;
 
 type FakeFix = Omit<LocationFix, 'timestampMs'> & { timestampMs?: number };
 
-export class FakeLocationProvider implements LocationProvider {
+class FakeLocationProvider implements LocationProvider {
   isPermitted = true;
   requestCount = 0;
   trackingMode: TrackingMode | null = null;

@@ -4,7 +4,7 @@ import type { ServicePoint } from '../../src/api/generated';
 import { renderApp } from '../support/render-app';
 import { createFakeAdapters, type FakeAdapters } from '../support/runtime';
 
-export const DEVICE_POSITION = { lat: -26.2041, lng: 28.0473, accuracyM: 12 };
+const DEVICE_POSITION = { lat: -26.2041, lng: 28.0473, accuracyM: 12 };
 
 export function buildService(id: string, overrides: Partial<ServicePoint> = {}): ServicePoint {
   return {
