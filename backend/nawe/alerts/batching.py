@@ -30,11 +30,15 @@ class Batcher(Generic[ItemT, ResultT]):
     """Runs `process_batch` for one batch at a time. Items must be idempotent.
 
     `process_batch` returns one value per item, in order. `submit_item` raises an ApiError value.
+    `pause_seconds` after a partial batch lets the next one grow, which costs less per item.
     """
 
     def __init__(
-        self, process_batch: Callable[[Sequence[ItemT]], Awaitable[Sequence[ResultT | ApiError]]]
+        self,
+        process_batch: Callable[[Sequence[ItemT]], Awaitable[Sequence[ResultT | ApiError]]],
+        pause_seconds: float = 0,
     ) -> None:
+        self._pause_seconds = pause_seconds
         self._process_batch = process_batch
         self._queue: asyncio.Queue[tuple[ItemT, asyncio.Future[ResultT | ApiError]]] = asyncio.Queue()
 
@@ -57,6 +61,8 @@ class Batcher(Generic[ItemT, ResultT]):
             for (_, future), result in zip(batch, results, strict=True):
                 if not future.cancelled():
                     future.set_result(result)
+            if self._pause_seconds and len(batch) < MAX_BATCH_SIZE:
+                await asyncio.sleep(self._pause_seconds)
 
     async def _process_items(
         self, items: Sequence[ItemT], *, is_retry: bool = False

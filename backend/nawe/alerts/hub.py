@@ -20,6 +20,8 @@ from nawe.runtime import Runtime
 
 # The pause that lets changes accumulate, so that a burst costs one query and one publish.
 COALESCING_INTERVAL_SECONDS = 0.015
+# A poll reads this many alerts at a time, so that a new position never waits for the whole poll.
+POLL_BATCH_SIZE = 200
 
 Snapshots = dict[UUID, AlertSnapshot]
 
@@ -122,7 +124,10 @@ class AlertHub:
             if alert_id in self._subscriptions
             or (self._queue_subscriptions and snapshot.alert.cleared_at is None)
         }
-        self._mark_outdated([*queued_ids, *self._cache, *self._subscriptions], audio_alert_ids=())
+        alert_ids = list({*queued_ids, *self._cache, *self._subscriptions})
+        for offset in range(0, len(alert_ids), POLL_BATCH_SIZE):
+            await self._reads.submit_item(alert_ids[offset : offset + POLL_BATCH_SIZE])
+            await asyncio.sleep(COALESCING_INTERVAL_SECONDS)
 
     async def _read_queued_ids(self, requests: Sequence[None]) -> list[list[UUID]]:
         async with self._sessions() as db:

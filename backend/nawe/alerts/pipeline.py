@@ -20,6 +20,8 @@ from nawe.clock import get_current_time
 from nawe.errors import ApiError
 from nawe.runtime import Runtime
 
+MEDIA_PAUSE_SECONDS = 0.02
+
 
 class AlertPipeline:
     """Each method returns only after the commit. Starts have their own queue, so audio never delays one."""
@@ -33,7 +35,7 @@ class AlertPipeline:
         self.tracking_socket_limit = SocketLimit(MAX_TRACKING_SOCKET_COUNT)
         self._sessions = async_sessionmaker(engine, expire_on_commit=False)
         self._starts: Batcher[AlertStart, None] = Batcher(self._commit_starts)
-        self._media: Batcher[MediaItem, None] = Batcher(self._commit_media)
+        self._media: Batcher[MediaItem, None] = Batcher(self._commit_media, MEDIA_PAUSE_SECONDS)
 
     async def run(self) -> None:
         async with asyncio.TaskGroup() as tasks:
