@@ -7,6 +7,7 @@ import shutil
 import sys
 from collections.abc import AsyncIterator, Iterator
 from contextlib import asynccontextmanager, contextmanager, suppress
+from functools import partial
 from http import HTTPStatus
 from pathlib import Path
 
@@ -65,6 +66,13 @@ def _create_file(path: Path) -> None:
     sync_path(path.parent)
 
 
+def _open_at_offset(offset: int, path: str, flags: int) -> int:
+    """Seek in the thread that opens the file: each switch to a thread costs more than the call."""
+    descriptor = os.open(path, flags)
+    os.lseek(descriptor, offset, os.SEEK_SET)
+    return descriptor
+
+
 async def _group_chunks(chunks: AsyncIterator[bytes]) -> AsyncIterator[list[bytes]]:
     group: list[bytes] = []
     async for chunk in chunks:
@@ -78,9 +86,9 @@ async def _group_chunks(chunks: AsyncIterator[bytes]) -> AsyncIterator[list[byte
 
 async def _write_chunks(file: AsyncBufferedReader, offset: int, chunks: list[bytes]) -> None:
     await file.writelines(chunks)
-    if sys.platform == "linux":
+    size_bytes = sum(map(len, chunks))
+    if sys.platform == "linux" and size_bytes >= _WRITE_SIZE_BYTES:
         # Starts writeback without waiting for it, which leaves the final fsync less to do.
-        size_bytes = sum(map(len, chunks))
         await asyncio.to_thread(os.posix_fadvise, file.fileno(), offset, size_bytes, os.POSIX_FADV_DONTNEED)
 
 
@@ -111,11 +119,9 @@ class MediaStore:
         with _convert_full_disk_error():
             if offset == 0:
                 await asyncio.to_thread(_create_file, path)
-            async with aiofiles.open(path, "r+b") as file:
-                await file.seek(offset)
+            async with aiofiles.open(path, "r+b", opener=partial(_open_at_offset, offset)) as file:
                 yield file
-                await file.flush()
-                await asyncio.to_thread(os.fsync, file.fileno())
+            await asyncio.to_thread(sync_path, path)
 
     async def write_stream(self, name: str, offset: int, chunks: AsyncIterator[bytes]) -> None:
         """Write durably at `offset`. One group of chunks is written while the next one arrives."""
