@@ -15,6 +15,10 @@ describe.each(['android', 'ios'])('%s bundle', (platform) => {
     expect(readOutput(bundlePath).subarray(0, 8).toString('hex')).toBe(HERMES_MAGIC_HEX);
   });
 
+  it('is at most 7.5 MB', () => {
+    expect(readOutput(bundlePath).length).toBeLessThanOrEqual(7_500_000);
+  });
+
   it('holds the device adapters', () => {
     expect(projectSources).toContainEqual(expect.stringContaining('src/device/platform/index.ts'));
   });
