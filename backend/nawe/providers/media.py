@@ -121,7 +121,8 @@ class MediaStore:
                 await asyncio.to_thread(_create_file, path)
             async with aiofiles.open(path, "r+b", opener=partial(_open_at_offset, offset)) as file:
                 yield file
-            await asyncio.to_thread(sync_path, path)
+                await file.flush()
+                await asyncio.to_thread(os.fsync, file.fileno())
 
     async def write_stream(self, name: str, offset: int, chunks: AsyncIterator[bytes]) -> None:
         """Write durably at `offset`. One group of chunks is written while the next one arrives."""
