@@ -1,27 +1,12 @@
-import { readdirSync, readFileSync } from 'node:fs';
-import { join, relative } from 'node:path';
-
 import { computeSha256 } from '../fakes/vault-server';
+import { loadFixtureValues, loadFixtureVaults } from './fixture-files';
 import { MEBIBYTE, TestPhone } from './test-phone';
-
-// These files stand for data on users' phones. Never regenerate them.
-const FIXTURE_DIRECTORY = join(__dirname, 'fixtures/v1');
 
 it('opens a vault that was written in format version 1', async () => {
   const phone = new TestPhone();
   phone.platform.network.setOnline(false);
-  for (const entry of readdirSync(join(FIXTURE_DIRECTORY, 'vaults'), {
-    recursive: true,
-    withFileTypes: true,
-  })) {
-    const path = join(entry.parentPath, entry.name);
-    const uri = `${phone.files.documentDirectory}/${relative(FIXTURE_DIRECTORY, path)}`;
-    if (entry.isFile()) phone.files.contents.set(uri, new Uint8Array(readFileSync(path)));
-  }
-  const secureValues = JSON.parse(
-    readFileSync(join(FIXTURE_DIRECTORY, 'secure-storage.json'), 'utf8'),
-  ) as Record<string, string>;
-  Object.entries(secureValues).forEach(([key, value]) => phone.platform.secureStorage.items.set(key, value));
+  loadFixtureVaults(phone.files, 'v1');
+  loadFixtureValues(phone.platform.secureStorage, 'v1/secure-storage.json');
   await phone.start();
   await phone.unlock();
 
