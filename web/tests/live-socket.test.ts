@@ -1,6 +1,6 @@
 import { afterEach, beforeEach, expect, it, vi } from 'vitest';
 
-import { openLiveSocket } from '../src/shared/live-socket';
+import { openLiveSocket } from '../src/connection/live-socket';
 
 let sockets: FakeWebSocket[];
 

@@ -1,8 +1,8 @@
 import * as fc from 'fast-check';
 import { expect, it } from 'vitest';
 
-import { mergeTrail } from '../src/shared/position';
-import { computeTrailLayout } from '../src/shared/trail-layout';
+import { mergeTrail } from '../src/map/position';
+import { computeTrailLayout } from '../src/map/trail-layout';
 import { createPosition } from './factories';
 
 it('ends with the newest position whatever the order of arrival', () => {

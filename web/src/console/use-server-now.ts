@@ -1,6 +1,6 @@
 import { useSyncExternalStore } from 'react';
 
-import { getServerNowMs } from '../shared/server-clock';
+import { getServerNowMs } from '../connection/server-clock';
 
 const TICK_INTERVAL_MS = 1000;
 

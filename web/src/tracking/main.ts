@@ -1,9 +1,9 @@
 import './tracking.css';
 
-import { syncServerClock } from '../shared/server-clock';
-import { getMapsApiKey, loadStreetMap, type StreetMap } from '../shared/street-map';
-import { drawTrail } from '../shared/trail-drawing';
-import { followAlert } from './connection';
+import { syncServerClock } from '../connection/server-clock';
+import { getMapsApiKey, loadStreetMap, type StreetMap } from '../map/street-map';
+import { drawTrail } from '../map/trail-drawing';
+import { followAlert } from './follow-alert';
 import { getElement, setText } from './elements';
 import { createTranslator, isPageLanguage, type MessageKey, type PageLanguage } from './messages';
 import { applyUpdate, INITIAL_STATE, type PageState } from './page-state';

@@ -1,5 +1,5 @@
 import type { Position, TrackedAlert, TrackingUpdateFrame } from '../api/generated';
-import { mergeTrail } from '../shared/position';
+import { mergeTrail } from '../map/position';
 
 export interface PageState {
   connection: 'connecting' | 'live' | 'lost' | 'refused';

@@ -4,8 +4,8 @@ import {
   formatCoordinates,
   formatDistance,
   STALE_POSITION_AGE_MS,
-} from '../shared/position';
-import { getServerNowMs } from '../shared/server-clock';
+} from '../map/position';
+import { getServerNowMs } from '../connection/server-clock';
 import { getElement, setText } from './elements';
 import type { MessageKey, Translate } from './messages';
 import type { PageState } from './page-state';

@@ -10,8 +10,8 @@ import {
 } from 'react';
 
 import type { AlertDetail, ConsoleClientFrame, ConsoleServerFrame } from '../../../api/generated';
-import { openLiveSocket, type LiveSocket } from '../../../shared/live-socket';
-import { syncServerClock } from '../../../shared/server-clock';
+import { openLiveSocket, type LiveSocket } from '../../../connection/live-socket';
+import { syncServerClock } from '../../../connection/server-clock';
 import { endSession } from '../../session/session';
 import { INITIAL_FEED_STATE, reduceFeed, type FeedState } from './feed-state';
 

@@ -2,7 +2,7 @@ import { Headset } from 'lucide-react';
 import { memo, type ReactElement } from 'react';
 
 import type { AlertSummary, Position } from '../../../api/generated';
-import { formatCoordinates } from '../../../shared/position';
+import { formatCoordinates } from '../../../map/position';
 import { formatDuration, formatTime } from '../../formatting';
 import { useStaff } from '../../session/session';
 import { useServerNowMs } from '../../use-server-now';

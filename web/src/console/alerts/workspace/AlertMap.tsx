@@ -2,9 +2,9 @@ import { MapPinOff } from 'lucide-react';
 import { useEffect, useMemo, useRef, useState, type ReactElement, type RefObject } from 'react';
 
 import type { Position } from '../../../api/generated';
-import { mergeTrail, STALE_POSITION_AGE_MS } from '../../../shared/position';
-import { getMapsApiKey, loadStreetMap, type StreetMap } from '../../../shared/street-map';
-import { drawTrail } from '../../../shared/trail-drawing';
+import { mergeTrail, STALE_POSITION_AGE_MS } from '../../../map/position';
+import { getMapsApiKey, loadStreetMap, type StreetMap } from '../../../map/street-map';
+import { drawTrail } from '../../../map/trail-drawing';
 import { Badge } from '../../components/Badge';
 import { EmptyState } from '../../components/states';
 import { useServerNowMs } from '../../use-server-now';

@@ -8,7 +8,7 @@ import {
   formatCoordinates,
   formatDistance,
   STALE_POSITION_AGE_MS,
-} from '../../../shared/position';
+} from '../../../map/position';
 import { Button } from '../../components/Button';
 import { formatAge } from '../../formatting';
 import { useServerNowMs } from '../../use-server-now';

@@ -1,5 +1,5 @@
 import type { TrackingClientFrame, TrackingServerFrame, TrackingUpdateFrame } from '../api/generated';
-import { openLiveSocket } from '../shared/live-socket';
+import { openLiveSocket } from '../connection/live-socket';
 
 const RESPONSE_TIMEOUT_MS = 15_000;
 
