@@ -1,6 +1,6 @@
 import { logError } from '../runtime/log-error';
+import { Mutex } from '../runtime/mutex';
 import { defineService, type Runtime } from '../runtime/runtime';
-import { Mutex } from '../vault/mutex';
 import { REMINDER_ID_PREFIX } from './reminder-plan';
 import { reminderCancelled, reminderScheduled } from './slice';
 

@@ -3,11 +3,11 @@ import { sendChatMessage } from '../api/generated';
 import { createUuid } from '../crypto/bytes';
 import { roundCoordinates } from '../find-help/geo';
 import { logError } from '../runtime/log-error';
+import { Mutex } from '../runtime/mutex';
 import { ObservableValue } from '../runtime/observable-value';
 import { defineService, type Runtime } from '../runtime/runtime';
 import { getVault } from '../vault/get-vault';
 import { IDLE_TIMEOUT_MS } from '../vault/lock/auto-lock';
-import { Mutex } from '../vault/mutex';
 import type { VaultState } from '../vault/vault-state';
 
 import {

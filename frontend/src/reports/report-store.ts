@@ -1,5 +1,5 @@
+import { Mutex } from '../runtime/mutex';
 import { VaultError } from '../vault/errors';
-import { Mutex } from '../vault/mutex';
 import type { Vault } from '../vault/vault';
 import { REPORT_RECORD, type Report } from './records';
 

@@ -1,8 +1,9 @@
-import type { Unsubscribe } from '../adapters/platform';
+import { Emitter } from './emitter';
 
 /** Holds a value and notifies listeners when it is replaced. */
 export class ObservableValue<Value> {
-  private readonly listeners = new Set<(value: Value) => void>();
+  private readonly changes = new Emitter<Value>();
+  readonly subscribe = this.changes.subscribe;
 
   constructor(private value: Value) {}
 
@@ -11,13 +12,6 @@ export class ObservableValue<Value> {
   readonly set = (value: Value): void => {
     if (Object.is(value, this.value)) return;
     this.value = value;
-    [...this.listeners].forEach((listener) => listener(value));
-  };
-
-  readonly subscribe = (listener: (value: Value) => void): Unsubscribe => {
-    this.listeners.add(listener);
-    return () => {
-      this.listeners.delete(listener);
-    };
+    this.changes.emit(value);
   };
 }

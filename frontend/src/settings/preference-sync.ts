@@ -1,9 +1,9 @@
 import { isAxiosError } from 'axios';
 
 import { getAlertPreferences, updateAlertPreferences } from '../api/generated';
+import { RetryingWorker } from '../runtime/retrying-worker';
 import type { Runtime, StartFeature } from '../runtime/runtime';
 import { watchStore } from '../store/watch-store';
-import { RetryingWorker } from '../vault/backup/retrying-worker';
 import { getVault } from '../vault/get-vault';
 import { isAccountVaultOpen } from './preferences';
 import { EMERGENCY_PROFILE_RECORD } from './records';

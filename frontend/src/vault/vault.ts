@@ -1,5 +1,6 @@
 import type { Unsubscribe } from '../adapters/platform';
 import { logError } from '../runtime/log-error';
+import { Mutex } from '../runtime/mutex';
 import { PendingRequests } from './account/pending-requests';
 import { VaultAccount } from './account/vault-account';
 import { VaultRestore } from './account/vault-restore';
@@ -13,7 +14,6 @@ import { Keyring } from './keys/keyring';
 import { AutoLock } from './lock/auto-lock';
 import { Lockout } from './lock/lockout';
 import { VaultLock, type PinResult, type VaultSession } from './lock/vault-lock';
-import { Mutex } from './mutex';
 import { ObservableValue } from '../runtime/observable-value';
 import { importAlerts } from './panic/alert-import';
 import { PanicRecordings } from './panic/panic-recordings';

@@ -1,9 +1,9 @@
 import type { Unsubscribe } from '../../adapters/platform';
+import { Mutex } from '../../runtime/mutex';
+import { RetryingWorker } from '../../runtime/retrying-worker';
 import { isSessionRefusal } from '../backup/disconnect';
-import { RetryingWorker } from '../backup/retrying-worker';
 import { tryCredentials } from '../backup/try-credentials';
 import type { VaultEnvironment } from '../environment';
-import { Mutex } from '../mutex';
 import { readSecureValue, writeSecureValue } from '../storage/versioned-json';
 
 const PENDING_REQUESTS_KEY = 'vault.pending-requests';

@@ -1,12 +1,12 @@
 import type { Unsubscribe } from '../../adapters/platform';
 import { getEnvelopeSize } from '../../crypto/envelope';
+import { Emitter } from '../../runtime/emitter';
 import { logError } from '../../runtime/log-error';
 import type { VaultEnvironment } from '../environment';
 import { getBackupRecordId } from '../evidence/backup-record';
 import { EVIDENCE_BACKUP_RECORD } from '../evidence/types';
 import type { Keyring, VaultEntry } from '../keys/keyring';
 import type { VaultLock } from '../lock/vault-lock';
-import { Emitter } from '../emitter';
 import type { RecordStore } from '../records/record-store';
 import type { StorageRegistry } from '../storage/storage-registry';
 import { DecoyBackup } from './decoy-backup';

@@ -1,8 +1,8 @@
 import type { Unsubscribe } from '../../adapters/platform';
+import { RetryingWorker } from '../../runtime/retrying-worker';
 import { getCurrentTimestamp } from '../environment';
 import { saveBackupRecord } from '../evidence/backup-record';
 import type { UploadFileJob } from '../storage/jobs';
-import { RetryingWorker } from './retrying-worker';
 import type { TransferState, VaultBackupOptions } from './vault-backup';
 
 const PROGRESS_INTERVAL_MS = 500;

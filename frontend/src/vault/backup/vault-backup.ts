@@ -1,4 +1,5 @@
 import type { Unsubscribe } from '../../adapters/platform';
+import { RetryingWorker } from '../../runtime/retrying-worker';
 import { getCurrentTimestamp, type VaultEnvironment } from '../environment';
 import { isVaultError } from '../errors';
 import { saveBackupRecord } from '../evidence/backup-record';
@@ -10,7 +11,6 @@ import type { VaultStorage } from '../storage/vault-storage';
 import { disconnectIfRefused } from './disconnect';
 import { uploadFile } from './file-upload';
 import { uploadRecords } from './record-upload';
-import { RetryingWorker } from './retrying-worker';
 import { tryCredentials } from './try-credentials';
 
 const MAX_SMALL_FILE_SIZE_BYTES = 8 * 1024 * 1024;

@@ -2,11 +2,11 @@ import { hex } from '@scure/base';
 
 import { DecryptionError } from '../../crypto/aes-gcm';
 import { decryptEnvelope, getEnvelopeSize, SEGMENT_SIZE_BYTES } from '../../crypto/envelope';
+import { Mutex } from '../../runtime/mutex';
 import type { VaultEnvironment } from '../environment';
 import { VaultError } from '../errors';
 import type { Keyring } from '../keys/keyring';
 import type { VaultLock, VaultSession } from '../lock/vault-lock';
-import { Mutex } from '../mutex';
 import { assertFreeSpace, RESERVED_DISK_BYTES } from '../storage/file-io';
 import type { EvidenceRecord, ProgressListener } from './types';
 

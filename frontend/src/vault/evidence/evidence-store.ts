@@ -1,9 +1,9 @@
 import { createUuid, encodeUtf8 } from '../../crypto/bytes';
 import { createByteSource, getEnvelopeSize, type ByteSource } from '../../crypto/envelope';
+import { Mutex } from '../../runtime/mutex';
 import { getCurrentTimestamp, type VaultEnvironment } from '../environment';
 import { isVaultError, VaultError } from '../errors';
 import type { VaultLock } from '../lock/vault-lock';
-import { Mutex } from '../mutex';
 import type { RecordStore } from '../records/record-store';
 import { assertFreeSpace, RESERVED_DISK_BYTES, withReader, writeFile } from '../storage/file-io';
 import { getCachePath, getTemporaryDirectory } from '../storage/plaintext-files';

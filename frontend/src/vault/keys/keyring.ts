@@ -1,7 +1,7 @@
 import type { SecureStorage } from '../../adapters/platform';
+import { Emitter } from '../../runtime/emitter';
+import { Mutex } from '../../runtime/mutex';
 import { VaultError } from '../errors';
-import { Mutex } from '../mutex';
-import { Emitter } from '../emitter';
 import { readSecureValue, writeSecureValue } from '../storage/versioned-json';
 import type { ServerCredentials } from './key-derivation';
 

@@ -1,6 +1,6 @@
 import { logError } from '../../runtime/log-error';
+import { Mutex } from '../../runtime/mutex';
 import type { VaultEnvironment } from '../environment';
-import { Mutex } from '../mutex';
 import { ObservableValue } from '../../runtime/observable-value';
 import { readSecureValue, writeSecureValue } from '../storage/versioned-json';
 import {

@@ -1,13 +1,13 @@
 import type { DecryptionKey } from '../../crypto/envelope';
+import { Emitter } from '../../runtime/emitter';
 import { logError } from '../../runtime/log-error';
+import { Mutex } from '../../runtime/mutex';
 import type { VaultEnvironment } from '../environment';
 import { VaultError } from '../errors';
 import type { ServerCredentials } from '../keys/key-derivation';
 import type { Keyring } from '../keys/keyring';
 import { findEntriesByPin, type UnwrappedEntry } from '../keys/vault-entry';
-import { Mutex } from '../mutex';
 import { ObservableValue } from '../../runtime/observable-value';
-import { Emitter } from '../emitter';
 import type { StorageRegistry } from '../storage/storage-registry';
 import type { VaultStorage } from '../storage/vault-storage';
 import type { Lockout } from './lockout';

@@ -1,9 +1,9 @@
 import { concatBytes } from '../../crypto/bytes';
 import { collectBytes, createByteSource, decryptEnvelope, encryptEnvelope } from '../../crypto/envelope';
 import { logError } from '../../runtime/log-error';
+import { Mutex } from '../../runtime/mutex';
 import type { VaultEnvironment } from '../environment';
 import type { VaultSession } from '../lock/vault-lock';
-import { Mutex } from '../mutex';
 import { readFile, recoverDirectory, writeFileAtomically } from '../storage/file-io';
 import type { StorageRegistry } from '../storage/storage-registry';
 import type { VaultStorage } from '../storage/vault-storage';

@@ -1,8 +1,8 @@
 import type { Unsubscribe } from '../../adapters/platform';
+import { Emitter } from '../../runtime/emitter';
 import { logError } from '../../runtime/log-error';
 import { VaultError } from '../errors';
 import type { VaultLock, VaultSession } from '../lock/vault-lock';
-import { Emitter } from '../emitter';
 import type { RecordKind, RecordValue, StoredRecord } from './record-kind';
 
 const CONCURRENT_READ_COUNT = 16;

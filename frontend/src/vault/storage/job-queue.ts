@@ -1,9 +1,9 @@
 import type { VaultAdapters } from '../../adapters/vault';
 import { decryptBytes, encryptBytes } from '../../crypto/aes-gcm';
 import { decodeUtf8, encodeUtf8 } from '../../crypto/bytes';
+import { Emitter } from '../../runtime/emitter';
 import { logError } from '../../runtime/log-error';
-import { Mutex } from '../mutex';
-import { Emitter } from '../emitter';
+import { Mutex } from '../../runtime/mutex';
 import { readFile, recoverDirectory, writeFileAtomically } from './file-io';
 import { JOB_SUBJECTS, type Job, type JobSubject } from './jobs';
 import { parseVersioned, serializeVersioned } from './versioned-json';

@@ -11,9 +11,9 @@ import {
   getEnvelopeSize,
   type DecryptionKey,
 } from '../../crypto/envelope';
+import { Emitter } from '../../runtime/emitter';
 import { VaultError } from '../errors';
 import { deriveQueueKey, deriveVaultId } from '../keys/key-derivation';
-import { Emitter } from '../emitter';
 import type { StoredRecord } from '../records/record-kind';
 import { readFile, recoverDirectory, writeFileAtomically } from './file-io';
 import { JobQueue } from './job-queue';

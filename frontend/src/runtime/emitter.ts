@@ -5,7 +5,9 @@ export class Emitter<Event = void> {
 
   readonly subscribe = (listener: (event: Event) => void): Unsubscribe => {
     this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
+    return () => {
+      this.listeners.delete(listener);
+    };
   };
 
   emit(event: Event): void {

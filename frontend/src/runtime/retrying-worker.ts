@@ -1,4 +1,4 @@
-import { logError } from '../../runtime/log-error';
+import { logError } from './log-error';
 
 const INITIAL_RETRY_DELAY_MS = 2000;
 const MAX_RETRY_DELAY_MS = 5 * 60 * 1000;
