@@ -12,6 +12,7 @@ export const colors = {
   surfacePressed: '#F3F7EE',
   neutralBackground: '#EFEDE7',
   border: '#E3EDE0',
+  divider: '#E2DFD6',
   borderStrong: '#84968A',
   text: '#1A2E20',
   textMuted: '#566A5C',
@@ -44,7 +45,7 @@ export type Tone = 'primary' | 'neutral' | 'success' | 'warning' | 'danger';
 
 export const tones: Record<Tone, { foreground: string; background: string; border: string }> = {
   primary: { foreground: colors.primary, background: colors.tint, border: colors.tintPressed },
-  neutral: { foreground: colors.textMuted, background: colors.neutralBackground, border: '#E2DFD6' },
+  neutral: { foreground: colors.textMuted, background: colors.neutralBackground, border: colors.divider },
   success: { foreground: colors.success, background: colors.successBackground, border: '#C9EDD4' },
   warning: { foreground: colors.warning, background: colors.warningBackground, border: '#F3E2B3' },
   danger: { foreground: colors.error, background: colors.errorBackground, border: '#F7D6D6' },

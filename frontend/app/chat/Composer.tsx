@@ -1,13 +1,13 @@
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { countCharacters, MAX_MESSAGE_LENGTH } from '../../src/chat/conversation';
 import { IconButton } from '../../src/components/IconButton';
+import { Input, inputFrameStyles } from '../../src/components/Input';
 import { Text } from '../../src/components/Text';
-import { colors, fonts, radii, sizes, spacing } from '../../src/theme';
-import { useVault } from '../../src/vault/hooks';
+import { radii, sizes, spacing } from '../../src/theme';
 
 const MAX_INPUT_HEIGHT = 120;
 
@@ -20,7 +20,6 @@ interface ComposerProps {
 
 export function Composer({ draft, isSending, onChange, onSend }: ComposerProps): ReactElement {
   const { t } = useTranslation('chat');
-  const vault = useVault();
   const [isFocused, setIsFocused] = useState(false);
   const length = countCharacters(draft);
   const isTooLong = length > MAX_MESSAGE_LENGTH;
@@ -33,28 +32,25 @@ export function Composer({ draft, isSending, onChange, onSend }: ComposerProps):
         </Text>
       )}
       <View style={styles.row}>
-        <TextInput
+        <Input
           testID="chat-input"
           aria-label={t('composer.label')}
           placeholder={t('composer.placeholder')}
-          placeholderTextColor={colors.textMuted}
           value={isSending ? '' : draft}
           readOnly={isSending}
           multiline
           // An empty field is one line high; with text, it grows up to MAX_INPUT_HEIGHT.
           numberOfLines={draft === '' || isSending ? 1 : undefined}
-          // Autocorrect and autofill would keep typed words where another user of the phone sees them.
-          autoCorrect={false}
-          autoComplete="off"
           maxFontSizeMultiplier={1.4}
-          cursorColor={colors.primary}
-          onChangeText={(text) => {
-            vault.autoLock.recordActivity();
-            onChange(text);
-          }}
+          onChangeText={onChange}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
-          style={[styles.input, isFocused && styles.focused, isTooLong && styles.invalid]}
+          style={[
+            inputFrameStyles.frame,
+            styles.input,
+            isFocused && inputFrameStyles.focused,
+            isTooLong && inputFrameStyles.invalid,
+          ]}
         />
         <IconButton
           testID="chat-send"
@@ -79,18 +75,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: 13,
     borderRadius: radii.card,
-    borderWidth: 1,
-    borderColor: colors.borderStrong,
-    backgroundColor: colors.surface,
-    color: colors.text,
-    fontFamily: fonts.body,
-    fontSize: 16,
   },
-  focused: {
-    borderColor: colors.primary,
-    outlineColor: colors.primary,
-    outlineStyle: 'solid',
-    outlineWidth: 1,
-  },
-  invalid: { borderColor: colors.error, outlineColor: colors.error },
 });

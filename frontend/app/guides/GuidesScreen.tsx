@@ -6,8 +6,8 @@ import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../src/components/Chip';
 import { ChipRow } from '../../src/components/ChipRow';
 import { EmptyState } from '../../src/components/EmptyState';
-import { Field } from '../../src/components/Field';
 import { Screen } from '../../src/components/Screen';
+import { SearchField } from '../../src/components/SearchField';
 import { SectionLabel } from '../../src/components/SectionLabel';
 import { GUIDE_TOPICS, listGuides, type Guide, type GuideTopic } from '../../src/guides/guides';
 import { createGuideSearch, isSearchQuery } from '../../src/guides/search-guides';
@@ -15,8 +15,6 @@ import { useAppSelector } from '../../src/store/hooks';
 import { spacing } from '../../src/theme';
 import { useAppNavigation } from '../navigation/hooks';
 import { GuideList } from './GuideList';
-
-const MAX_QUERY_LENGTH = 100;
 
 function SearchResults({ guides }: { guides: Guide[] }): ReactElement {
   const { t } = useTranslation('guides');
@@ -73,14 +71,13 @@ export function GuidesScreen(): ReactElement {
 
   return (
     <Screen testID="guides-screen" title={t('title')}>
-      <Field
+      <SearchField
         testID="guides-search"
         label={t('search.label')}
         placeholder={t('search.placeholder')}
+        blurredPlaceholder={t('search.label')}
         value={query}
         onChangeText={setQuery}
-        maxLength={MAX_QUERY_LENGTH}
-        returnKeyType="search"
         autoCapitalize="none"
       />
       {isSearchQuery(deferredQuery) ? (

@@ -12,10 +12,10 @@ import { ChipRow } from '../../src/components/ChipRow';
 import { ChoiceRow } from '../../src/components/ChoiceRow';
 import { IconButton } from '../../src/components/IconButton';
 import { Pill } from '../../src/components/Pill';
+import { SearchField } from '../../src/components/SearchField';
 import { Sheet } from '../../src/components/Sheet';
 import { Text } from '../../src/components/Text';
 import { PagedListCard } from '../../src/evidence/components/PagedListCard';
-import { SearchField } from '../../src/evidence/components/SearchField';
 import { groupByDate, type EvidenceFilter, type EvidenceScope } from '../../src/evidence/filters';
 import { useFormatters } from '../../src/formatting/use-formatters';
 import { spacing } from '../../src/theme';
@@ -62,8 +62,10 @@ export function FilterBar({ items, filter, onChange }: FilterBarProps): ReactEle
         <View style={styles.search}>
           <SearchField
             testID="evidence-search"
+            label={t('list.searchLabel')}
+            placeholder={t('list.search')}
             value={filter.query}
-            onChange={(query) => onChange({ ...filter, query })}
+            onChangeText={(query) => onChange({ ...filter, query })}
           />
         </View>
         <IconButton

@@ -52,7 +52,6 @@ export function Button({
     <Pressable
       testID={testID}
       role="button"
-      aria-label={label}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
       onPress={() => onPress()}

@@ -6,8 +6,9 @@ import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { SAST_TIME_ZONE } from '../formatting/formatters';
 import { useFormatters } from '../formatting/use-formatters';
 import { useAdapters } from '../runtime/hooks';
-import { colors, radii, sizes, spacing } from '../theme';
+import { colors, sizes, spacing } from '../theme';
 import { FieldFrame } from './FieldFrame';
+import { inputFrameStyles } from './Input';
 import { Text } from './Text';
 
 type PickerMode = 'date' | 'time';
@@ -59,9 +60,10 @@ export function DateTimeField({
                 setOpenMode(openMode === pickerMode ? null : pickerMode);
               }}
               style={({ pressed }) => [
+                inputFrameStyles.frame,
                 styles.button,
                 (pressed || openMode === pickerMode) && styles.active,
-                Boolean(error) && styles.invalid,
+                Boolean(error) && inputFrameStyles.invalid,
               ]}
             >
               <Icon size={18} color={colors.primary} />
@@ -96,12 +98,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
     padding: spacing.md,
-    borderRadius: radii.input,
-    borderWidth: 1,
-    borderColor: colors.borderStrong,
-    backgroundColor: colors.surface,
   },
   active: { borderColor: colors.primary, backgroundColor: colors.surfacePressed },
-  invalid: { borderColor: colors.error },
   text: { flexShrink: 1 },
 });

@@ -5,11 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { useAdapters } from '../runtime/hooks';
 import { Banner } from './Banner';
 import { Button } from './Button';
+import { EMERGENCY_NUMBER, POLICE_NUMBER } from './emergency-numbers';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
 
-const EMERGENCY_NUMBER = '112';
-const POLICE_NUMBER = '10111';
 const BUTTON_VARIANTS = { link: 'dangerText', outline: 'dangerOutline', solid: 'danger' } as const;
 
 export function EmergencyCall({

@@ -1,17 +1,15 @@
-import { useState, type ComponentRef, type ReactElement, type Ref } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { useService } from '../runtime/hooks';
-import { colors, fonts, radii, sizes, spacing } from '../theme';
-import { getVault } from '../vault/get-vault';
+import { sizes, spacing } from '../theme';
 import { FieldFrame } from './FieldFrame';
+import { Input, inputFrameStyles, type InputProps } from './Input';
 
-export interface FieldProps extends TextInputProps {
+export interface FieldProps extends InputProps {
   testID: string;
   label: string;
   error?: string;
   hint?: string;
-  ref?: Ref<ComponentRef<typeof TextInput>>;
 }
 
 export function Field({
@@ -22,29 +20,15 @@ export function Field({
   style,
   onFocus,
   onBlur,
-  onChangeText,
   ...inputProps
 }: FieldProps): ReactElement {
-  const vault = useService(getVault);
   const [isFocused, setIsFocused] = useState(false);
   return (
     <FieldFrame testID={testID} label={label} error={error} hint={hint}>
-      <TextInput
+      <Input
         testID={testID}
         aria-label={label}
-        // Autocorrect and autofill would keep typed words where another user of the phone sees them.
-        autoCorrect={false}
-        autoComplete="off"
-        maxFontSizeMultiplier={2}
-        placeholderTextColor={colors.textMuted}
-        selectionColor={colors.accentLight}
-        cursorColor={colors.primary}
         {...inputProps}
-        onChangeText={(text) => {
-          // The keyboard's touches do not reach the app, so typing has to postpone the idle lock.
-          vault.autoLock.recordActivity();
-          onChangeText?.(text);
-        }}
         onFocus={(event) => {
           setIsFocused(true);
           onFocus?.(event);
@@ -54,10 +38,11 @@ export function Field({
           onBlur?.(event);
         }}
         style={[
+          inputFrameStyles.frame,
           styles.input,
           inputProps.multiline && styles.multiline,
-          isFocused && styles.focused,
-          Boolean(error) && styles.invalid,
+          isFocused && inputFrameStyles.focused,
+          Boolean(error) && inputFrameStyles.invalid,
           style,
         ]}
       />
@@ -66,24 +51,6 @@ export function Field({
 }
 
 const styles = StyleSheet.create({
-  input: {
-    minHeight: sizes.button,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
-    borderRadius: radii.input,
-    borderWidth: 1,
-    borderColor: colors.borderStrong,
-    backgroundColor: colors.surface,
-    color: colors.text,
-    fontFamily: fonts.body,
-    fontSize: 16,
-  },
+  input: { minHeight: sizes.button, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   multiline: { minHeight: 120, textAlignVertical: 'top' },
-  focused: {
-    borderColor: colors.primary,
-    outlineColor: colors.primary,
-    outlineStyle: 'solid',
-    outlineWidth: 1,
-  },
-  invalid: { borderColor: colors.error, outlineColor: colors.error },
 });

@@ -1,9 +1,10 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext, type ComponentRef, type ReactElement, type ReactNode, type Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, spacing } from '../theme';
+import { DividedScrollView } from './DividedScrollView';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { useScreenSize } from './use-screen-size';
 
@@ -32,6 +33,7 @@ export function Screen({
   const { isShort, hasLargeText } = useScreenSize();
   // A fixed footer with large text would cover most of a short screen.
   const isFooterScrolled = isScrollable && isShort && hasLargeText;
+  const hasFixedFooter = Boolean(footer) && !isFooterScrolled;
   const contentStyle = [styles.content, isPadded && styles.padded];
 
   return (
@@ -42,19 +44,19 @@ export function Screen({
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <ScreenHeader {...headerProps} />
         {isScrollable ? (
-          <ScrollView
+          <DividedScrollView
             ref={scrollRef}
-            keyboardShouldPersistTaps="handled"
+            hasFooter={hasFixedFooter}
             style={styles.fill}
             contentContainerStyle={[contentStyle, styles.scrollContent]}
           >
             {children}
             {isFooterScrolled && footer ? <View style={styles.scrolledFooter}>{footer}</View> : null}
-          </ScrollView>
+          </DividedScrollView>
         ) : (
           <View style={[styles.fill, contentStyle]}>{children}</View>
         )}
-        {!isFooterScrolled && footer ? <View style={styles.footer}>{footer}</View> : null}
+        {hasFixedFooter && <View style={styles.footer}>{footer}</View>}
       </KeyboardAvoidingView>
     </View>
   );

@@ -1,10 +1,11 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, radii, shadows, spacing } from '../theme';
+import { DividedScrollView } from './DividedScrollView';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
@@ -51,9 +52,9 @@ export function Sheet({
             onPress={onClose}
           />
         </View>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <DividedScrollView hasFooter={Boolean(footer)} contentContainerStyle={styles.content}>
           {children}
-        </ScrollView>
+        </DividedScrollView>
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </View>
     </Overlay>

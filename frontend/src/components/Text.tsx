@@ -1,16 +1,19 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { PixelRatio, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { colors, typography, type ColorName } from '../theme';
+import { HyphenatedText } from './HyphenatedText';
 
 type TextVariant = keyof typeof typography;
 
-interface TextProps extends NativeTextProps {
+interface TextProps extends Omit<NativeTextProps, 'onLayout'> {
   variant?: TextVariant;
   color?: ColorName;
+  maxFontSizeMultiplier?: number;
   align?: 'left' | 'center' | 'right';
 }
 
+const MAX_FONT_SCALE = 2;
 /** Headings start large, so a lower limit keeps their long words on one line at 320 dp. */
 const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = { display: 1.25, title: 1.35, heading: 1.7 };
 
@@ -19,14 +22,19 @@ export function Text({
   color = 'text',
   align,
   style,
-  maxFontSizeMultiplier = MAX_FONT_SCALES[variant] ?? 2,
+  maxFontSizeMultiplier = MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALE,
   ...textProps
 }: TextProps): ReactElement {
-  return (
-    <NativeText
-      maxFontSizeMultiplier={maxFontSizeMultiplier}
-      style={[typography[variant], { color: colors[color], textAlign: align }, style]}
-      {...textProps}
-    />
+  const fontScale = Math.min(PixelRatio.getFontScale(), maxFontSizeMultiplier);
+  const nativeProps = {
+    maxFontSizeMultiplier,
+    style: [typography[variant], { color: colors[color], textAlign: align }, style],
+    ...textProps,
+  };
+  // Soft hyphens would be copied with selectable text.
+  return fontScale > 1 && !textProps.selectable ? (
+    <HyphenatedText {...nativeProps} fontScale={fontScale} />
+  ) : (
+    <NativeText {...nativeProps} />
   );
 }

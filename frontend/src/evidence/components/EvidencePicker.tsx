@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import { ChoiceRow } from '../../components/ChoiceRow';
+import { SearchField } from '../../components/SearchField';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { useFormatters } from '../../formatting/use-formatters';
@@ -12,7 +13,6 @@ import { EMPTY_FILTER, filterItems } from '../filters';
 import { getEvidenceTitle } from '../presentation';
 import { EVIDENCE_ICONS } from './evidence-icons';
 import { PagedListCard } from './PagedListCard';
-import { SearchField } from './SearchField';
 
 const MIN_SEARCHABLE_COUNT = 7;
 
@@ -63,7 +63,13 @@ function PickerSheet({
       }
     >
       {items.length >= MIN_SEARCHABLE_COUNT && (
-        <SearchField testID="evidence-picker-search" value={query} onChange={setQuery} />
+        <SearchField
+          testID="evidence-picker-search"
+          label={t('list.searchLabel')}
+          placeholder={t('list.search')}
+          value={query}
+          onChangeText={setQuery}
+        />
       )}
       {matches.length === 0 ? (
         <Text color="textMuted">{t(items.length === 0 ? 'list.emptyTitle' : 'list.noMatches')}</Text>

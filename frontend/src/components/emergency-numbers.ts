@@ -1,0 +1,2 @@
+export const EMERGENCY_NUMBER = '112';
+export const POLICE_NUMBER = '10111';

@@ -1,0 +1,61 @@
+const SOFT_HYPHEN = '\u00AD';
+const WORD_JOINER = '\u2060';
+const MIN_FRAGMENT_LENGTH = 3;
+const WORD_PATTERN = /[a-zà-ž]{6,}/gi;
+const PREFIX_PATTERN = /\b[a-z]{1,3}-(?=[a-z\d]{1,5}(?![\w\u00AD-]))/gi;
+const MEDIAL_CONSONANTS_PATTERN = /(?<=[aeiouà-ÿ])[b-df-hj-np-tv-z]+(?=[aeiouà-ÿ])/gi;
+/** The consonants at the end of a cluster that start the next syllable in English and Afrikaans. */
+const ONSET_PATTERN = /(?:[cpst]h|[bcdfgpt]r|[bfp]l|.)$/i;
+/** Their syllables end in a vowel, so a whole consonant cluster starts the next one. */
+const OPEN_SYLLABLE_LANGUAGES = ['zu', 'xh', 'st'];
+
+/** Upper bounds for Figtree and Work Sans. React Native cannot measure a word before it is laid out. */
+function getLetterWidthEm(letter: string): number {
+  if ('iljI'.includes(letter)) return 0.3;
+  if ('frt'.includes(letter)) return 0.43;
+  if ('mwMW'.includes(letter)) return 0.93;
+  return letter === letter.toUpperCase() ? 0.74 : 0.61;
+}
+
+function estimateWidthEm(word: string): number {
+  return [...word].reduce((widthEm, letter) => widthEm + getLetterWidthEm(letter), 0);
+}
+
+function hyphenateWord(word: string, language: string): string {
+  return word.replace(MEDIAL_CONSONANTS_PATTERN, (cluster: string, clusterIndex: number) => {
+    const codaLength = OPEN_SYLLABLE_LANGUAGES.includes(language) ? 0 : cluster.search(ONSET_PATTERN);
+    const breakIndex = clusterIndex + codaLength;
+    if (Math.min(breakIndex, word.length - breakIndex) < MIN_FRAGMENT_LENGTH) return cluster;
+    return cluster.slice(0, codaLength) + SOFT_HYPHEN + cluster.slice(codaLength);
+  });
+}
+
+interface HyphenationOptions {
+  language: string;
+  lineWidthEm: number;
+  isUppercase?: boolean;
+}
+
+/**
+ * Inserts soft hyphens between the syllables of each word that may be wider than the line.
+ * A phone's own hyphenation follows the system language, which is rarely the app's.
+ */
+export function hyphenateLongWords(
+  text: string,
+  { language, lineWidthEm, isUppercase = false }: HyphenationOptions,
+): string {
+  return text.replace(WORD_PATTERN, (word) =>
+    estimateWidthEm(isUppercase ? word.toUpperCase() : word) > lineWidthEm
+      ? hyphenateWord(word, language)
+      : word,
+  );
+}
+
+/** Keeps a short term on the line of its prefix, as in "u-112" and "i-SMS". */
+export function joinPrefixes(text: string): string {
+  return text.replace(PREFIX_PATTERN, `$&${WORD_JOINER}`);
+}
+
+export function hasSoftHyphen(text: string): boolean {
+  return text.includes(SOFT_HYPHEN);
+}
