@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../src/components/Banner';
 import { Button } from '../../src/components/Button';
+import { EmergencyCall } from '../../src/components/EmergencyCall';
 import { Hero } from '../../src/components/Hero';
 import { useContacts } from '../../src/contacts/use-contacts';
 import { ContactList } from '../contacts/ContactList';
@@ -29,6 +30,7 @@ export function ContactsStep({ onBack, onContinue }: StepProps): ReactElement {
       <Hero icon={Users} title={t('question')} message={t('introduction')} />
       <ContactList />
       <Banner tone="neutral" message={t('advice')} />
+      <EmergencyCall variant="link" />
     </StepScreen>
   );
 }

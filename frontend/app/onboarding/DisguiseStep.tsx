@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../src/components/Banner';
 import { Button } from '../../src/components/Button';
+import { EmergencyCall } from '../../src/components/EmergencyCall';
 import { usePreferences, usePreferencesUpdate } from '../../src/settings/hooks';
 import { DisguiseDetails } from '../settings/DisguiseDetails';
 import { StepScreen, type StepProps } from './StepScreen';
@@ -39,6 +40,7 @@ export function DisguiseStep({ onBack, onContinue }: StepProps): ReactElement {
       }
     >
       <DisguiseDetails />
+      <EmergencyCall variant="link" />
     </StepScreen>
   );
 }

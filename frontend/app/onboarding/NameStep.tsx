@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { createDisplayNameSchema } from '../../src/account/display-name-schema';
 import { displayNameChanged } from '../../src/account/slice';
 import { Button } from '../../src/components/Button';
+import { EmergencyCall } from '../../src/components/EmergencyCall';
 import { FormField } from '../../src/components/FormField';
 import { Hero } from '../../src/components/Hero';
 import { useAppDispatch, useAppSelector } from '../../src/store/hooks';
@@ -48,6 +49,7 @@ export function NameStep({ onContinue }: StepProps): ReactElement {
         returnKeyType="done"
         onSubmitEditing={() => void saveName()}
       />
+      <EmergencyCall variant="link" />
     </StepScreen>
   );
 }

@@ -19,38 +19,38 @@ export function OnboardingScreen(): ReactElement | null {
   const runtime = useRuntime();
   const dispatch = useAppDispatch();
   const step = useAppSelector((state) => state.onboarding.step);
-  const linkTo = (nextStep: OnboardingStep) => (): void => {
+  const createStepLink = (nextStep: OnboardingStep) => (): void => {
     dispatch(stepChanged(nextStep));
   };
 
   switch (step) {
     case 'language':
-      return <LanguageStep onContinue={linkTo('notice')} />;
+      return <LanguageStep onContinue={createStepLink('notice')} />;
     case 'notice':
-      return <NoticeStep onBack={linkTo('language')} onContinue={linkTo('phone')} />;
+      return <NoticeStep onBack={createStepLink('language')} onContinue={createStepLink('phone')} />;
     case 'phone':
-      return <SignInStep onBack={linkTo('notice')} onContinue={linkTo('vault')} />;
+      return <SignInStep onBack={createStepLink('notice')} onContinue={createStepLink('vault')} />;
     case 'vault':
       return <VaultSetupFlow onComplete={(result) => finishVaultStep(runtime, result)} />;
     case 'name':
-      return <NameStep onContinue={linkTo('contacts')} />;
+      return <NameStep onContinue={createStepLink('contacts')} />;
     case 'contacts':
-      return <ContactsStep onBack={linkTo('name')} onContinue={linkTo('location')} />;
+      return <ContactsStep onBack={createStepLink('name')} onContinue={createStepLink('location')} />;
     case 'location':
-      return <PermissionStep key={step} name={step} onContinue={linkTo('microphone')} />;
+      return <PermissionStep key={step} name={step} onContinue={createStepLink('microphone')} />;
     case 'microphone':
       return (
         <PermissionStep
           key={step}
           name={step}
-          onBack={linkTo('location')}
-          onContinue={linkTo('quick-exit')}
+          onBack={createStepLink('location')}
+          onContinue={createStepLink('quick-exit')}
         />
       );
     case 'quick-exit':
-      return <QuickExitStep onBack={linkTo('microphone')} onContinue={linkTo('disguise')} />;
+      return <QuickExitStep onBack={createStepLink('microphone')} onContinue={createStepLink('disguise')} />;
     case 'disguise':
-      return <DisguiseStep onBack={linkTo('quick-exit')} onContinue={linkTo('complete')} />;
+      return <DisguiseStep onBack={createStepLink('quick-exit')} onContinue={createStepLink('complete')} />;
     case 'complete':
       return null;
   }

@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../src/components/Banner';
 import { Button } from '../../src/components/Button';
+import { EmergencyCall } from '../../src/components/EmergencyCall';
 import { Hero } from '../../src/components/Hero';
 import { ListCard } from '../../src/components/ListCard';
 import { ListRow } from '../../src/components/ListRow';
@@ -31,6 +32,7 @@ export function PermissionStep({ name, onBack, onContinue }: PermissionStepProps
     },
   });
   const isRefused = status === 'denied' || status === 'blocked' || requestPermission.isError;
+  const canPrompt = status !== 'granted' && status !== 'blocked';
   const requestLabel = status === 'blocked' ? tCommon('actions.openSettings') : t(`${name}.allow`);
 
   return (
@@ -55,12 +57,17 @@ export function PermissionStep({ name, onBack, onContinue }: PermissionStepProps
         </>
       }
     >
-      <Hero icon={ICONS[name]} title={t(`${name}.title`)} message={t(`${name}.message`)} />
+      <Hero
+        icon={ICONS[name]}
+        title={t(`${name}.title`)}
+        message={canPrompt ? t(`${name}.message`) : undefined}
+      />
       {isRefused && <Banner testID="permission-refused" tone="warning" message={t(`${name}.refused`)} />}
       <ListCard>
         <ListRow icon={Siren} title={t('permission.duringAlert')} subtitle={t(`${name}.duringAlert`)} />
         <ListRow icon={EyeOff} title={t('permission.otherTimes')} subtitle={t(`${name}.otherTimes`)} />
       </ListCard>
+      <EmergencyCall variant="link" />
     </StepScreen>
   );
 }

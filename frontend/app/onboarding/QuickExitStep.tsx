@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../src/components/Button';
+import { EmergencyCall } from '../../src/components/EmergencyCall';
 import { Hero } from '../../src/components/Hero';
 import { useQuickExit } from '../../src/quick-exit/use-quick-exit';
 import { CalculatorInstructions } from '../calculator/CalculatorInstructions';
@@ -29,6 +30,7 @@ export function QuickExitStep({ onBack, onContinue }: StepProps): ReactElement {
         label={t('try')}
         onPress={showCalculator}
       />
+      <EmergencyCall variant="link" />
     </StepScreen>
   );
 }
