@@ -12,10 +12,15 @@ export interface TestOptions {
   textScale: number;
 }
 
+interface PhoneOptions extends BrowserContextOptions {
+  /** Defaults to the test's own server. */
+  apiUrl?: string;
+}
+
 interface TestFixtures {
   inbox: Inbox;
   /** Opens the app in a browser profile of its own: a new phone with empty storage. */
-  openPhone: (options?: BrowserContextOptions) => Promise<Page>;
+  openPhone: (options?: PhoneOptions) => Promise<Page>;
   phone: Page;
 }
 
@@ -39,14 +44,14 @@ export const test = base.extend<TestOptions & TestFixtures, WorkerFixtures>({
   inbox: ({ servers }, use) => use(new Inbox(servers.inboxUrl)),
   openPhone: async ({ browser, servers, phoneViewport, textScale }, use) => {
     const contexts: BrowserContext[] = [];
-    await use(async (options) => {
+    await use(async ({ apiUrl = servers.apiUrl, ...options } = {}) => {
       const context = await browser.newContext({ viewport: phoneViewport, isMobile: true, ...options });
       contexts.push(context);
       // With PREVIEW_URL set to Metro, a saved file would reload the app during a test.
       await context.routeWebSocket(/\/(hot|message)$/, () => undefined);
       const page = await context.newPage();
       page.on('pageerror', (error) => console.error('Uncaught error in the app:', error));
-      await page.goto(`${process.env.PREVIEW_URL}/?api=${servers.apiUrl}&fontScale=${textScale}`, {
+      await page.goto(`${process.env.PREVIEW_URL}/?api=${apiUrl}&fontScale=${textScale}`, {
         timeout: SERVER_TIMEOUT_MS,
       });
       return page;

@@ -17,6 +17,8 @@ export interface EmulatedLink {
   url: string;
   /** Payload in both directions plus estimated TLS, packet headers and one ACK per packet. */
   getBilledBytes: () => number;
+  /** While the link is down, it resets every open and every new connection. */
+  setDown: (isDown: boolean) => void;
   close: () => void;
 }
 
@@ -25,6 +27,7 @@ export async function openEmulatedLink(targetUrl: string, profile: LinkProfile):
   const sockets = new Set<Socket>();
   const idleAtMs = { up: 0, down: 0 };
   let billedBytes = 0;
+  let isLinkDown = false;
 
   function forwardData(source: Socket, target: Socket, direction: 'up' | 'down', readyAtMs: number): void {
     let delivery = Promise.resolve();
@@ -45,6 +48,10 @@ export async function openEmulatedLink(targetUrl: string, profile: LinkProfile):
   }
 
   const proxy = createServer({ noDelay: true }, (phone) => {
+    if (isLinkDown) {
+      phone.destroy();
+      return;
+    }
     const server = connect({ host: '127.0.0.1', port: Number(new URL(targetUrl).port), noDelay: true });
     sockets.add(phone).add(server);
     billedBytes += HANDSHAKE_BYTES;
@@ -57,6 +64,10 @@ export async function openEmulatedLink(targetUrl: string, profile: LinkProfile):
   return {
     url: `http://127.0.0.1:${(proxy.address() as AddressInfo).port}`,
     getBilledBytes: () => billedBytes,
+    setDown(isDown) {
+      isLinkDown = isDown;
+      if (isDown) sockets.forEach((socket) => socket.destroy());
+    },
     close() {
       sockets.forEach((socket) => socket.destroy());
       proxy.close();
