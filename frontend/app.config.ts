@@ -67,6 +67,7 @@ const config: ExpoConfig = {
     ],
     ['expo-audio', { enableBackgroundPlayback: false }],
     ['expo-camera', { barcodeScannerEnabled: false }],
+    'expo-background-task',
     'expo-image-picker',
     'expo-contacts',
     // The icon is a plain dot, because the location service also shows it, above the calculator too.

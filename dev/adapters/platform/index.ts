@@ -94,6 +94,8 @@ export function createPreviewPlatformAdapters(apiBaseUrl: string): PlatformAdapt
     // A browser has no vibration motor and cannot block screenshots.
     haptics: { play: () => undefined },
     screenProtection: { enable: () => Promise.resolve() },
+    // A browser does not run a closed page.
+    backgroundTask: { schedule: () => Promise.resolve(), cancel: () => Promise.resolve() },
     clipboard: { setText: (text) => recordEvent('clipboard', text) },
     contactPicker: { pickContact: () => Promise.resolve(previewControls.getState().pickedContact) },
     DateTimePicker,

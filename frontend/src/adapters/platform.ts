@@ -91,6 +91,13 @@ export interface ScreenProtection {
   enable(): Promise<void>;
 }
 
+/** A periodic task that the operating system runs when it has a connection, also after the app has ended. */
+export interface BackgroundTask {
+  /** Both are idempotent. */
+  schedule(): Promise<void>;
+  cancel(): Promise<void>;
+}
+
 export interface DateTimePickerProps {
   mode: 'date' | 'time';
   value: Date;
@@ -117,5 +124,6 @@ export interface PlatformAdapters {
   clipboard: Clipboard;
   contactPicker: ContactPicker;
   screenProtection: ScreenProtection;
+  backgroundTask: BackgroundTask;
   DateTimePicker: ComponentType<DateTimePickerProps>;
 }

@@ -5,7 +5,7 @@ const MAX_RETRY_DELAY_MS = 5 * 60 * 1000;
 
 /** Runs `work` once at a time, and again with exponential backoff for as long as it rejects. */
 export class RetryingWorker {
-  private isRunning = false;
+  private currentRun: Promise<void> | null = null;
   private isRunRequested = false;
   private isStopped = false;
   private retryDelayMs = INITIAL_RETRY_DELAY_MS;
@@ -20,7 +20,7 @@ export class RetryingWorker {
   requestRun(): void {
     if (this.isStopped || this.retryTimer !== undefined) return;
     this.isRunRequested = true;
-    if (!this.isRunning) void this.run();
+    this.currentRun ??= this.run();
   }
 
   /** Runs without waiting for a pending retry. */
@@ -31,13 +31,25 @@ export class RetryingWorker {
     this.requestRun();
   }
 
+  /** Runs without delay, and resolves once that run has succeeded or failed. */
+  async runNow(): Promise<void> {
+    this.retryNow();
+    await this.currentRun;
+  }
+
+  /** Returns null while idle or waiting for a retry. The promise never rejects. */
+  getCurrentRun(): Promise<void> | null {
+    return this.currentRun;
+  }
+
   stop(): void {
     this.isStopped = true;
     clearTimeout(this.retryTimer);
   }
 
   private async run(): Promise<void> {
-    this.isRunning = true;
+    // `currentRun` must be set before `work` starts, because `work` can request a run.
+    await Promise.resolve();
     try {
       while (this.isRunRequested && !this.isStopped) {
         this.isRunRequested = false;
@@ -48,7 +60,7 @@ export class RetryingWorker {
       logError(this.name, error);
       this.scheduleRetry();
     } finally {
-      this.isRunning = false;
+      this.currentRun = null;
     }
   }
 

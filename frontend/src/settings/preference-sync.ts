@@ -1,6 +1,7 @@
 import { isAxiosError } from 'axios';
 
 import { getAlertPreferences, updateAlertPreferences } from '../api/generated';
+import { getBackgroundSync } from '../runtime/background-sync';
 import { RetryingWorker } from '../runtime/retrying-worker';
 import type { Runtime, StartFeature } from '../runtime/runtime';
 import { watchStore } from '../store/watch-store';
@@ -55,6 +56,11 @@ export const startPreferenceSync: StartFeature = (runtime) => {
       () => worker.retryNow(),
     ),
     adapters.platform.network.subscribe(() => worker.retryNow()),
+    getBackgroundSync(runtime).addSource({
+      hasPendingData: () => store.getState().settings.pendingPreferences !== null,
+      subscribe: (listener) => store.subscribe(listener),
+      sendPendingData: () => worker.runNow(),
+    }),
     () => worker.stop(),
   ];
   worker.requestRun();

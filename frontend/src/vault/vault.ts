@@ -37,11 +37,11 @@ export class Vault {
   readonly account: VaultAccount;
   readonly restore: VaultRestore;
   readonly temporaryFiles: TemporaryFiles;
+  readonly pendingRequests: PendingRequests;
 
   private readonly keyring: Keyring;
   private readonly storages: StorageRegistry;
   private readonly vaultLock: VaultLock;
-  private readonly pendingRequests: PendingRequests;
   private readonly maintenanceMutex = new Mutex();
 
   constructor(private readonly environment: VaultEnvironment) {

@@ -142,6 +142,15 @@ export function createFakePlatformAdapters(api = new FakeHttpApi()) {
         this.isEnabled = true;
       },
     },
+    backgroundTask: {
+      isScheduled: false,
+      async schedule() {
+        this.isScheduled = true;
+      },
+      async cancel() {
+        this.isScheduled = false;
+      },
+    },
     DateTimePicker: FakeDateTimePicker,
   };
   return adapters satisfies PlatformAdapters;

@@ -19,6 +19,8 @@ jest.mock('@react-native-community/datetimepicker', () => jest.fn(() => null));
 jest.mock('@react-native-community/netinfo', () => ({ configure: jest.fn(), addEventListener: jest.fn() }));
 jest.mock('axios', () => ({ getAdapter: jest.fn() }));
 jest.mock('expo-audio', () => ({}));
+jest.mock('expo-background-task', () => ({}));
+jest.mock('expo-task-manager', () => ({}));
 jest.mock('expo-camera', () => ({ Camera: {} }));
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
 jest.mock('expo-constants', () => ({

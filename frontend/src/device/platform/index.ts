@@ -6,6 +6,7 @@ import { openSettings, openURL } from 'expo-linking';
 import type { AppConfig, PlatformAdapters } from '../../adapters/platform';
 import { systemClock } from '../../runtime/system-clock';
 import { appState } from './app-state';
+import { backgroundTask } from './background-task';
 import { contactPicker } from './contact-picker';
 import { DateTimePicker } from './DateTimePicker';
 import { haptics } from './haptics';
@@ -56,6 +57,7 @@ export function createDevicePlatformAdapters(): PlatformAdapters {
     },
     contactPicker,
     screenProtection,
+    backgroundTask,
     DateTimePicker,
   };
 }

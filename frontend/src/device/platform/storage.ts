@@ -3,7 +3,7 @@ import * as SecureStore from 'expo-secure-store';
 
 import type { KeyValueStorage, SecureStorage } from '../../adapters/platform';
 
-/** An alert reads the token with the screen locked, and no value may enter a backup. */
+/** An alert and the background task read these with the screen locked, and no value may enter a backup. */
 const SECURE_STORE_OPTIONS: SecureStore.SecureStoreOptions = {
   keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
 };

@@ -1,5 +1,7 @@
 import type { Unsubscribe } from '../../adapters/platform';
+import type { SyncSource } from '../../runtime/background-sync';
 import { Mutex } from '../../runtime/mutex';
+import { ObservableValue } from '../../runtime/observable-value';
 import { RetryingWorker } from '../../runtime/retrying-worker';
 import { isSessionRefusal } from '../backup/disconnect';
 import { tryCredentials } from '../backup/try-credentials';
@@ -13,7 +15,9 @@ type PendingRequest =
   | { type: 'delete-account'; token: string; pinProofs: [string, ...string[]] };
 
 /** Sign-outs and deletions that outlive the local data, until the server has them. */
-export class PendingRequests {
+export class PendingRequests implements SyncSource {
+  private readonly requestCount = new ObservableValue(0);
+  readonly subscribe = this.requestCount.subscribe;
   private readonly mutex = new Mutex();
   private readonly worker = new RetryingWorker('sendPendingRequests', () => this.sendRequests());
 
@@ -33,6 +37,14 @@ export class PendingRequests {
     this.worker.retryNow();
   }
 
+  hasPendingData(): boolean {
+    return this.requestCount.get() > 0;
+  }
+
+  sendPendingData(): Promise<void> {
+    return this.worker.runNow();
+  }
+
   private async readRequests(): Promise<PendingRequest[]> {
     return (
       (await readSecureValue<PendingRequest[]>(this.environment.secureStorage, PENDING_REQUESTS_KEY)) ?? []
@@ -46,13 +58,19 @@ export class PendingRequests {
       await (requests.length === 0
         ? secureStorage.removeItem(PENDING_REQUESTS_KEY)
         : writeSecureValue(secureStorage, PENDING_REQUESTS_KEY, requests));
+      this.requestCount.set(requests.length);
     });
   }
 
   private async sendRequests(): Promise<void> {
     const { network, server } = this.environment;
+    const pendingRequests = await this.mutex.runExclusive(async () => {
+      const requests = await this.readRequests();
+      this.requestCount.set(requests.length);
+      return requests;
+    });
     if (!network.getState().isOnline) return;
-    for (const request of await this.readRequests()) {
+    for (const request of pendingRequests) {
       const { token } = request;
       try {
         await (request.type === 'sign-out'

@@ -72,6 +72,17 @@ export class BackupEngine {
     this.changes.emit();
   }
 
+  /** Returns whether any vault on the phone has data that its account lacks. */
+  hasPendingData(): boolean {
+    return this.getRealBackups().some((backup) => backup.hasPendingData());
+  }
+
+  /** Resolves once every queued job is sent, has failed or is held back. */
+  async sendPendingData(): Promise<void> {
+    this.retryNow();
+    await Promise.all(this.getRealBackups().map((backup) => backup.waitUntilIdle()));
+  }
+
   /** Leaves the connection to an open alert: only panic evidence uploads. */
   setThrottled(isThrottled: boolean): void {
     this.isThrottled = isThrottled;
@@ -158,6 +169,10 @@ export class BackupEngine {
     if (token === null || !usage || !isRegistered || isRestorePending) return;
     const records = await this.records.listAll();
     await reconcileBackup({ environment, keyring, storage, token, records, usedBytes: usage.usedBytes });
+  }
+
+  private getRealBackups(): VaultBackup[] {
+    return [...this.backups.values()].filter((backup) => backup instanceof VaultBackup);
   }
 
   private findCurrentVaultId(): string | undefined {

@@ -73,6 +73,20 @@ export class VaultBackup {
     this.workers.forEach((worker) => worker.retryNow());
   }
 
+  /** Resolves once no worker runs. One worker's result can start another, as a receipt starts an upload. */
+  async waitUntilIdle(): Promise<void> {
+    const runs = this.workers.flatMap((worker) => worker.getCurrentRun() ?? []);
+    if (runs.length === 0) return;
+    await Promise.all(runs);
+    await this.waitUntilIdle();
+  }
+
+  hasPendingData(): boolean {
+    const entry = this.findEntry();
+    if (!entry?.sessionToken) return false;
+    return entry.pendingPinHash !== null || this.options.storage.queue.getJobCount() > 0;
+  }
+
   stop(): void {
     this.isStopped = true;
     this.unsubscribeFromQueue();
