@@ -40,7 +40,14 @@ async def _measure_files(db: AsyncSession, user_id: UUID) -> tuple[int, int, int
 
 async def get_usage(runtime: Runtime, db: AsyncSession, user_id: UUID) -> VaultUsage:
     _, used_bytes, _ = await _measure_files(db, user_id)
-    return VaultUsage(used_bytes=used_bytes, quota_bytes=runtime.settings.vault_quota_bytes)
+    record_count = await db.execute(
+        select(func.count()).where(VaultRecord.user_id == user_id, VaultRecord.deleted_at.is_(None))
+    )
+    return VaultUsage(
+        used_bytes=used_bytes,
+        quota_bytes=runtime.settings.vault_quota_bytes,
+        record_count=record_count.scalar_one(),
+    )
 
 
 def require_valid_file_size(size_bytes: int) -> None:
@@ -66,7 +73,7 @@ async def require_space_for_file(runtime: Runtime, db: AsyncSession, user_id: UU
         )
     if stored_bytes + size_bytes > quota_bytes * _QUOTA_FACTOR_WITH_DELETED_FILES:
         raise _create_quota_error(
-            f"stored_bytes={stored_bytes}, with files that await their purge, is at its limit"
+            f"storedBytes={stored_bytes}, with files that await their purge, is at its limit"
         )
     if file_count >= MAX_FILE_COUNT:
         raise _create_quota_error(f"the vault holds the maximum of {MAX_FILE_COUNT} files")

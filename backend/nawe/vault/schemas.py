@@ -66,6 +66,7 @@ class UploadStatus(Schema):
 class VaultUsage(Schema):
     used_bytes: int
     quota_bytes: int
+    record_count: int = Field(description="Without deleted records.")
 
 
 class ReceiptRequest(Schema):

@@ -101,3 +101,10 @@ async def test_refuses_invalid_base64(client, user, ciphertext):
         422,
         "invalid_request",
     )
+
+
+async def test_the_usage_counts_only_the_users_undeleted_records(client, user, create_user):
+    await put_records(client, user, RECORD, create_record())
+    await put_records(client, await create_user(), create_record())
+    await client.delete(RECORD_PATH, headers=user.headers)
+    assert (await client.get("/vault/usage", headers=user.headers)).json()["recordCount"] == 1

@@ -23,7 +23,7 @@ async def get_received_bytes(client, user):
     return (await client.get(f"{PATH}/upload", headers=user.headers)).json()["receivedBytes"]
 
 
-async def download(client, user):
+async def download_file(client, user):
     return (await client.get(PATH, headers=user.headers)).content
 
 
@@ -65,7 +65,7 @@ async def test_maximum_size_parts_join_into_the_same_bytes(live_server, user):
         first_response = await put_part(client, user, EVIDENCE_ID, content, 0, MAX_PART_SIZE_BYTES)
         second_response = await put_part(client, user, EVIDENCE_ID, content, MAX_PART_SIZE_BYTES)
         assert [first_response.json()["isComplete"], second_response.json()["isComplete"]] == [False, True]
-        assert await download(client, user) == content
+        assert await download_file(client, user) == content
 
 
 async def test_authenticates_before_reading_the_body(client):
@@ -87,7 +87,7 @@ async def test_an_interrupted_part_is_not_counted_and_can_be_repeated(client, us
     )
     assert await get_received_bytes(client, user) == 0
     await put_part(client, user, EVIDENCE_ID, CONTENT)
-    assert await download(client, user) == CONTENT
+    assert await download_file(client, user) == CONTENT
 
 
 @pytest.mark.parametrize("offset", [0, 2000])
@@ -114,7 +114,7 @@ async def test_a_stalled_request_neither_blocks_nor_harms_its_retry(client, user
     finish = await stall_upload()
     assert (await put_part(client, user, EVIDENCE_ID, CONTENT)).json()["isComplete"]
     await finish()
-    assert await download(client, user) == CONTENT
+    assert await download_file(client, user) == CONTENT
 
 
 async def test_a_stalled_request_cannot_write_into_a_restarted_upload(client, user, settings, stall_upload):
@@ -133,7 +133,7 @@ async def test_a_hash_mismatch_resets_the_upload(client, user, settings):
 async def test_a_complete_file_is_never_overwritten(client, user):
     await put_part(client, user, EVIDENCE_ID, CONTENT)
     assert get_error(await put_part(client, user, EVIDENCE_ID, OTHER_CONTENT)) == (409, "evidence_conflict")
-    assert await download(client, user) == CONTENT
+    assert await download_file(client, user) == CONTENT
 
 
 async def test_a_file_lost_from_the_media_directory_can_be_uploaded_again(client, user, settings):
@@ -141,7 +141,7 @@ async def test_a_file_lost_from_the_media_directory_can_be_uploaded_again(client
     list_media_files(settings)[0].unlink()
     assert await get_received_bytes(client, user) == 0
     await put_part(client, user, EVIDENCE_ID, CONTENT)
-    assert await download(client, user) == CONTENT
+    assert await download_file(client, user) == CONTENT
 
 
 @pytest.mark.parametrize(
@@ -201,10 +201,8 @@ class TestQuota:
 
     async def test_deletion_frees_it_at_once(self, client, user):
         await client.delete(f"/evidence/{await upload_file(client, user, CONTENT)}", headers=user.headers)
-        assert (await client.get("/vault/usage", headers=user.headers)).json() == {
-            "usedBytes": 0,
-            "quotaBytes": 3000,
-        }
+        usage = (await client.get("/vault/usage", headers=user.headers)).json()
+        assert (usage["usedBytes"], usage["quotaBytes"]) == (0, 3000)
 
     async def test_deleted_files_cannot_accumulate_without_limit(self, client, user):
         for _ in range(2):

@@ -1,13 +1,11 @@
 import type { LocalFile } from '../adapters/evidence';
 import type { FilesAdapter } from '../adapters/vault';
 import { createUuid } from '../crypto/bytes';
-import { SEGMENT_SIZE_BYTES } from '../crypto/envelope';
 import type { Runtime } from '../runtime/runtime';
 import { VaultError } from '../vault/errors';
 import { getVault } from '../vault/get-vault';
-import { writeFile } from '../vault/storage/file-io';
+import { readChunks, writeFile, type Chunks } from '../vault/storage/file-io';
 import { getTemporaryDirectory } from '../vault/storage/plaintext-files';
-import type { Chunks } from './zip';
 
 export const PDF_MIME_TYPE = 'application/pdf';
 
@@ -28,9 +26,7 @@ export async function* consumeFile(files: FilesAdapter, uri: string): AsyncGener
   try {
     const reader = await files.openReader(uri);
     try {
-      for (let offset = 0; offset < reader.sizeBytes; offset += SEGMENT_SIZE_BYTES) {
-        yield await reader.read(offset, Math.min(SEGMENT_SIZE_BYTES, reader.sizeBytes - offset));
-      }
+      yield* readChunks(reader);
     } finally {
       await reader.close();
     }

@@ -1,13 +1,12 @@
 import { Zip, ZipDeflate } from 'fflate';
 
 import { encodeUtf8 } from '../crypto/bytes';
+import type { Chunks } from '../vault/storage/file-io';
 
 /** fflate writes no ZIP64 records, so an archive must stay under 4 GiB. */
 export const MAX_ZIP_CONTENT_BYTES = 3 * 1024 ** 3;
 const MAX_ZIP_SIZE_BYTES = 2 ** 32 - 1;
 const MAX_FILE_STEM_LENGTH = 48;
-
-export type Chunks = Iterable<Uint8Array> | AsyncIterable<Uint8Array>;
 
 export interface ZipEntry {
   path: string;

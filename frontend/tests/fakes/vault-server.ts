@@ -73,7 +73,10 @@ export class FakeVaultServer {
       isComplete: file?.isComplete ?? false,
     });
     const getUsedBytes = (account: FakeAccount) =>
-      [...account.files.values()].reduce((total, { bytes }) => total + bytes.length, 0);
+      [...account.files.values()].reduce(
+        (total, file) => total + (file.isDeleted ? 0 : file.bytes.length),
+        0,
+      );
     const setDeleted = (item: { isDeleted: boolean } | undefined, isDeleted: boolean) => {
       if (item) item.isDeleted = isDeleted;
     };
@@ -113,10 +116,11 @@ export class FakeVaultServer {
         account.isDeleted = true;
         setSessionStates(account, 'revoked');
       },
-      getUsage: async (token) => ({
-        usedBytes: getUsedBytes(authenticate(token, 'getUsage')),
-        quotaBytes: this.quotaBytes,
-      }),
+      getUsage: async (token) => {
+        const account = authenticate(token, 'getUsage');
+        const recordCount = [...account.records.values()].filter(({ isDeleted }) => !isDeleted).length;
+        return { usedBytes: getUsedBytes(account), quotaBytes: this.quotaBytes, recordCount };
+      },
       putRecords: async (token, records) => {
         const account = authenticate(token, 'putRecords');
         records.forEach((record) => account.records.set(record.id, { ...record, isDeleted: false }));

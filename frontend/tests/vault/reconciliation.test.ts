@@ -5,6 +5,7 @@ import {
   DURESS_PIN,
   flushMicrotasks,
   NOTE_RECORD,
+  OTHER_PIN,
   PIN,
   TestPhone,
 } from './test-phone';
@@ -20,6 +21,18 @@ function eraseServerData({ account }: TestPhone) {
   account.files.clear();
 }
 
+/** Returns the function that restores the server to its present state. */
+function backUpServer({ account }: TestPhone) {
+  const { key, records, files } = structuredClone(account);
+  return () => Object.assign(account, { key, records, files });
+}
+
+async function restoreOnNewPhone(phone: TestPhone, pin = PIN) {
+  const newPhone = await new TestPhone(phone.server).start();
+  await newPhone.restore(phone.vault.credentials.getRecoveryCode(), { pin });
+  return newPhone;
+}
+
 async function createPhoneWithFile() {
   const phone = await createPhone();
   const id = await phone.saveFile(createBytes(10));
@@ -32,8 +45,7 @@ it('uploads a lost item again, so that another phone can restore it', async () =
   const expectedHash = await phone.hashFile(id);
   eraseServerData(phone);
   await unlockAgain(phone);
-  const newPhone = await new TestPhone(phone.server).start();
-  await newPhone.restore(phone.vault.credentials.getRecoveryCode());
+  const newPhone = await restoreOnNewPhone(phone);
   expect(await newPhone.hashFile(id)).toBe(expectedHash);
 });
 
@@ -91,4 +103,115 @@ it('makes no request in the decoy', async () => {
   phone.server.calls.length = 0;
   await unlockAgain(phone, DURESS_PIN);
   expect(phone.server.calls).toEqual([]);
+});
+
+describe('a deletion that the server lost', () => {
+  async function createPhoneWithDeletedFile() {
+    const { phone, id } = await createPhoneWithFile();
+    const restoreServer = backUpServer(phone);
+    await phone.vault.evidence.delete(id);
+    await flushMicrotasks();
+    return { phone, id, restoreServer };
+  }
+
+  it('is repeated for the file', async () => {
+    const { phone, id, restoreServer } = await createPhoneWithDeletedFile();
+    restoreServer();
+    await phone.start();
+
+    await unlockAgain(phone);
+
+    expect(phone.account.files.get(id)?.isDeleted).toBe(true);
+  });
+
+  it('does not bring the item back on a new phone', async () => {
+    const { phone, restoreServer } = await createPhoneWithDeletedFile();
+    restoreServer();
+
+    await unlockAgain(phone);
+
+    expect(await (await restoreOnNewPhone(phone)).vault.evidence.list()).toEqual([]);
+  });
+
+  it('is repeated by a phone that was restored after the deletion', async () => {
+    const { phone, id, restoreServer } = await createPhoneWithDeletedFile();
+    const newPhone = await restoreOnNewPhone(phone);
+    restoreServer();
+
+    await unlockAgain(newPhone);
+
+    expect([phone.account.records.get(id), phone.account.files.get(id)]).toMatchObject([
+      { isDeleted: true },
+      { isDeleted: true },
+    ]);
+  });
+
+  it('is not repeated after she has brought the item back', async () => {
+    const { phone, id } = await createPhoneWithDeletedFile();
+    await phone.restore(phone.vault.credentials.getRecoveryCode(), { shouldUndelete: true });
+
+    await unlockAgain(phone);
+
+    expect([phone.account.records.get(id), phone.account.files.get(id)]).toMatchObject([
+      { isDeleted: false },
+      { isDeleted: false },
+    ]);
+  });
+
+  it('is found by the record count before the interval has elapsed', async () => {
+    const phone = await createPhone();
+    const id = await phone.saveNote('deleted');
+    await unlockAgain(phone);
+    const restoreServer = backUpServer(phone);
+    await phone.vault.records.delete(id);
+    await flushMicrotasks();
+    restoreServer();
+    phone.platform.clock.advance(RECONCILIATION_INTERVAL_MS / 2);
+
+    await unlockAgain(phone);
+
+    expect(phone.account.records.get(id)?.isDeleted).toBe(true);
+  });
+});
+
+it("keeps the server's copy of a record that the phone lost without a deletion", async () => {
+  const phone = await createPhone();
+  const id = await phone.saveNote('kept');
+  await flushMicrotasks();
+  phone.files.contents.delete(phone.findUri(`/records/${id}`));
+  await phone.start();
+
+  await unlockAgain(phone);
+
+  expect(phone.account.records.get(id)?.isDeleted).toBe(false);
+});
+
+describe('a PIN change that the server lost', () => {
+  async function createPhoneWithLostPinChange() {
+    const phone = await createPhone();
+    await phone.saveNote('case');
+    await flushMicrotasks();
+    const restoreServer = backUpServer(phone);
+    await phone.vault.credentials.changePin(OTHER_PIN);
+    await flushMicrotasks();
+    restoreServer();
+    return phone;
+  }
+
+  it('is repeated, so that the current PIN restores the vault', async () => {
+    const phone = await createPhoneWithLostPinChange();
+
+    await unlockAgain(phone, OTHER_PIN);
+
+    expect(await (await restoreOnNewPhone(phone, OTHER_PIN)).listNotes()).toEqual(['case']);
+  });
+
+  it('does not block the deletion of the account', async () => {
+    const phone = await createPhoneWithLostPinChange();
+
+    await phone.vault.account.deleteAccount();
+    await flushMicrotasks();
+
+    expect(phone.account.isDeleted).toBe(true);
+  });
 });

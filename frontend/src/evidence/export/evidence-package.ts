@@ -1,7 +1,8 @@
 import { base64, hex } from '@scure/base';
 
-import { createTextEntry, generateZip, type Chunks, type ZipEntry } from '../../documents/zip';
+import { createTextEntry, generateZip, type ZipEntry } from '../../documents/zip';
 import type { SignedText } from '../../vault/evidence/types';
+import type { Chunks } from '../../vault/storage/file-io';
 import { formatExhibitNumber } from './exhibits';
 import { GpsDetector } from './gps-detector';
 import { renderReport } from './report';

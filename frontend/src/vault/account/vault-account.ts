@@ -1,8 +1,9 @@
 import type { RestorationResponse } from '../../api/generated';
 import { DecryptionError } from '../../crypto/aes-gcm';
+import { listEarlierPinProofs } from '../backup/key-upload';
 import { tryCredentials } from '../backup/try-credentials';
 import type { VaultEnvironment } from '../environment';
-import { isVaultError, VaultError } from '../errors';
+import { isVaultError } from '../errors';
 import { computePinHash, derivePinSecrets, unwrapPrivateKey } from '../keys/key-derivation';
 import type { Keyring, VaultEntry } from '../keys/keyring';
 import { buildEntry, generateEntry } from '../keys/vault-entry';
@@ -114,9 +115,7 @@ export class VaultAccount {
 
   /** Returns to an earlier vault whose own session is still valid. */
   async makeOpenVaultPrimary(): Promise<AccountLink> {
-    const { sessionToken } = this.keyring.getEntry(this.lock.getSession().vaultId);
-    if (sessionToken === null) throw new VaultError('backup_disconnected', 'the open vault has no session');
-    return this.linkOpenVault(sessionToken);
+    return this.linkOpenVault(this.keyring.getSessionToken(this.lock.getSession().vaultId));
   }
 
   /** Returns whether `sessionToken` already belongs to a vault, and so cannot start another. */
@@ -140,12 +139,13 @@ export class VaultAccount {
   /** Erases the open vault. Vaults that another PIN opens are concealed and kept. */
   async deleteAccount(): Promise<void> {
     const { vaultId, isDecoy, credentials } = this.lock.getSession();
-    const { sessionToken, previousCredentials } = this.keyring.getEntry(vaultId);
+    const entry = this.keyring.getEntry(vaultId);
+    const { sessionToken } = entry;
     if (sessionToken !== null) {
       await this.pendingRequests.addRequest({
         type: 'delete-account',
         token: sessionToken,
-        pinProofs: [credentials.pinProof, ...previousCredentials.map(({ pinProof }) => pinProof)],
+        pinProofs: [credentials.pinProof, ...listEarlierPinProofs(entry)],
       });
     }
     await this.keyring.setMode('concealed');

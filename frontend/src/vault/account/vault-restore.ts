@@ -1,8 +1,8 @@
 import { DecryptionError } from '../../crypto/aes-gcm';
 import { logError } from '../../runtime/log-error';
+import { listServerRecords } from '../backup/list-server-records';
 import type { ServerRecord } from '../backup/vault-server';
 import type { VaultEnvironment } from '../environment';
-import { VaultError } from '../errors';
 import { EVIDENCE_BACKUP_RECORD, EVIDENCE_RECORD } from '../evidence/types';
 import type { Keyring } from '../keys/keyring';
 import type { VaultLock, VaultSession } from '../lock/vault-lock';
@@ -33,7 +33,7 @@ export class VaultRestore {
   async downloadRecords(): Promise<RestoreSummary> {
     const { server } = this.environment;
     const session = await this.records.waitUntilReady();
-    const sessionToken = this.getSessionToken(session.vaultId);
+    const sessionToken = this.keyring.getSessionToken(session.vaultId);
 
     const summary: RestoreSummary = { unreadableCount: 0, deletedRecords: [] };
     // The backup can deliver a local change after the server has listed the record's older version.
@@ -43,14 +43,9 @@ export class VaultRestore {
     );
     const unsubscribe = recordChanges.subscribe(({ id }) => changedIds.add(id));
     try {
-      let afterId: string | null = null;
-      do {
-        const page: ServerRecord[] = await server.listRecords(sessionToken, afterId);
-        for (const serverRecord of page) {
-          if (!changedIds.has(serverRecord.id)) await this.importRecord(session, serverRecord, summary);
-        }
-        afterId = page.at(-1)?.id ?? null;
-      } while (afterId !== null);
+      for await (const serverRecord of listServerRecords(server, sessionToken)) {
+        if (!changedIds.has(serverRecord.id)) await this.importRecord(session, serverRecord, summary);
+      }
     } finally {
       unsubscribe();
     }
@@ -69,21 +64,18 @@ export class VaultRestore {
       const isUploading = storage.queue.findJob('file', id)?.type === 'upload-file';
       if (shouldUndelete) {
         // A queued undeletion would replace that upload.
-        if (isUploading) await this.environment.server.undeleteFile(this.getSessionToken(vaultId), id);
+        if (isUploading)
+          await this.environment.server.undeleteFile(this.keyring.getSessionToken(vaultId), id);
         else if (EVIDENCE_RECORD.isKindOf(record)) await storage.queue.putJob({ type: 'undelete-file', id });
         await storage.saveRecord(record);
       } else {
-        if (EVIDENCE_RECORD.isKindOf(record) && storage.hasRecord(id)) await storage.deleteFile(id);
-        await storage.removeRecordFile(id);
+        if (EVIDENCE_RECORD.isKindOf(record)) {
+          await (storage.hasRecord(id) ? storage.deleteFile(id) : storage.applyFileDeletion(id));
+        }
+        await storage.applyRecordDeletion(id);
       }
     }
     await this.keyring.updateEntry(vaultId, () => ({ isRestorePending: false }));
-  }
-
-  private getSessionToken(vaultId: string): string {
-    const { sessionToken } = this.keyring.getEntry(vaultId);
-    if (sessionToken === null) throw new VaultError('backup_disconnected', 'the vault has no session');
-    return sessionToken;
   }
 
   private async importRecord(

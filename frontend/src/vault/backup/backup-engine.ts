@@ -5,12 +5,14 @@ import { logError } from '../../runtime/log-error';
 import type { VaultEnvironment } from '../environment';
 import { getBackupRecordId } from '../evidence/backup-record';
 import { EVIDENCE_BACKUP_RECORD } from '../evidence/types';
+import { computePinHash } from '../keys/key-derivation';
 import type { Keyring, VaultEntry } from '../keys/keyring';
 import type { VaultLock } from '../lock/vault-lock';
 import type { RecordStore } from '../records/record-store';
 import type { StorageRegistry } from '../storage/storage-registry';
 import { DecoyBackup } from './decoy-backup';
 import { disconnectIfRefused } from './disconnect';
+import { uploadKey } from './key-upload';
 import { reconcileBackup } from './reconciliation';
 import { VaultBackup } from './vault-backup';
 import type { StorageUsage } from './vault-server';
@@ -157,18 +159,33 @@ export class BackupEngine {
     }
   }
 
-  /** Queues what the server has lost of the open vault. Call `refreshUsage` first. */
+  /** Repeats the open vault's changes that the server has lost. Call `refreshUsage` first. */
   async reconcile(): Promise<void> {
     const { environment, keyring } = this;
     const session = this.lock.session.get();
     if (!session || session.isDecoy || this.isThrottled || !environment.network.getState().isOnline) return;
     const { vaultId, storage } = session;
-    const { sessionToken: token, isRegistered, isRestorePending } = keyring.getEntry(vaultId);
+    const entry = keyring.getEntry(vaultId);
+    const {
+      sessionToken: token,
+      isRegistered,
+      isRestorePending,
+      pendingPinHash,
+      retiredPinProofs = [],
+    } = entry;
     const usage = this.usageByVaultId.get(vaultId);
     // During a restore the server's records can be newer than the phone's.
     if (token === null || !usage || !isRegistered || isRestorePending) return;
+    if (pendingPinHash === null && retiredPinProofs.length > 0) {
+      await uploadKey(
+        environment,
+        token,
+        entry,
+        computePinHash(environment.crypto, session.credentials),
+      ).catch((error: unknown) => logError('repeatKeyUpload', error));
+    }
     const records = await this.records.listAll();
-    await reconcileBackup({ environment, keyring, storage, token, records, usedBytes: usage.usedBytes });
+    await reconcileBackup({ environment, keyring, storage, token, records, usage });
   }
 
   private getRealBackups(): VaultBackup[] {

@@ -1,8 +1,6 @@
-import type { FileReader } from '../../adapters/vault';
-import { SEGMENT_SIZE_BYTES } from '../../crypto/envelope';
 import type { VaultEnvironment } from '../environment';
 import type { ProgressListener } from '../evidence/types';
-import { withReader, writeFile } from '../storage/file-io';
+import { readChunks, withReader, writeFile } from '../storage/file-io';
 import type { UploadFileJob } from '../storage/jobs';
 import { getUploadDirectory } from '../storage/plaintext-files';
 import type { VaultStorage } from '../storage/vault-storage';
@@ -15,16 +13,6 @@ interface FileUpload {
   /** Checked before each part. */
   canContinue(): boolean;
   onProgress: ProgressListener;
-}
-
-async function* readRange(
-  reader: FileReader,
-  startOffset: number,
-  endOffset: number,
-): AsyncGenerator<Uint8Array> {
-  for (let offset = startOffset; offset < endOffset; offset += SEGMENT_SIZE_BYTES) {
-    yield await reader.read(offset, Math.min(SEGMENT_SIZE_BYTES, endOffset - offset));
-  }
 }
 
 /** Uploads from the server's offset. Returns false if it paused before the end. */
@@ -47,7 +35,7 @@ export async function uploadFile(
       const uri = isSinglePart && offset === 0 ? fileUri : partUri;
       if (uri === partUri) {
         await withReader(files, fileUri, (reader) =>
-          writeFile(files, partUri, readRange(reader, offset, endOffset)),
+          writeFile(files, partUri, readChunks(reader, offset, endOffset)),
         );
       }
       onProgress(offset / job.sizeBytes);

@@ -1,12 +1,7 @@
 import { hex } from '@scure/base';
 
 import { computeSha256Hex, concatBytes } from '../../crypto/bytes';
-import {
-  getEnvelopeSize,
-  HEADER_SIZE_BYTES,
-  NONCE_PREFIX_OFFSET,
-  SEGMENT_SIZE_BYTES,
-} from '../../crypto/envelope';
+import { getEnvelopeSize, HEADER_SIZE_BYTES, NONCE_PREFIX_OFFSET } from '../../crypto/envelope';
 import type { VaultEnvironment } from '../environment';
 import { isVaultError } from '../errors';
 import { getBackupRecordId, saveBackupRecord } from '../evidence/backup-record';
@@ -14,13 +9,14 @@ import { buildEvidenceItems } from '../evidence/evidence-items';
 import { EVIDENCE_BACKUP_RECORD, EVIDENCE_RECORD, type EvidenceItem } from '../evidence/types';
 import type { Keyring } from '../keys/keyring';
 import type { StoredRecord } from '../records/record-kind';
-import { withReader } from '../storage/file-io';
+import { readChunks, withReader } from '../storage/file-io';
 import type { UploadFileJob } from '../storage/jobs';
 import type { VaultStorage } from '../storage/vault-storage';
-import type { ServerRecord } from './vault-server';
+import { listServerRecords } from './list-server-records';
+import type { StorageUsage } from './vault-server';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
-/** The usage covers only files, so lost records alone are found at this interval. */
+/** A lost edit leaves the usage unchanged, so it is found at this interval. */
 export const RECONCILIATION_INTERVAL_MS = 7 * DAY_MS;
 
 interface Reconciliation {
@@ -30,8 +26,7 @@ interface Reconciliation {
   token: string;
   /** Only readable records, so that a damaged one never replaces the server's copy. */
   records: StoredRecord[];
-  /** The total file size that the server reports. */
-  usedBytes: number;
+  usage: StorageUsage;
 }
 
 function listBackedUpItems({ records, storage }: Reconciliation): EvidenceItem[] {
@@ -43,35 +38,51 @@ function listBackedUpItems({ records, storage }: Reconciliation): EvidenceItem[]
 
 function isReconciliationDue(
   { environment, keyring, storage }: Reconciliation,
-  hasShortfall: boolean,
+  hasMismatch: boolean,
 ): boolean {
   const { reconciledAtMs = 0, isWifiOnly } = keyring.getEntry(storage.vaultId);
   // The wall clock can be set back.
   const elapsedMs = Math.abs(environment.clock.getWallTimeMs() - reconciledAtMs);
-  if (hasShortfall) return elapsedMs >= DAY_MS;
+  if (hasMismatch) return elapsedMs >= DAY_MS;
   return elapsedMs >= RECONCILIATION_INTERVAL_MS && (!isWifiOnly || environment.network.getState().isWifi);
 }
 
-/** Returns the ids of the local records that the server lacks or holds in another version. */
-async function findLostRecordIds({
+interface RecordDifferences {
+  /** Records that the server lacks or holds in another version. */
+  lostIds: Set<string>;
+  /** Records that the server holds undeleted and the phone does not hold. */
+  serverOnlyIds: string[];
+}
+
+async function compareRecords({
   environment,
   storage,
   token,
   records,
-}: Reconciliation): Promise<Set<string>> {
+}: Reconciliation): Promise<RecordDifferences> {
   const lostIds = new Set(records.map(({ value }) => value.id));
-  let afterId: string | null = null;
-  do {
-    const page: ServerRecord[] = await environment.server.listRecords(token, afterId);
-    for (const { id, ciphertext, isDeleted } of page) {
-      if (!lostIds.has(id) || !storage.hasRecord(id)) continue;
+  const serverOnlyIds: string[] = [];
+  for await (const { id, ciphertext, isDeleted } of listServerRecords(environment.server, token)) {
+    if (!storage.hasRecord(id)) {
+      if (!isDeleted) serverOnlyIds.push(id);
+    } else if (lostIds.has(id)) {
       const localCiphertext = await storage.readRecordCiphertext(id);
       // An upload would undo the deletion.
       if (isDeleted || hex.encode(localCiphertext) === hex.encode(ciphertext)) lostIds.delete(id);
     }
-    afterId = page.at(-1)?.id ?? null;
-  } while (afterId !== null);
-  return lostIds;
+  }
+  return { lostIds, serverOnlyIds };
+}
+
+async function repeatDeletions(storage: VaultStorage, serverOnlyIds: string[]): Promise<void> {
+  // Files go first: after an interruption, their records identify them again.
+  for (const subject of ['file', 'record'] as const) {
+    const deletedIds = await storage.tombstones.listIds(subject);
+    for (const id of serverOnlyIds.filter((serverId) => deletedIds.has(serverId))) {
+      const isStillDeleted = (): boolean => !storage.hasRecord(id) && !storage.queue.findJob('save', id);
+      await storage.queue.putJobIfAbsent({ type: `delete-${subject}`, id }, isStillDeleted);
+    }
+  }
 }
 
 async function isFileOnServer({ environment, token }: Reconciliation, item: EvidenceItem): Promise<boolean> {
@@ -95,9 +106,7 @@ function buildUploadJob(
     const { sizeBytes } = reader;
     const header = await reader.read(0, HEADER_SIZE_BYTES);
     const hash = crypto.createSha256();
-    for (let offset = 0; offset < sizeBytes; offset += SEGMENT_SIZE_BYTES) {
-      hash.update(await reader.read(offset, Math.min(SEGMENT_SIZE_BYTES, sizeBytes - offset)));
-    }
+    for await (const chunk of readChunks(reader)) hash.update(chunk);
     return {
       type: 'upload-file',
       id: item.id,
@@ -129,17 +138,22 @@ async function reconcileFile(reconciliation: Reconciliation, item: EvidenceItem)
 }
 
 /**
- * Queues what the server lost when it was restored from an older backup. It makes no request unless
- * `usedBytes` is below the size of the backed-up files or the interval has elapsed.
+ * Queues the uploads and deletions that the server lost when it was restored from an older backup. It
+ * makes no request unless `usage` differs from the phone's totals or the interval has elapsed.
  */
 export async function reconcileBackup(reconciliation: Reconciliation): Promise<void> {
-  const { environment, keyring, storage, records, usedBytes } = reconciliation;
+  const { environment, keyring, storage, records, usage } = reconciliation;
   const items = listBackedUpItems(reconciliation);
   const expectedBytes = items.reduce((total, { sizeBytes }) => total + getEnvelopeSize(sizeBytes), 0);
-  const hasShortfall = usedBytes < expectedBytes;
-  if (records.length === 0 || !isReconciliationDue(reconciliation, hasShortfall)) return;
-
-  const lostIds = await findLostRecordIds(reconciliation);
+  const hasShortfall = usage.usedBytes < expectedBytes;
+  const areTotalsEqual =
+    usage.usedBytes === expectedBytes && usage.recordCount === storage.getRecordIds().length;
+  // Queued jobs explain any other difference.
+  const hasMismatch = hasShortfall || (!areTotalsEqual && storage.queue.getJobCount() === 0);
+  const isEmpty = records.length === 0 && usage.recordCount === 0;
+  if (isEmpty || !isReconciliationDue(reconciliation, hasMismatch)) return;
+  const { lostIds, serverOnlyIds } = await compareRecords(reconciliation);
+  await repeatDeletions(storage, serverOnlyIds);
   // Files go first: after an interruption, their lost backup records identify them again.
   for (const item of items) {
     if (hasShortfall || lostIds.has(getBackupRecordId(item.id))) await reconcileFile(reconciliation, item);

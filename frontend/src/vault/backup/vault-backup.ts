@@ -3,15 +3,14 @@ import { RetryingWorker } from '../../runtime/retrying-worker';
 import { getCurrentTimestamp, type VaultEnvironment } from '../environment';
 import { isVaultError } from '../errors';
 import { saveBackupRecord } from '../evidence/backup-record';
-import { deriveRecoveryId } from '../keys/key-derivation';
 import type { Keyring, VaultEntry } from '../keys/keyring';
 import { getServerCopyId } from '../panic/panic-evidence';
 import type { Job, UploadFileJob } from '../storage/jobs';
 import type { VaultStorage } from '../storage/vault-storage';
 import { disconnectIfRefused } from './disconnect';
 import { uploadFile } from './file-upload';
+import { markKeyUploaded, uploadKey } from './key-upload';
 import { uploadRecords } from './record-upload';
-import { tryCredentials } from './try-credentials';
 
 const MAX_SMALL_FILE_SIZE_BYTES = 8 * 1024 * 1024;
 
@@ -130,17 +129,8 @@ export class VaultBackup {
     const { environment, keyring } = this.options;
     const entry = this.findEntry();
     if (!entry?.pendingPinHash) return;
-    const { id, wrappedKey, pendingPinHash: pinHash } = entry;
-    const recoveryId = deriveRecoveryId(environment.crypto, entry.recoveryCode);
-    const [firstProof = null, ...otherProofs] = entry.previousCredentials.map(({ pinProof }) => pinProof);
-    await tryCredentials([firstProof, ...otherProofs], (currentPinProof) =>
-      environment.server.putKey(token, { recoveryId, wrappedKey, pinHash, currentPinProof }),
-    );
-    await keyring.updateEntry(id, (current) =>
-      current.wrappedKey === wrappedKey
-        ? { isRegistered: true, pendingPinHash: null, previousCredentials: [] }
-        : { isRegistered: true },
-    );
+    await uploadKey(environment, token, entry, entry.pendingPinHash);
+    await markKeyUploaded(keyring, entry);
   }
 
   private getUploadJobs(): UploadFileJob[] {
@@ -178,15 +168,13 @@ export class VaultBackup {
     const { queue } = this.options.storage;
     const { type, id } = job;
     if (!queue.isCurrent(job)) return;
+    // The server drops its audio on confirmation, so the vault's copy must be backed up first.
+    const isAlertBackedUp = (): boolean =>
+      ![id, getServerCopyId(id)].some((itemId) => queue.hasPendingBackup(itemId));
     if (type === 'delete-record') await server.deleteRecord(token, id);
     else if (type === 'delete-file') await server.deleteFile(token, id);
     else if (type === 'undelete-file') await server.undeleteFile(token, id);
-    // The server drops its audio on confirmation, so the vault's copy must be backed up first.
-    else if (
-      type === 'confirm-alert' &&
-      ![id, getServerCopyId(id)].some((itemId) => queue.hasPendingBackup(itemId))
-    )
-      await server.confirmAlertHandover(token, id);
+    else if (type === 'confirm-alert' && isAlertBackedUp()) await server.confirmAlertHandover(token, id);
     else return;
     await queue.advanceJob(job, null);
   }

@@ -41,6 +41,8 @@ export interface AlertHandover {
 export interface StorageUsage {
   usedBytes: number;
   quotaBytes: number;
+  /** Without deleted records. */
+  recordCount: number;
 }
 
 /**

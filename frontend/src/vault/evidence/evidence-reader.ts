@@ -69,8 +69,7 @@ export class EvidenceReader {
     onProgress?: ProgressListener,
   ): Promise<void> {
     const { files, server } = this.environment;
-    const { sessionToken } = this.keyring.getEntry(vaultId);
-    if (sessionToken === null) throw new VaultError('backup_disconnected', 'the vault has no session');
+    const sessionToken = this.keyring.getSessionToken(vaultId);
     const sizeBytes = getEnvelopeSize(record.sizeBytes);
     const downloadUri = storage.getDownloadUri(record.id);
     let offset = (await files.getSize(downloadUri)) ?? 0;

@@ -35,6 +35,8 @@ export interface VaultEntry {
   pendingPinHash: string | null;
   /** Credentials that the server may still hold, oldest first. */
   previousCredentials: ServerCredentials[];
+  /** Proofs that the server has replaced and would hold again after its own restore, newest first. */
+  retiredPinProofs?: string[];
 }
 
 /** `concealed` looks like a phone with no vault, but a stored vault's PIN still brings it back. */
@@ -84,6 +86,13 @@ export class Keyring {
     const entry = this.findEntry(vaultId);
     if (!entry) throw new VaultError('vault_missing', `vaultId=${vaultId} is not in the keyring`);
     return entry;
+  }
+
+  getSessionToken(vaultId: string): string {
+    const { sessionToken } = this.getEntry(vaultId);
+    if (sessionToken === null)
+      throw new VaultError('backup_disconnected', `vaultId=${vaultId} has no session`);
+    return sessionToken;
   }
 
   /** The vault of the current account. It receives whatever is saved while locked. */

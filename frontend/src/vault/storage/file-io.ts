@@ -3,11 +3,12 @@ import { VaultError } from '../errors';
 
 const INCOMPLETE_SUFFIX = '.tmp';
 const REPLACEMENT_SUFFIX = '.new';
+const READ_CHUNK_SIZE_BYTES = 1024 * 1024;
 const MAX_PENDING_WRITE_COUNT = 4;
 /** Left free by evidence files, so that a panic recording and records still fit. */
 export const RESERVED_DISK_BYTES = 4 * 1024 * 1024;
 
-type Chunks = Iterable<Uint8Array> | AsyncIterable<Uint8Array>;
+export type Chunks = Iterable<Uint8Array> | AsyncIterable<Uint8Array>;
 
 export async function withReader<Result>(
   files: FilesAdapter,
@@ -24,6 +25,16 @@ export async function withReader<Result>(
 
 export function readFile(files: FilesAdapter, uri: string): Promise<Uint8Array> {
   return withReader(files, uri, (reader) => reader.read(0, reader.sizeBytes));
+}
+
+export async function* readChunks(
+  reader: FileReader,
+  startOffset = 0,
+  endOffset = reader.sizeBytes,
+): AsyncGenerator<Uint8Array> {
+  for (let offset = startOffset; offset < endOffset; offset += READ_CHUNK_SIZE_BYTES) {
+    yield await reader.read(offset, Math.min(READ_CHUNK_SIZE_BYTES, endOffset - offset));
+  }
 }
 
 /** Produces the next chunks while earlier ones are being written, in order, then closes `writer`. */

@@ -17,6 +17,7 @@ import { deriveQueueKey, deriveVaultId } from '../keys/key-derivation';
 import type { StoredRecord } from '../records/record-kind';
 import { readFile, recoverDirectory, writeFileAtomically } from './file-io';
 import { JobQueue } from './job-queue';
+import { Tombstones } from './tombstones';
 import { parseVersioned, serializeVersioned } from './versioned-json';
 
 export const MAX_RECORD_SIZE_BYTES = 1024 * 1024;
@@ -42,6 +43,7 @@ export class VaultStorage {
   readonly vaultId: string;
   readonly directory: string;
   readonly queue: JobQueue;
+  readonly tombstones: Tombstones;
   readonly recordChanges = new Emitter<RecordChange>();
   private recordIds = new Set<string>();
   private loading: Promise<void> | undefined;
@@ -52,6 +54,7 @@ export class VaultStorage {
   ) {
     this.vaultId = deriveVaultId(adapters.crypto, publicKey);
     this.directory = `${getVaultsDirectory(adapters)}/${this.vaultId}`;
+    this.tombstones = new Tombstones(adapters.files, `${this.directory}/deleted`);
     this.queue = new JobQueue(
       adapters,
       `${this.directory}/queue`,
@@ -127,17 +130,26 @@ export class VaultStorage {
   }
 
   deleteRecord(id: string): Promise<void> {
-    return this.queue.putJob({ type: 'delete-record', id: validateId(id) }, () => this.removeRecordFile(id));
+    return this.queue.putJob({ type: 'delete-record', id: validateId(id) }, () =>
+      this.applyRecordDeletion(id),
+    );
   }
 
   deleteFile(id: string): Promise<void> {
-    return this.queue.putJob({ type: 'delete-file', id: validateId(id) }, () => this.removeEvidenceFile(id));
+    return this.queue.putJob({ type: 'delete-file', id: validateId(id) }, () => this.applyFileDeletion(id));
   }
 
-  async removeRecordFile(id: string): Promise<void> {
+  /** Deletes the phone's copy without queueing a request. */
+  async applyRecordDeletion(id: string): Promise<void> {
     await this.adapters.files.remove(this.getRecordUri(id));
     this.recordIds.delete(id);
     this.recordChanges.emit({ id, record: null });
+    await this.tombstones.add('record', id);
+  }
+
+  async applyFileDeletion(id: string): Promise<void> {
+    await this.removeEvidenceFile(id);
+    await this.tombstones.add('file', id);
   }
 
   async removeEvidenceFile(id: string): Promise<void> {
@@ -161,8 +173,8 @@ export class VaultStorage {
     await this.queue.load();
     // A job is written before its local change, so a crash can leave a deletion half done.
     for (const { type, id } of this.queue.getJobs()) {
-      if (type === 'delete-record') await this.removeRecordFile(id);
-      if (type === 'delete-file') await this.removeEvidenceFile(id);
+      if (type === 'delete-record') await this.applyRecordDeletion(id);
+      if (type === 'delete-file') await this.applyFileDeletion(id);
       if (type === 'delete-file' && this.hasRecord(id)) await this.deleteRecord(id);
     }
   }
