@@ -33,7 +33,7 @@ export function LockoutCountdown({ remainingMs }: { remainingMs: number }): Reac
         </Text>
         <ProgressBar progress={1 - remainingMs / LOCKOUT_DURATION_MS} label={t('lockout.title')} />
         <Text variant="caption" color="textMuted" align="center">
-          {t('lockout.keepOpen')}
+          {t('lockout.countdownHint')}
         </Text>
       </Card>
       <EmergencyCall variant="link" />

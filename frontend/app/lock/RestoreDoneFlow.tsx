@@ -2,6 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import FolderLock from 'lucide-react-native/icons/folder-lock';
 import KeyRound from 'lucide-react-native/icons/key-round';
+import ShieldHalf from 'lucide-react-native/icons/shield-half';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -12,7 +13,7 @@ import { ListCard } from '../../src/components/ListCard';
 import { ListRow } from '../../src/components/ListRow';
 import { Screen } from '../../src/components/Screen';
 import { EVIDENCE_RECORD } from '../../src/vault/evidence/types';
-import { useVault, useVaultRecords } from '../../src/vault/hooks';
+import { useVault, useVaultRecords, useVaultState } from '../../src/vault/hooks';
 import { RestoredRemindersNotice } from '../cases/RestoredRemindersNotice';
 import { PinPrompt, type AcceptedPin } from './PinPrompt';
 import { RecoveryCodeFlow } from './RecoveryCodeFlow';
@@ -27,6 +28,7 @@ export function RestoreDoneFlow({ unreadableCount, onDone }: RestoreDoneFlowProp
   const { t } = useTranslation('vault');
   const { t: tCommon } = useTranslation();
   const vault = useVault();
+  const { duressSettings } = useVaultState();
   const evidenceCount = useVaultRecords(EVIDENCE_RECORD).records.length;
   const [step, setStep] = useState<'summary' | 'pin' | 'new-code'>('summary');
 
@@ -78,6 +80,14 @@ export function RestoreDoneFlow({ unreadableCount, onDone }: RestoreDoneFlowProp
           subtitle={t('restored.filesMessage')}
         />
         <ListRow icon={KeyRound} title={t('restored.codeTitle')} subtitle={t('restored.codeMessage')} />
+        {duressSettings === null && (
+          <ListRow
+            testID="restored-second-pin"
+            icon={ShieldHalf}
+            title={t('restored.secondPinTitle')}
+            subtitle={t('restored.secondPinMessage')}
+          />
+        )}
       </ListCard>
       {unreadableCount > 0 && (
         <Banner tone="warning" message={t('notices.unreadable', { count: unreadableCount })} />

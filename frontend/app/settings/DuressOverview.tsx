@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import ShieldHalf from 'lucide-react-native/icons/shield-half';
@@ -18,6 +19,7 @@ import { MutationError } from './MutationError';
 
 const EFFECTS = [
   { key: 'vault', icon: EyeOff },
+  { key: 'backup', icon: CloudOff },
   { key: 'alert', icon: Siren },
   { key: 'deletion', icon: Undo2 },
 ] as const;

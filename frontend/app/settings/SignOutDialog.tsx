@@ -9,19 +9,15 @@ import { hasDataToSend, REPORT_RECORD } from '../../src/reports/records';
 import { useRuntime } from '../../src/runtime/hooks';
 import { useHasUnsyncedPreferences, usePreferences } from '../../src/settings/hooks';
 import { signOutOfPhone } from '../../src/settings/leave-account';
-import { useEvidenceItems, useVault, useVaultRecords } from '../../src/vault/hooks';
+import { useVault, useVaultRecords } from '../../src/vault/hooks';
 import { MutationError } from './MutationError';
 
 export function SignOutDialog({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation('settings');
   const runtime = useRuntime();
-  const vault = useVault();
-  const { backup } = vault;
+  const { backup } = useVault();
   const { isDisguised } = usePreferences();
-  const queuedCount = useSyncExternalStore(backup.changes.subscribe, () => backup.getUnsyncedCount());
-  const evidenceCount = useEvidenceItems().items.length;
-  // A decoy uploads nothing. Its list shows evidence as local, but its settings must not count.
-  const unsyncedCount = vault.isDecoyOpen() ? evidenceCount : queuedCount;
+  const unsyncedCount = useSyncExternalStore(backup.changes.subscribe, () => backup.getUnsyncedCount());
   const hasUnsyncedContacts = useContacts().hasUnsyncedChanges;
   const hasUnsyncedPreferences = useHasUnsyncedPreferences();
   const hasUnsentReport = useVaultRecords(REPORT_RECORD).records.some(hasDataToSend);

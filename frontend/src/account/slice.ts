@@ -5,11 +5,13 @@ import type { Language } from '../i18n/languages';
 interface AccountState {
   /** The language on screen. */
   language: Language;
-  /** The account's own language while the decoy vault displays another; otherwise null. */
+  /** The account's own language while one that was chosen in the decoy is on screen; otherwise null. */
   overriddenLanguage: Language | null;
   /** The verified number in E.164; null before sign-in. */
   phone: string | null;
   displayName: string;
+  /** The name that was typed in the decoy, or null. Screens show it; alerts and the server never get it. */
+  displayNameOverride: string | null;
   /** True while the server lacks the current language or display name. */
   hasUnsyncedProfile: boolean;
 }
@@ -19,6 +21,7 @@ const initialState: AccountState = {
   overriddenLanguage: null,
   phone: null,
   displayName: '',
+  displayNameOverride: null,
   hasUnsyncedProfile: false,
 };
 
@@ -45,6 +48,10 @@ export const accountSlice = createSlice({
       state.displayName = action.payload;
       state.hasUnsyncedProfile = true;
     },
+    /** Changes only the name on screen. Null returns to the account's name. */
+    displayNameOverridden(state, action: PayloadAction<string | null>) {
+      state.displayNameOverride = action.payload;
+    },
     signedIn(state, action: PayloadAction<{ phone: string }>) {
       state.phone = action.payload.phone;
       state.hasUnsyncedProfile = true;
@@ -56,5 +63,11 @@ export const accountSlice = createSlice({
   },
 });
 
-export const { languageChanged, languageOverridden, displayNameChanged, signedIn, profileSynced } =
-  accountSlice.actions;
+export const {
+  languageChanged,
+  languageOverridden,
+  displayNameChanged,
+  displayNameOverridden,
+  signedIn,
+  profileSynced,
+} = accountSlice.actions;

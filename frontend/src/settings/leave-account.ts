@@ -1,5 +1,6 @@
 import { KEY_PREFIX } from 'redux-persist';
 
+import { displayNameOverridden } from '../account/slice';
 import { logError } from '../runtime/log-error';
 import type { Runtime } from '../runtime/runtime';
 import { deleteAccount, signOut } from '../vault/account/account-actions';
@@ -40,5 +41,7 @@ export function signOutOfPhone(runtime: Runtime): Promise<void> {
 }
 
 export function deleteAccountAndLocalData(runtime: Runtime): Promise<void> {
+  // The store keeps the real account, whose name must not outlive a deletion in the decoy.
+  if (getVault(runtime).isDecoyOpen()) runtime.store.dispatch(displayNameOverridden(''));
   return leaveAndCleanUp(runtime, deleteAccount, [cancelReminders, clearCacheFiles, clearKeyValueStorage]);
 }

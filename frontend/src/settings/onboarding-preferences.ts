@@ -1,10 +1,8 @@
 import { languageChanged, languageOverridden } from '../account/slice';
 import type { Language } from '../i18n/languages';
 import { stepChanged } from '../onboarding/slice';
-import { logError } from '../runtime/log-error';
 import type { Runtime } from '../runtime/runtime';
 import { getVault } from '../vault/get-vault';
-import { updatePreferences } from './preferences';
 
 /** After a sign-out or deletion in the decoy the store still holds the real account, which must not change. */
 export function selectOnboardingLanguage({ store }: Runtime, language: Language): void {
@@ -21,10 +19,6 @@ export function finishVaultStep(runtime: Runtime, result: 'created' | 'restored'
   const { account, contacts } = store.getState();
   const isDecoy = getVault(runtime).isDecoyOpen();
   const isNewAccount = result === 'created' && !isDecoy && contacts.items.length === 0;
-  if (account.overriddenLanguage !== null && (isNewAccount || isDecoy)) {
-    updatePreferences(runtime, { language: account.language }).catch((error: unknown) =>
-      logError('Saving the onboarding language', error),
-    );
-  }
+  if (isNewAccount) store.dispatch(languageChanged(account.language));
   store.dispatch(stepChanged(isNewAccount ? 'name' : 'location'));
 }

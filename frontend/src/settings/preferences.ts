@@ -1,4 +1,9 @@
-import { displayNameChanged, languageChanged } from '../account/slice';
+import {
+  displayNameChanged,
+  displayNameOverridden,
+  languageChanged,
+  languageOverridden,
+} from '../account/slice';
 import { alertActions } from '../alerts/slice';
 import { createUuid } from '../crypto/bytes';
 import { disguiseChanged } from '../quick-exit/slice';
@@ -15,23 +20,16 @@ export function isAccountVaultOpen(vault: Vault): boolean {
   return status === 'unlocked' && !isEarlierVault && !vault.isDecoyOpen();
 }
 
-/**
- * A decoy starts with the name, language and icon, which anyone holding the phone can already see,
- * and with the default of everything else.
- */
+/** The name, language and icon show without a PIN, so they are the same in the decoy and while locked. */
 export function getPreferences({ account, alerts, quickExit }: RootState, vault: Vault): Preferences {
-  const visiblePreferences = {
-    language: account.language,
-    displayName: account.displayName,
-    isDisguised: quickExit.isDisguised,
-  };
-  if (!vault.isDecoyOpen()) return { ...visiblePreferences, isLocationSecret: alerts.isLocationSecret };
-  const [record] = vault.records.getList(DECOY_PREFERENCES_RECORD).records;
+  const [decoyRecord] = vault.records.getList(DECOY_PREFERENCES_RECORD).records;
   return {
     language: account.language,
-    displayName: record?.displayName ?? visiblePreferences.displayName,
-    isDisguised: record?.isDisguised ?? visiblePreferences.isDisguised,
-    isLocationSecret: record?.isLocationSecret ?? false,
+    displayName: account.displayNameOverride ?? account.displayName,
+    isDisguised: quickExit.isDisguised,
+    isLocationSecret: vault.isDecoyOpen()
+      ? (decoyRecord?.isLocationSecret ?? false)
+      : alerts.isLocationSecret,
   };
 }
 
@@ -48,25 +46,38 @@ async function applyDisguise({ store, flushStore, adapters }: Runtime, isDisguis
   }
 }
 
-async function updateDecoyPreferences(runtime: Runtime, changes: Partial<Preferences>): Promise<void> {
-  const { records } = getVault(runtime);
-  const [record = { id: createUuid(runtime.adapters.vault.crypto) }] =
-    await records.list(DECOY_PREFERENCES_RECORD);
-  await records.save(DECOY_PREFERENCES_RECORD, { ...record, ...changes });
+async function updateDecoyPreferences(
+  runtime: Runtime,
+  { language, displayName, isLocationSecret }: Partial<Preferences>,
+): Promise<void> {
+  const { store, adapters } = runtime;
+  if (language !== undefined) store.dispatch(languageOverridden(language));
+  if (displayName !== undefined) store.dispatch(displayNameOverridden(displayName));
+  if (isLocationSecret === undefined) return;
+  const vault = getVault(runtime);
+  const vaultId = vault.state.get().openVaultId ?? undefined;
+  const [{ id } = { id: createUuid(adapters.vault.crypto) }] =
+    await vault.records.list(DECOY_PREFERENCES_RECORD);
+  await vault.records.save(DECOY_PREFERENCES_RECORD, { id, isLocationSecret }, vaultId);
+}
+
+function updateAccountPreferences(
+  { store, session }: Runtime,
+  { language, displayName, isLocationSecret }: Partial<Preferences>,
+): void {
+  if (language !== undefined) store.dispatch(languageChanged(language));
+  if (displayName !== undefined) store.dispatch(displayNameChanged(displayName));
+  if (isLocationSecret === undefined) return;
+  const sessionToken = session.getToken();
+  store.dispatch(alertActions.locationSecrecyChanged(isLocationSecret));
+  if (sessionToken !== null)
+    store.dispatch(preferencesQueued({ sessionToken, changes: { isLocationSecret } }));
 }
 
 export async function updatePreferences(runtime: Runtime, changes: Partial<Preferences>): Promise<void> {
-  if (getVault(runtime).isDecoyOpen()) return updateDecoyPreferences(runtime, changes);
-  const { store, session } = runtime;
-  const { language, displayName, isLocationSecret, isDisguised } = changes;
-  if (language !== undefined) store.dispatch(languageChanged(language));
-  if (displayName !== undefined) store.dispatch(displayNameChanged(displayName));
-  if (isLocationSecret !== undefined) {
-    const sessionToken = session.getToken();
-    store.dispatch(alertActions.locationSecrecyChanged(isLocationSecret));
-    if (sessionToken !== null)
-      store.dispatch(preferencesQueued({ sessionToken, changes: { isLocationSecret } }));
-  }
-  if (isDisguised !== undefined) await applyDisguise(runtime, isDisguised);
+  if (getVault(runtime).isDecoyOpen()) await updateDecoyPreferences(runtime, changes);
+  else updateAccountPreferences(runtime, changes);
+  // The icon belongs to the phone. One that failed to change would reveal the decoy.
+  if (changes.isDisguised !== undefined) await applyDisguise(runtime, changes.isDisguised);
   await runtime.flushStore();
 }

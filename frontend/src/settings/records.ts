@@ -30,8 +30,8 @@ export const EMERGENCY_PROFILE_RECORD = defineRecordKind<{
   profile: EmergencyProfile;
 }>('emergency-profile');
 
-/** Exists only in a decoy, where it takes every change that would otherwise reach the real preferences. */
-export const DECOY_PREFERENCES_RECORD = defineRecordKind<{ id: string } & Partial<Preferences>>(
+/** Exists only in a decoy, so that a change there leaves the real setting alone. */
+export const DECOY_PREFERENCES_RECORD = defineRecordKind<{ id: string; isLocationSecret?: boolean }>(
   'preferences',
 );
 

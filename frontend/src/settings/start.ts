@@ -1,4 +1,4 @@
-import { languageOverridden } from '../account/slice';
+import { displayNameOverridden, languageOverridden } from '../account/slice';
 import { isVisiblyOpen } from '../alerts/state';
 import { isAccountLinked } from '../onboarding/slice';
 import { calculatorShown } from '../quick-exit/slice';
@@ -6,7 +6,6 @@ import type { StartFeature } from '../runtime/runtime';
 import { watchStore } from '../store/watch-store';
 import { getVault } from '../vault/get-vault';
 import { startPreferenceSync } from './preference-sync';
-import { DECOY_PREFERENCES_RECORD } from './records';
 
 /** A disguised app opens in the calculator, after a cold start and after a return from the background. */
 const startDisguise: StartFeature = (runtime) => {
@@ -23,28 +22,27 @@ const startDisguise: StartFeature = (runtime) => {
   });
 };
 
-/** Displays the decoy's language for as long as the decoy is open. */
-const startDecoyLanguage: StartFeature = (runtime) => {
+/** A name or language chosen in the decoy stays on screen, also while locked, until a real PIN is entered. */
+const startOverrideReset: StartFeature = (runtime) => {
   const { store } = runtime;
-  const { records } = getVault(runtime);
-  const applyLanguage = (): void => {
+  const vault = getVault(runtime);
+  const resetOverrides = (): void => {
+    const { account, onboarding } = store.getState();
+    const isRealVaultOpen = vault.state.get().status === 'unlocked' && !vault.isDecoyOpen();
     // Before an account is linked, the override is the language selected in onboarding.
-    if (!isAccountLinked(store.getState().onboarding.step)) return;
-    const language = records.getList(DECOY_PREFERENCES_RECORD).records[0]?.language ?? null;
-    if (language !== null || store.getState().account.overriddenLanguage !== null) {
-      store.dispatch(languageOverridden(language));
-    }
+    if (!isRealVaultOpen || !isAccountLinked(onboarding.step)) return;
+    if (account.overriddenLanguage !== null) store.dispatch(languageOverridden(null));
+    if (account.displayNameOverride !== null) store.dispatch(displayNameOverridden(null));
   };
-  applyLanguage();
   const stopFunctions = [
-    records.changes.subscribe(applyLanguage),
-    watchStore(store, (state) => state.onboarding.step, applyLanguage),
+    vault.state.subscribe(resetOverrides),
+    watchStore(store, (state) => state.onboarding.step, resetOverrides),
   ];
   return () => stopFunctions.forEach((stop) => stop());
 };
 
 export const startSettings: StartFeature = (runtime) => {
-  const stopFunctions = [startDisguise, startDecoyLanguage, startPreferenceSync].map((start) =>
+  const stopFunctions = [startDisguise, startOverrideReset, startPreferenceSync].map((start) =>
     start(runtime),
   );
   return () => stopFunctions.forEach((stop) => stop());

@@ -162,6 +162,24 @@ describe('duress PIN', () => {
     expect(vault.state.get().duressSettings).toEqual({ raisesSilentAlert: true });
   });
 
+  it('says before set-up that its vault is never backed up', async () => {
+    await renderSettings();
+    await pressControl('settings-duress-pin');
+    await enterPin(PIN);
+
+    expect(await screen.findByText('That vault is never backed up')).toBeOnTheScreen();
+  });
+
+  it('does not warn at sign-out about an item that the decoy shows as backed up', async () => {
+    const { runtime, vault } = await renderSettings(openDecoy);
+    const id = await act(() => saveEntry(runtime, 'Shopping list'));
+    await waitFor(() => expect(vault.backup.getState(id)?.syncState).toBe('synced'));
+
+    await pressControl('settings-sign-out');
+
+    expect(screen.queryByTestId('sign-out-unsynced')).toBeNull();
+  });
+
   it('cannot equal the real PIN', async () => {
     await renderSettings();
     await submitDuressPin(PIN);

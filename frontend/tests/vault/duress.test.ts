@@ -140,3 +140,44 @@ it('refuses one PIN for both vaults', async () => {
     { code: 'pin_in_use' },
   );
 });
+
+describe('a duress PIN that is set in the decoy', () => {
+  async function createPhoneWithNestedDecoy() {
+    const { phone } = await createDuressPhone();
+    await phone.unlock(DURESS_PIN);
+    await phone.saveNote('decoy');
+    await phone.vault.credentials.setDuressPin(OTHER_PIN, { raisesSilentAlert: false });
+    await phone.start();
+    return phone;
+  }
+
+  it('opens another empty vault', async () => {
+    const phone = await createPhoneWithNestedDecoy();
+
+    expect(await phone.unlock(OTHER_PIN)).toEqual({ outcome: 'duress' });
+    expect(await phone.listNotes()).toEqual([]);
+  });
+
+  it('relinks the real account after a sign-out there', async () => {
+    const phone = await createPhoneWithNestedDecoy();
+    await phone.unlock(OTHER_PIN);
+    await phone.vault.account.signOut();
+    await phone.unlock(OTHER_PIN);
+
+    const link = await phone.vault.account.linkOpenVault(phone.server.signIn());
+
+    expect(link).toEqual({ result: 'reopened', sessionToken: phone.token });
+  });
+
+  it.each<[string, string, (vault: Vault) => Promise<void>]>([
+    ['the first duress PIN is removed', PIN, (vault) => vault.credentials.removeDuressPin()],
+    ["the decoy's account is deleted", DURESS_PIN, (vault) => vault.account.deleteAccount()],
+  ])('opens nothing after %s', async (_name, pin, runAction) => {
+    const phone = await createPhoneWithNestedDecoy();
+    await phone.unlock(pin);
+
+    await runAction(phone.vault);
+
+    expect(await phone.unlock(OTHER_PIN)).toMatchObject({ outcome: 'wrong' });
+  });
+});

@@ -74,6 +74,19 @@ it('does not let the duress PIN buy more guesses at the real PIN', async () => {
   expect(await phone.unlock()).toEqual({ outcome: 'correct' });
 });
 
+it.each<[string, (phone: TestPhone, pin: string) => Promise<void>]>([
+  ['its PIN', ({ vault }, pin) => vault.credentials.changePin(pin)],
+  ['a duress PIN', ({ vault }, pin) => vault.credentials.setDuressPin(pin, { raisesSilentAlert: false })],
+])('counts each choice of %s in the decoy as a guess at the real PIN', async (_name, choosePin) => {
+  const phone = await createPhone();
+  await phone.vault.credentials.setDuressPin(DURESS_PIN, { raisesSilentAlert: false });
+  await phone.unlock(DURESS_PIN);
+
+  for (const pin of ['111111', '222222', '333333', '444444', '555555', PIN]) await choosePin(phone, pin);
+
+  expect(await phone.unlock(PIN)).toEqual({ outcome: 'duress' });
+});
+
 it('allows at most 5 guesses in any 5 minutes, whatever the restarts, reboots and clock changes', async () => {
   jest.useFakeTimers();
   const action = fc.oneof(

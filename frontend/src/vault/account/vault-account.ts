@@ -84,9 +84,8 @@ export class VaultAccount {
   /** Makes the open vault the primary one, with the recovery code that this phone holds. */
   async linkOpenVault(sessionToken: string): Promise<AccountLink> {
     const { vaultId, credentials } = this.lock.getSession();
-    const openEntry = this.keyring.getEntry(vaultId);
-    const entry = this.keyring.getEntry(openEntry.realVaultId ?? vaultId);
-    if (entry.sessionToken !== null || entry !== openEntry) {
+    const entry = this.keyring.getRealEntry(vaultId);
+    if (entry.sessionToken !== null || entry.id !== vaultId) {
       // The duress PIN proves nothing to the server, so a signed-out vault stays disconnected.
       await this.putEntry(entry);
       return { sessionToken: entry.sessionToken ?? sessionToken, result: 'reopened' };
@@ -150,7 +149,14 @@ export class VaultAccount {
     }
     await this.keyring.setMode('concealed');
     this.lock.lock();
-    await (isDecoy ? this.storages.eraseFiles(vaultId) : this.storages.removeVault(vaultId));
+    await (isDecoy ? this.resetDecoy(vaultId) : this.storages.removeVault(vaultId));
+  }
+
+  /** Keeps the entry, so that the duress PIN still works. */
+  private async resetDecoy(vaultId: string): Promise<void> {
+    await this.storages.removeDecoy(vaultId);
+    await this.storages.eraseFiles(vaultId);
+    await this.keyring.updateEntry(vaultId, () => ({ duressSettings: null, isWifiOnly: false }));
   }
 
   private async putEntry(entry: VaultEntry): Promise<void> {

@@ -41,6 +41,7 @@ export class Credentials {
     if (decoy && (await unwrapEntry(this.environment.crypto, decoy, newPin))) {
       throw new VaultError('pin_in_use', 'newPin equals the duress PIN');
     }
+    await this.lock.countPinChoice(entry.id);
     await this.rewrapKey(entry, newPin, entry.recoveryCode);
   }
 
@@ -54,7 +55,7 @@ export class Credentials {
     await this.rewrapKey(entry, pin, generateRecoveryCode(crypto));
   }
 
-  /** Replaces any earlier duress PIN, with its decoy's contents. */
+  /** Replaces any earlier duress PIN, with its decoy's contents. A decoy gets a working decoy of its own. */
   async setDuressPin(pin: string, duressSettings: DuressSettings): Promise<void> {
     const { crypto } = this.environment;
     const entry = this.getOpenEntry();
@@ -62,10 +63,9 @@ export class Credentials {
       throw new VaultError('pin_in_use', 'pin equals the PIN of the open vault');
     }
     const { entry: decoy } = await generateEntry(crypto, pin);
-    if (entry.realVaultId === null) {
-      await this.storages.removeDecoy(entry.id);
-      await this.keyring.putEntry({ ...decoy, realVaultId: entry.id, isRecoveryCodeConfirmed: true });
-    }
+    await this.lock.countPinChoice(entry.id);
+    await this.storages.removeDecoy(entry.id);
+    await this.keyring.putEntry({ ...decoy, realVaultId: entry.id, isRecoveryCodeConfirmed: true });
     await this.keyring.updateEntry(entry.id, () => ({ duressSettings }));
   }
 

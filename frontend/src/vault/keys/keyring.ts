@@ -18,9 +18,8 @@ export interface VaultEntry {
   wrappedKey: string;
   recoveryCode: string;
   isRecoveryCodeConfirmed: boolean;
-  /** Set on a decoy: the vault whose duress PIN opens it. A decoy never reaches the server. */
+  /** Set on a decoy, which never reaches the server: the vault or decoy whose duress PIN opens it. */
   realVaultId: string | null;
-  /** On a decoy this is only displayed. */
   duressSettings: DuressSettings | null;
   isWifiOnly: boolean;
   /** The session of the account that backs this vault up; null after sign-out or revocation. */
@@ -98,6 +97,12 @@ export class Keyring {
   /** The vault of the current account. It receives whatever is saved while locked. */
   findPrimaryEntry(): VaultEntry | undefined {
     return this.entries.find(({ realVaultId }) => realVaultId === null);
+  }
+
+  /** Returns the entry of `vaultId`, or, for a decoy, of the real vault behind it. */
+  getRealEntry(vaultId: string): VaultEntry {
+    const entry = this.getEntry(vaultId);
+    return entry.realVaultId === null ? entry : this.getRealEntry(entry.realVaultId);
   }
 
   findDecoyEntry(vaultId: string): VaultEntry | undefined {

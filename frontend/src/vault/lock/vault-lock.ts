@@ -91,6 +91,15 @@ export class VaultLock {
   }
 
   /**
+   * Counts a PIN chosen inside `vaultId` as a failed attempt against every other real vault. The next
+   * unlock with it succeeds either way, and the vault that opens shows whether the guess was correct.
+   */
+  async countPinChoice(vaultId: string): Promise<void> {
+    const otherVaultIds = this.getRealVaultIds().filter((id) => id !== vaultId);
+    if (otherVaultIds.length > 0) await this.lockout.recordHiddenFailure(otherVaultIds);
+  }
+
+  /**
    * Returns the function that opens an entry whose PIN the caller has checked. A `lock` in between,
    * such as a quick exit during key derivation, takes precedence; a silent alert is raised anyway.
    */
@@ -99,8 +108,8 @@ export class VaultLock {
     return (unwrapped) => {
       if (lockCount === this.lockCount) this.openSession(unwrapped);
       const { realVaultId } = unwrapped.entry;
-      const realEntry = realVaultId === null ? undefined : this.keyring.findEntry(realVaultId);
-      if (realEntry?.duressSettings?.raisesSilentAlert) this.silentAlerts.emit();
+      const parentEntry = realVaultId === null ? undefined : this.keyring.findEntry(realVaultId);
+      if (parentEntry?.duressSettings?.raisesSilentAlert) this.silentAlerts.emit();
     };
   }
 
