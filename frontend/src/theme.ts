@@ -65,6 +65,7 @@ export const fonts = {
 } as const;
 
 export const typography = {
+  countdown: { fontFamily: fonts.heading, fontSize: 40, lineHeight: 48 },
   display: { fontFamily: fonts.heading, fontSize: 28, lineHeight: 34, letterSpacing: -0.5 },
   title: { fontFamily: fonts.heading, fontSize: 24, lineHeight: 30, letterSpacing: -0.4 },
   heading: { fontFamily: fonts.headingMedium, fontSize: 18, lineHeight: 24, letterSpacing: -0.2 },

@@ -11,6 +11,7 @@ import { hasPlannedReminder } from '../../src/cases/reminder-plan';
 import { buildTimeline, findNextDate, type CaseFile, type TimelineEntry } from '../../src/cases/timeline';
 import { Banner } from '../../src/components/Banner';
 import { Button } from '../../src/components/Button';
+import { renderListScrollViewAboveFooter } from '../../src/components/DividedScrollView';
 import { IconButton } from '../../src/components/IconButton';
 import { ListCard } from '../../src/components/ListCard';
 import { ListRow } from '../../src/components/ListRow';
@@ -102,6 +103,7 @@ function CaseDetail({ file }: { file: CaseFile }): ReactElement {
       <FlatList
         data={timeline}
         keyExtractor={({ id }) => id}
+        renderScrollComponent={renderListScrollViewAboveFooter}
         contentContainerStyle={styles.list}
         ListHeaderComponent={
           <View style={styles.header}>

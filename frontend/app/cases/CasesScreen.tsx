@@ -8,6 +8,7 @@ import { hasPlannedReminder } from '../../src/cases/reminder-plan';
 import { sortCaseFiles } from '../../src/cases/timeline';
 import { useCaseFiles } from '../../src/cases/use-case-files';
 import { Button } from '../../src/components/Button';
+import { renderListScrollViewAboveFooter } from '../../src/components/DividedScrollView';
 import { EmptyState } from '../../src/components/EmptyState';
 import { ListCard } from '../../src/components/ListCard';
 import { Screen } from '../../src/components/Screen';
@@ -41,6 +42,7 @@ export function CasesScreen(): ReactElement {
       <FlatList
         data={sortCaseFiles(files, nowMs)}
         keyExtractor={({ details }) => details.id}
+        renderScrollComponent={renderListScrollViewAboveFooter}
         contentContainerStyle={styles.list}
         ListHeaderComponent={
           files.some((file) => hasPlannedReminder(file, nowMs)) ? <ReminderPermissionNotice /> : undefined

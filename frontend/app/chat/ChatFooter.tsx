@@ -2,14 +2,15 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { isNetworkError, useErrorMessage } from '../../src/api/errors';
 import { suggestQuestions, type ChatMessage } from '../../src/chat/conversation';
 import { Banner } from '../../src/components/Banner';
 import { Button } from '../../src/components/Button';
 import { Chip } from '../../src/components/Chip';
-import { ChipRow } from '../../src/components/ChipRow';
 import { useAppSelector } from '../../src/store/hooks';
+import { spacing } from '../../src/theme';
 import { useAppNavigation } from '../navigation/hooks';
 
 interface SuggestionsProps {
@@ -22,7 +23,7 @@ export function Suggestions({ messages, onChoose }: SuggestionsProps): ReactElem
   const navigation = useAppNavigation();
   const language = useAppSelector((state) => state.account.language);
   return (
-    <ChipRow isWrapping>
+    <View style={styles.suggestions}>
       {suggestQuestions(messages, language).map((question, index) => (
         <Chip
           key={question}
@@ -37,7 +38,7 @@ export function Suggestions({ messages, onChoose }: SuggestionsProps): ReactElem
         label={t('readGuides')}
         onPress={() => navigation.navigate('Guides')}
       />
-    </ChipRow>
+    </View>
   );
 }
 
@@ -69,3 +70,5 @@ export function SendFailure({ error, onRetry }: { error: unknown; onRetry: () =>
     </>
   );
 }
+
+const styles = StyleSheet.create({ suggestions: { alignItems: 'flex-start', gap: spacing.sm } });

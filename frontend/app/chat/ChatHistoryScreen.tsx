@@ -7,6 +7,7 @@ import { FlatList, Pressable, StyleSheet } from 'react-native';
 import { getChatSession } from '../../src/chat/chat-session';
 import { CONVERSATION_RECORD, isEmptyConversation, type Conversation } from '../../src/chat/conversation';
 import { Card } from '../../src/components/Card';
+import { renderListScrollView } from '../../src/components/DividedScrollView';
 import { EmptyState } from '../../src/components/EmptyState';
 import { ErrorState } from '../../src/components/ErrorState';
 import { IconButton } from '../../src/components/IconButton';
@@ -87,6 +88,7 @@ export function ChatHistoryScreen(): ReactElement {
           <ConversationCard conversation={item} onDelete={() => setDeletionId(item.id)} />
         )}
         ListEmptyComponent={renderPlaceholder()}
+        renderScrollComponent={renderListScrollView}
         contentContainerStyle={styles.list}
       />
       {deletionId && (

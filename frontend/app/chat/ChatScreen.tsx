@@ -5,6 +5,7 @@ import { FlatList, Keyboard, StyleSheet, View } from 'react-native';
 import { getChatSession } from '../../src/chat/chat-session';
 import { classifyCrisis, findLatestCrisisMessage, type ChatMessage } from '../../src/chat/conversation';
 import { Banner } from '../../src/components/Banner';
+import { renderListScrollViewAboveFooter } from '../../src/components/DividedScrollView';
 import { OfflineBanner } from '../../src/components/OfflineBanner';
 import { Screen } from '../../src/components/Screen';
 import { useScreenSize } from '../../src/components/use-screen-size';
@@ -113,7 +114,7 @@ export function ChatScreen(): ReactElement {
             {renderNextStep()}
           </View>
         }
-        keyboardShouldPersistTaps="handled"
+        renderScrollComponent={renderListScrollViewAboveFooter}
         contentContainerStyle={styles.list}
       />
     </Screen>

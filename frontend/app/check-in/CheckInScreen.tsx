@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useOpenAlert } from '../../src/alerts/use-open-alert';
 import { Button } from '../../src/components/Button';
-import { Hero } from '../../src/components/Hero';
+import { EmptyState } from '../../src/components/EmptyState';
 import { Screen } from '../../src/components/Screen';
 import { useAppSelector } from '../../src/store/hooks';
 import { useAppNavigation } from '../navigation/hooks';
@@ -40,7 +40,7 @@ export function CheckInScreen(): ReactElement {
         />
       }
     >
-      {!hasExpired && <Hero icon={ShieldCheck} title={t('ended.title')} message={t('ended.message')} />}
+      {!hasExpired && <EmptyState icon={ShieldCheck} title={t('ended.title')} message={t('ended.message')} />}
     </Screen>
   );
 }

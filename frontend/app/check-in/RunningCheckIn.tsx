@@ -41,7 +41,11 @@ function TimerSummary({ timer }: { timer: CheckInTimer }): ReactElement {
         durationSeconds={Math.max(timer.deadlineAtMs - timer.startedAtMs, remainingMs, 1) / 1_000}
         initialRemainingSeconds={remainingMs / 1_000}
       >
-        <Text testID="check-in-remaining" variant="display" maxFontSizeMultiplier={1.1}>
+        <Text
+          testID="check-in-remaining"
+          variant={isShort ? 'display' : 'countdown'}
+          maxFontSizeMultiplier={1.1}
+        >
           {formatDuration(remainingMs)}
         </Text>
         <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.3}>

@@ -40,7 +40,7 @@ export function ContactList(): ReactElement {
       {contacts.length < MAX_CONTACT_COUNT ? (
         <Button
           testID="contact-add"
-          variant="secondary"
+          variant={contacts.length === 0 ? 'primary' : 'secondary'}
           icon={UserPlus}
           label={t('add')}
           onPress={() => setEditedContact('new')}

@@ -6,6 +6,7 @@ import { FlatList, Keyboard, StyleSheet, View } from 'react-native';
 
 import { Button } from '../../src/components/Button';
 import { Dialog } from '../../src/components/Dialog';
+import { renderListScrollView } from '../../src/components/DividedScrollView';
 import { IconButton } from '../../src/components/IconButton';
 import { Screen } from '../../src/components/Screen';
 import { SectionLabel } from '../../src/components/SectionLabel';
@@ -115,7 +116,7 @@ function ServiceSearch(): ReactElement {
         renderItem={({ item }) => <ServiceCard {...item} onOpen={() => openService(item)} />}
         ListHeaderComponent={header}
         ListFooterComponent={footer}
-        keyboardShouldPersistTaps="handled"
+        renderScrollComponent={renderListScrollView}
         contentContainerStyle={styles.list}
       />
       <Dialog

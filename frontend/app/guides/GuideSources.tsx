@@ -2,6 +2,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../src/components/Button';
+import { ListCard } from '../../src/components/ListCard';
+import { ListRow } from '../../src/components/ListRow';
 import { Sheet } from '../../src/components/Sheet';
 import { Text } from '../../src/components/Text';
 import { useFormatters } from '../../src/formatting/use-formatters';
@@ -10,7 +12,6 @@ import type { Guide } from '../../src/guides/guides';
 /** Sources are text, not links: opening one would use data and leave a trace in the browser's history. */
 export function GuideSources({ guide }: { guide: Guide }): ReactElement {
   const { t } = useTranslation('guides');
-  const { t: tCommon } = useTranslation();
   const { formatDate } = useFormatters();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   return (
@@ -31,17 +32,15 @@ export function GuideSources({ guide }: { guide: Guide }): ReactElement {
         onClose={() => setIsSheetVisible(false)}
       >
         <Text color="textMuted">{t('sources.warning')}</Text>
-        {guide.sources.map((source) => (
-          <Text key={source} variant="caption" selectable>
-            {source}
-          </Text>
-        ))}
-        <Button
-          testID="guide-sources-done"
-          variant="secondary"
-          label={tCommon('actions.close')}
-          onPress={() => setIsSheetVisible(false)}
-        />
+        <ListCard>
+          {guide.sources.map((source) => (
+            <ListRow key={source} title={new URL(source).hostname.replace(/^www\./, '')}>
+              <Text variant="caption" color="textMuted" selectable>
+                {source}
+              </Text>
+            </ListRow>
+          ))}
+        </ListCard>
       </Sheet>
     </>
   );

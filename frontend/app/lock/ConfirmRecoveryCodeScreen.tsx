@@ -10,9 +10,9 @@ import { Banner } from '../../src/components/Banner';
 import { Button } from '../../src/components/Button';
 import { FormField } from '../../src/components/FormField';
 import { Hero } from '../../src/components/Hero';
-import { Screen } from '../../src/components/Screen';
 import { useVault, useVaultErrorMessage } from '../../src/vault/hooks';
 import { isConfirmationCorrect } from '../../src/vault/keys/recovery-code';
+import { StepScreen } from '../onboarding/StepScreen';
 
 interface ConfirmRecoveryCodeScreenProps {
   code: string;
@@ -41,7 +41,7 @@ export function ConfirmRecoveryCodeScreen({
   const submit = (): void => void handleSubmit(() => confirmation.mutate())();
 
   return (
-    <Screen
+    <StepScreen
       testID="confirm-recovery-code-screen"
       onBack={onBack}
       footer={
@@ -76,6 +76,6 @@ export function ConfirmRecoveryCodeScreen({
         onSubmitEditing={submit}
       />
       {confirmation.isError && <Banner tone="danger" message={getErrorMessage(confirmation.error)} />}
-    </Screen>
+    </StepScreen>
   );
 }

@@ -2,11 +2,12 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../src/components/Button';
-import { Screen } from '../../src/components/Screen';
+import { EmergencyCall } from '../../src/components/EmergencyCall';
 import { useRuntime } from '../../src/runtime/hooks';
 import { switchAccount } from '../../src/vault/account/account-actions';
 import type { AccountLink } from '../../src/vault/account/vault-account';
 import { useVault, useVaultState } from '../../src/vault/hooks';
+import { StepScreen } from '../onboarding/StepScreen';
 import { LockScreen } from './LockScreen';
 import { NewPinForm } from './NewPinForm';
 import { PinPrompt } from './PinPrompt';
@@ -78,7 +79,7 @@ export function LinkVaultFlow({
   }
   if (method === 'reopen') {
     return (
-      <Screen testID="reopen-vault-screen">
+      <StepScreen testID="reopen-vault-screen">
         <PinPrompt
           mode="unlock"
           title={t('reopen.title')}
@@ -92,11 +93,12 @@ export function LinkVaultFlow({
           onPress={() => setMethod('restore')}
         />
         {createButton}
-      </Screen>
+        <EmergencyCall variant="link" />
+      </StepScreen>
     );
   }
   return (
-    <Screen testID="create-pin-screen" onBack={onBack}>
+    <StepScreen testID="create-pin-screen" onBack={onBack}>
       <NewPinForm onSubmit={(pin) => link(() => vault.account.createVault({ pin, sessionToken }))} />
       <Button
         testID="choose-restore"
@@ -104,6 +106,7 @@ export function LinkVaultFlow({
         label={t('newPin.hasVault')}
         onPress={() => setMethod('restore')}
       />
-    </Screen>
+      <EmergencyCall variant="link" />
+    </StepScreen>
   );
 }

@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../src/components/Banner';
 import { Button } from '../../src/components/Button';
 import { Hero } from '../../src/components/Hero';
-import { Screen } from '../../src/components/Screen';
 import { Text } from '../../src/components/Text';
 import { useVault } from '../../src/vault/hooks';
+import { StepScreen } from '../onboarding/StepScreen';
 import { ConfirmRecoveryCodeScreen } from './ConfirmRecoveryCodeScreen';
 import { RecoveryCodeCard } from './RecoveryCodeCard';
 
@@ -23,7 +23,7 @@ export function RecoveryCodeFlow({ onDone }: { onDone: () => void }): ReactEleme
       <ConfirmRecoveryCodeScreen code={code} onBack={() => setIsConfirming(false)} onConfirmed={onDone} />
     );
   return (
-    <Screen
+    <StepScreen
       testID="recovery-code-screen"
       footer={
         <>
@@ -47,6 +47,6 @@ export function RecoveryCodeFlow({ onDone }: { onDone: () => void }): ReactEleme
         {t('recoveryCode.advice')}
       </Text>
       <Banner tone="warning" message={t('recoveryCode.warning')} />
-    </Screen>
+    </StepScreen>
   );
 }

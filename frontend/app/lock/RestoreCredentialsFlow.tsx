@@ -12,9 +12,9 @@ import { FormField } from '../../src/components/FormField';
 import { Hero } from '../../src/components/Hero';
 import { OfflineBanner } from '../../src/components/OfflineBanner';
 import { PinPad } from '../../src/components/PinPad';
-import { Screen } from '../../src/components/Screen';
 import { useVaultErrorMessage, useVaultState } from '../../src/vault/hooks';
 import { parseRecoveryCode } from '../../src/vault/keys/recovery-code';
+import { StepScreen } from '../onboarding/StepScreen';
 
 interface RestoreCredentialsFlowProps {
   onSubmit: (credentials: { recoveryCode: string; pin: string }) => Promise<void>;
@@ -49,7 +49,7 @@ export function RestoreCredentialsFlow({
       setRecoveryCode(null);
     };
     return (
-      <Screen testID="restore-pin-screen" onBack={editCode}>
+      <StepScreen testID="restore-pin-screen" onBack={editCode}>
         <Hero
           icon={Lock}
           title={t('lock.title')}
@@ -63,13 +63,13 @@ export function RestoreCredentialsFlow({
           isDisabled={submission.isPending}
         />
         <Button testID="restore-edit-code" variant="text" label={t('restore.editCode')} onPress={editCode} />
-      </Screen>
+      </StepScreen>
     );
   }
 
   const submitCode = (): void => void handleSubmit(({ code }) => setRecoveryCode(parseRecoveryCode(code)))();
   return (
-    <Screen
+    <StepScreen
       testID="restore-code-screen"
       onBack={onBack}
       footer={
@@ -94,6 +94,6 @@ export function RestoreCredentialsFlow({
         autoCapitalize="characters"
         onSubmitEditing={submitCode}
       />
-    </Screen>
+    </StepScreen>
   );
 }

@@ -22,6 +22,11 @@ export function LanguageStep({ onContinue }: StepProps): ReactElement {
   const runtime = useRuntime();
   const { t: tCommon } = useTranslation();
   const { isShort } = useScreenSize();
+  const tagline = (
+    <Text color="textMuted" align="center">
+      {t('language.tagline')}
+    </Text>
+  );
   return (
     <Screen
       testID="onboarding-language"
@@ -44,20 +49,19 @@ export function LanguageStep({ onContinue }: StepProps): ReactElement {
         </>
       }
     >
-      <View style={styles.brand}>
-        <BrandMark size={isShort ? 56 : 88} />
-        <Text role="heading" variant="display" style={styles.name}>
+      <View style={[styles.brand, isShort && styles.inlineBrand]}>
+        <BrandMark size={isShort ? 40 : 88} />
+        <Text role="heading" variant="display">
           {t('language.appName')}
         </Text>
-        <Text color="textMuted" align="center">
-          {t('language.tagline')}
-        </Text>
+        {!isShort && tagline}
       </View>
       <StorageWarning />
       <View style={styles.languages}>
         <SectionLabel>{t('language.choose')}</SectionLabel>
         <LanguageList onSelect={(language) => selectOnboardingLanguage(runtime, language)} />
       </View>
+      {isShort && tagline}
       <PublicLinks />
     </Screen>
   );
@@ -65,7 +69,8 @@ export function LanguageStep({ onContinue }: StepProps): ReactElement {
 
 const styles = StyleSheet.create({
   hint: { fontSize: 12, lineHeight: 16 },
-  brand: { alignItems: 'center', gap: 2 },
-  name: { marginTop: spacing.sm },
+  brand: { alignItems: 'center', gap: spacing.xs },
+  // A short screen needs its height for the languages.
+  inlineBrand: { flexDirection: 'row', justifyContent: 'center', gap: spacing.md },
   languages: { gap: spacing.sm },
 });

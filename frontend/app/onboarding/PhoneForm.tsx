@@ -51,12 +51,17 @@ export function PhoneForm({ initialPhone, onCodeRequested, onBack }: PhoneFormPr
       testID="onboarding-phone"
       onBack={onBack}
       footer={
-        <Button
-          testID="phone-submit"
-          label={t('phone.submit')}
-          isLoading={requestCode.isPending}
-          onPress={submitForm}
-        />
+        <>
+          {requestCode.isError && (
+            <Banner testID="phone-request-error" tone="danger" message={getErrorMessage(requestCode.error)} />
+          )}
+          <Button
+            testID="phone-submit"
+            label={t('phone.submit')}
+            isLoading={requestCode.isPending}
+            onPress={submitForm}
+          />
+        </>
       }
     >
       <Hero icon={Smartphone} title={t('phone.title')} message={t('phone.message')} />
@@ -70,9 +75,6 @@ export function PhoneForm({ initialPhone, onCodeRequested, onBack }: PhoneFormPr
         autoComplete="tel"
         onSubmitEditing={submitForm}
       />
-      {requestCode.isError && (
-        <Banner testID="phone-request-error" tone="danger" message={getErrorMessage(requestCode.error)} />
-      )}
       {isOnboarding && (
         <>
           <Banner tone="neutral" title={t('phone.returningTitle')} message={t('phone.returningMessage')} />

@@ -17,11 +17,14 @@ export interface StepProps {
 interface StepScreenProps {
   testID: string;
   onBack?: () => void;
-  footer: ReactNode;
+  footer?: ReactNode;
   children: ReactNode;
 }
 
-/** Steps are not stack routes, so Android's back button is wired to `onBack` here. */
+/**
+ * A step of a flow, with a progress bar during onboarding. Steps are not stack routes, so Android's
+ * back button is wired to `onBack` here.
+ */
 export function StepScreen({ onBack, ...screenProps }: StepScreenProps): ReactElement {
   const { t } = useTranslation('onboarding');
   const step = useAppSelector((state) => state.onboarding.step);

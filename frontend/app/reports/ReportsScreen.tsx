@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { Button } from '../../src/components/Button';
+import { renderListScrollViewAboveFooter } from '../../src/components/DividedScrollView';
 import { EmptyState } from '../../src/components/EmptyState';
 import { ErrorState } from '../../src/components/ErrorState';
 import { ListCard } from '../../src/components/ListCard';
@@ -85,6 +86,7 @@ export function ReportsScreen(): ReactElement {
           data={reports}
           keyExtractor={({ id }) => id}
           renderItem={({ item }) => <ReportRow report={item} />}
+          renderScrollComponent={renderListScrollViewAboveFooter}
           contentContainerStyle={styles.list}
         />
       )}

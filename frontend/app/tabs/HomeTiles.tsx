@@ -27,7 +27,7 @@ const TILES = [
 export function HomeTiles(): ReactElement {
   const { t } = useTranslation('home');
   const navigation = useAppNavigation();
-  const { hasLargeText } = useScreenSize();
+  const { isNarrow, hasLargeText } = useScreenSize();
   return (
     <View style={styles.grid}>
       {TILES.map(({ routeName, icon, testID }) => (
@@ -35,7 +35,7 @@ export function HomeTiles(): ReactElement {
           key={routeName}
           testID={testID}
           onPress={() => navigation.navigate(routeName)}
-          style={hasLargeText ? styles.wideTile : styles.tile}
+          style={hasLargeText ? styles.wideTile : [styles.tile, isNarrow && styles.halfWidthTile]}
         >
           <IconBadge icon={icon} />
           <Text variant="captionStrong" align={hasLargeText ? 'left' : 'center'} style={styles.label}>
@@ -57,6 +57,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: 2,
     paddingVertical: 14,
   },
+  // At 320 dp, a third of the width is too little for the longest isiZulu label.
+  halfWidthTile: { flexBasis: '45%' },
   wideTile: { width: '100%', flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.md },
   label: { flexShrink: 1 },
 });

@@ -3,6 +3,10 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet, View } from 'react-native';
 
+import {
+  renderListScrollView,
+  renderListScrollViewAboveFooter,
+} from '../../src/components/DividedScrollView';
 import { EmptyState } from '../../src/components/EmptyState';
 import { OfflineBanner } from '../../src/components/OfflineBanner';
 import { SectionLabel } from '../../src/components/SectionLabel';
@@ -43,6 +47,7 @@ export function EvidenceList({
       stickySectionHeadersEnabled={false}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
+      renderScrollComponent={action ? renderListScrollView : renderListScrollViewAboveFooter}
       contentContainerStyle={styles.content}
       ListHeaderComponent={
         <View style={styles.header}>

@@ -131,10 +131,10 @@ export function SourceStep({
             key={source.name}
             testID={`source-${source.name}`}
             onPress={() => action.mutate(() => startCapture(source))}
-            style={hasLargeText ? undefined : styles.tile}
+            style={hasLargeText ? styles.wideTile : styles.tile}
           >
-            {!hasLargeText && <IconBadge icon={source.icon} size={52} />}
-            <Text variant="bodyStrong" align={hasLargeText ? 'left' : 'center'}>
+            <IconBadge icon={source.icon} size={hasLargeText ? 44 : 52} />
+            <Text variant="bodyStrong" align={hasLargeText ? 'left' : 'center'} style={styles.label}>
               {t(`types.${source.name}`)}
             </Text>
           </Card>
@@ -172,5 +172,7 @@ export function SourceStep({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 10 },
   column: { gap: 10 },
+  wideTile: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.md },
+  label: { flexShrink: 1 },
   tile: { flex: 1, alignItems: 'center', gap: spacing.sm, paddingHorizontal: 2, paddingVertical: spacing.xl },
 });

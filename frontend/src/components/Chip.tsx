@@ -4,6 +4,7 @@ import { Pressable, StyleSheet } from 'react-native';
 
 import { colors, radii, sizes, spacing } from '../theme';
 import { Text } from './Text';
+import { useScreenSize } from './use-screen-size';
 
 interface ChipProps {
   testID: string;
@@ -15,6 +16,7 @@ interface ChipProps {
 }
 
 export function Chip({ testID, label, onPress, isSelected, icon: Icon }: ChipProps): ReactElement {
+  const { hasLargeText } = useScreenSize();
   return (
     <Pressable
       testID={testID}
@@ -23,7 +25,9 @@ export function Chip({ testID, label, onPress, isSelected, icon: Icon }: ChipPro
       onPress={() => onPress()}
       style={({ pressed }) => [styles.chip, pressed && styles.pressed, isSelected && styles.selected]}
     >
-      {Icon && <Icon size={sizes.smallIcon} color={isSelected ? colors.textInverse : colors.primary} />}
+      {Icon && !hasLargeText && (
+        <Icon size={sizes.smallIcon} color={isSelected ? colors.textInverse : colors.primary} />
+      )}
       <Text variant="captionStrong" color={isSelected ? 'textInverse' : 'text'} style={styles.label}>
         {label}
       </Text>

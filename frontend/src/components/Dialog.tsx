@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, shadows, spacing } from '../theme';
 import { Button } from './Button';
+import { DividedScrollView } from './DividedScrollView';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
 import { useScreenSize } from './use-screen-size';
@@ -44,9 +45,9 @@ export function Dialog({
     <Overlay testID={testID} label={title} onClose={onCancel}>
       <View style={[styles.frame, isShort && styles.shortFrame]}>
         <View testID={testID} style={styles.dialog}>
-          <ScrollView
+          <DividedScrollView
             persistentScrollbar
-            keyboardShouldPersistTaps="handled"
+            hasFooter
             contentContainerStyle={[styles.content, { paddingHorizontal: padding, paddingTop: padding }]}
           >
             <Text role="heading" variant="heading">
@@ -62,7 +63,7 @@ export function Dialog({
               onPress={onConfirm}
               style={styles.confirm}
             />
-          </ScrollView>
+          </DividedScrollView>
           <Button
             testID={`${testID}-cancel`}
             variant="secondary"
@@ -86,7 +87,13 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   shortFrame: { paddingHorizontal: spacing.md, paddingBottom: spacing.md },
-  dialog: { flexShrink: 1, borderRadius: radii.card, backgroundColor: colors.surface, ...shadows.raised },
+  dialog: {
+    flexShrink: 1,
+    overflow: 'hidden',
+    borderRadius: radii.card,
+    backgroundColor: colors.surface,
+    ...shadows.raised,
+  },
   content: { gap: spacing.sm },
   confirm: { marginTop: spacing.md },
 });

@@ -1,24 +1,24 @@
-import { useRef, useState, type ComponentRef, type ReactElement, type ReactNode, type Ref } from 'react';
-import { ScrollView, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { useRef, useState, type ComponentRef, type ReactElement, type Ref } from 'react';
+import { ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
 
 import { colors, spacing } from '../theme';
 
 /** The content starts and ends with padding, which is not worth a divider. */
 const MIN_HIDDEN_HEIGHT = { top: spacing.xs, bottom: spacing.xl };
 
-interface DividedScrollViewProps {
-  children: ReactNode;
-  /** True when a fixed footer follows. */
-  hasFooter: boolean;
-  style?: StyleProp<ViewStyle>;
-  contentContainerStyle: StyleProp<ViewStyle>;
+interface DividedScrollViewProps extends ScrollViewProps {
+  /** True when a fixed footer follows. The tab bar has a border of its own. */
+  hasFooter?: boolean;
   ref?: Ref<ComponentRef<typeof ScrollView>>;
 }
 
 /** Draws a divider at the header and at the footer while content is scrolled behind them. */
 export function DividedScrollView({
-  hasFooter,
+  hasFooter = false,
   style,
+  onScroll,
+  onLayout,
+  onContentSizeChange,
   ...scrollProps
 }: DividedScrollViewProps): ReactElement {
   const metrics = useRef({ offset: 0, viewportHeight: Infinity, contentHeight: 0 });
@@ -33,12 +33,21 @@ export function DividedScrollView({
 
   return (
     <ScrollView
-      {...scrollProps}
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={16}
-      onScroll={({ nativeEvent }) => updateMetrics({ offset: nativeEvent.contentOffset.y })}
-      onLayout={({ nativeEvent }) => updateMetrics({ viewportHeight: nativeEvent.layout.height })}
-      onContentSizeChange={(_width, contentHeight) => updateMetrics({ contentHeight })}
+      {...scrollProps}
+      onScroll={(event) => {
+        updateMetrics({ offset: event.nativeEvent.contentOffset.y });
+        onScroll?.(event);
+      }}
+      onLayout={(event) => {
+        updateMetrics({ viewportHeight: event.nativeEvent.layout.height });
+        onLayout?.(event);
+      }}
+      onContentSizeChange={(contentWidth, contentHeight) => {
+        updateMetrics({ contentHeight });
+        onContentSizeChange?.(contentWidth, contentHeight);
+      }}
       style={[
         styles.scrollView,
         hasContentAbove && styles.topDivider,
@@ -47,6 +56,16 @@ export function DividedScrollView({
       ]}
     />
   );
+}
+
+/** A list's `renderScrollComponent` on a screen without a footer. */
+export function renderListScrollView(props: ScrollViewProps): ReactElement<ScrollViewProps> {
+  return <DividedScrollView {...props} />;
+}
+
+/** A list's `renderScrollComponent` on a screen with a footer. */
+export function renderListScrollViewAboveFooter(props: ScrollViewProps): ReactElement<ScrollViewProps> {
+  return <DividedScrollView {...props} hasFooter />;
 }
 
 const styles = StyleSheet.create({

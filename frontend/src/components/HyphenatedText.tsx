@@ -1,12 +1,12 @@
-import { Children, useContext, useState, type ReactElement } from 'react';
+import { Children, useContext, useState, type ReactElement, type ReactNode } from 'react';
 import { I18nContext } from 'react-i18next';
 import { StyleSheet, Text as NativeText, type LayoutChangeEvent, type TextProps } from 'react-native';
 
 import { hasSoftHyphen, hyphenateLongWords, joinPrefixes } from '../formatting/hyphenation';
-import { typography } from '../theme';
+import { fonts, typography } from '../theme';
 
-/** Room for the punctuation that stays on a word's line. */
-const PUNCTUATION_WIDTH_EM = 0.5;
+/** The heading font is wider than the body font by this factor. */
+const HEADING_WIDTH_RATIO = 1.08;
 /** Between the heights of one line and of two, in every text style. */
 const MIN_WRAPPED_HEIGHT_EM = 1.8;
 
@@ -18,8 +18,14 @@ interface HyphenatedTextProps extends Omit<TextProps, 'onLayout'> {
 export function HyphenatedText({ fontScale, children, ...textProps }: HyphenatedTextProps): ReactElement {
   const language = useContext(I18nContext)?.i18n.language ?? 'en';
   const [lineWidth, setLineWidth] = useState(Infinity);
-  const { fontSize = typography.body.fontSize, textTransform } = StyleSheet.flatten(textProps.style) ?? {};
+  const {
+    fontSize = typography.body.fontSize,
+    fontFamily,
+    textTransform,
+  } = StyleSheet.flatten(textProps.style) ?? {};
   const scaledFontSize = fontSize * fontScale;
+  const widthRatio =
+    fontFamily === fonts.heading || fontFamily === fonts.headingMedium ? HEADING_WIDTH_RATIO : 1;
 
   const recordLineWidth = ({ nativeEvent: { layout } }: LayoutChangeEvent): void => {
     // Hyphens can change the width in turn. Keeping the minimum rules out a layout loop.
@@ -29,13 +35,15 @@ export function HyphenatedText({ fontScale, children, ...textProps }: Hyphenated
 
   const options = {
     language,
-    lineWidthEm: lineWidth / scaledFontSize - PUNCTUATION_WIDTH_EM,
+    lineWidthEm: lineWidth / (scaledFontSize * widthRatio),
     isUppercase: textTransform === 'uppercase',
   };
-  const parts = Children.toArray(children).map((child) =>
-    typeof child === 'string' ? joinPrefixes(hyphenateLongWords(child, options)) : child,
+  const hyphenateChild = (child: ReactNode): ReactNode =>
+    typeof child === 'string' ? joinPrefixes(hyphenateLongWords(child, options)) : child;
+  const content = Array.isArray(children) ? Children.map(children, hyphenateChild) : hyphenateChild(children);
+  const isHyphenated = Children.toArray(content).some(
+    (part) => typeof part === 'string' && hasSoftHyphen(part),
   );
-  const isHyphenated = parts.some((part) => typeof part === 'string' && hasSoftHyphen(part));
   return (
     <NativeText
       {...textProps}
@@ -43,7 +51,7 @@ export function HyphenatedText({ fontScale, children, ...textProps }: Hyphenated
       android_hyphenationFrequency={isHyphenated ? 'normal' : 'none'}
       onLayout={recordLineWidth}
     >
-      {parts}
+      {content}
     </NativeText>
   );
 }

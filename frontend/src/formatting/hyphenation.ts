@@ -1,31 +1,34 @@
 const SOFT_HYPHEN = '\u00AD';
 const WORD_JOINER = '\u2060';
 const MIN_FRAGMENT_LENGTH = 3;
-const WORD_PATTERN = /[a-zà-ž]{6,}/gi;
-const PREFIX_PATTERN = /\b[a-z]{1,3}-(?=[a-z\d]{1,5}(?![\w\u00AD-]))/gi;
+/** Includes the punctuation that stays on the word's line. */
+const WORD_PATTERN = /["(]?[a-zà-ž]{6,}[.,:;!?")]*/gi;
+const PREFIX_PATTERN = /\b[a-z]{1,6}-(?=[a-z\d]{1,5}(?![\w\u00AD-]))/gi;
 const MEDIAL_CONSONANTS_PATTERN = /(?<=[aeiouà-ÿ])[b-df-hj-np-tv-z]+(?=[aeiouà-ÿ])/gi;
 /** The consonants at the end of a cluster that start the next syllable in English and Afrikaans. */
 const ONSET_PATTERN = /(?:[cpst]h|[bcdfgpt]r|[bfp]l|.)$/i;
 /** Their syllables end in a vowel, so a whole consonant cluster starts the next one. */
 const OPEN_SYLLABLE_LANGUAGES = ['zu', 'xh', 'st'];
 
-/** Upper bounds for Figtree and Work Sans. React Native cannot measure a word before it is laid out. */
-function getLetterWidthEm(letter: string): number {
-  if ('iljI'.includes(letter)) return 0.3;
-  if ('frt'.includes(letter)) return 0.43;
-  if ('mwMW'.includes(letter)) return 0.93;
-  return letter === letter.toUpperCase() ? 0.74 : 0.61;
+/** Measured from Figtree SemiBold. React Native cannot measure a word before it is laid out. */
+function getCharacterWidthEm(character: string): number {
+  if ('ijlI.,:;!'.includes(character)) return 0.27;
+  if ('frt"()'.includes(character)) return 0.39;
+  if ('ackszvx?'.includes(character)) return 0.53;
+  if ('mwMW'.includes(character)) return 0.88;
+  return character === character.toLowerCase() ? 0.59 : 0.72;
 }
 
 function estimateWidthEm(word: string): number {
-  return [...word].reduce((widthEm, letter) => widthEm + getLetterWidthEm(letter), 0);
+  return [...word].reduce((widthEm, character) => widthEm + getCharacterWidthEm(character), 0);
 }
 
 function hyphenateWord(word: string, language: string): string {
+  const endIndex = word.search(/[^a-zà-ž]*$/i);
   return word.replace(MEDIAL_CONSONANTS_PATTERN, (cluster: string, clusterIndex: number) => {
     const codaLength = OPEN_SYLLABLE_LANGUAGES.includes(language) ? 0 : cluster.search(ONSET_PATTERN);
     const breakIndex = clusterIndex + codaLength;
-    if (Math.min(breakIndex, word.length - breakIndex) < MIN_FRAGMENT_LENGTH) return cluster;
+    if (Math.min(breakIndex, endIndex - breakIndex) < MIN_FRAGMENT_LENGTH) return cluster;
     return cluster.slice(0, codaLength) + SOFT_HYPHEN + cluster.slice(codaLength);
   });
 }
