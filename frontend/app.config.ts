@@ -10,6 +10,17 @@ const LANGUAGES = ['en', 'zu', 'xh', 'af', 'st'];
 const androidMapsKey = process.env.GOOGLE_MAPS_ANDROID_API_KEY;
 const iosMapsKey = process.env.GOOGLE_MAPS_IOS_API_KEY;
 
+const apiBaseUrl = process.env.EXPO_PUBLIC_API_URL?.trim().replace(/\/+$/, '');
+const operatorContact = process.env.OPERATOR_CONTACT?.trim();
+
+// Gradle and Xcode evaluate this file with NODE_ENV=production for a release, so an error fails the build.
+if (process.env.NODE_ENV === 'production') {
+  if (!apiBaseUrl?.startsWith('https://') || !URL.canParse(apiBaseUrl)) {
+    throw new Error(`A release needs an https origin in EXPO_PUBLIC_API_URL, got "${apiBaseUrl ?? ''}"`);
+  }
+  if (!operatorContact) throw new Error('A release needs OPERATOR_CONTACT for the privacy notice');
+}
+
 const config: ExpoConfig = {
   name: 'Nawe',
   slug: 'nawe',
@@ -79,8 +90,8 @@ const config: ExpoConfig = {
     'react-native-quick-crypto',
   ],
   extra: {
-    apiBaseUrl: process.env.EXPO_PUBLIC_API_URL?.replace(/\/+$/, ''),
-    operatorContact: process.env.OPERATOR_CONTACT,
+    apiBaseUrl,
+    operatorContact,
     hasGoogleMapsKey: { android: Boolean(androidMapsKey), ios: Boolean(iosMapsKey) },
   },
 };
