@@ -3,6 +3,9 @@ import { expect, test } from '../support/fixtures';
 import { createLocation, raiseAlert, SOWETO } from '../support/phone-client';
 import { captureScreen } from '../support/screenshots';
 
+// Until the alert has loaded, the page knows only the browser's language.
+test.use({ locale: ({ language }, use) => use(`${language}-ZA`) });
+
 test('tracking page', async ({ page, servers, language, phoneViewport }) => {
   const options = { name: 'Thandi', language };
   await page.setViewportSize(phoneViewport);
@@ -23,6 +26,8 @@ test('tracking page', async ({ page, servers, language, phoneViewport }) => {
   const url = await phone.getTrackingUrl();
   const alertPath = `/alerts/${phone.alertId}`;
   await captureLink(url, 'tracking-waiting');
+  await page.goto(`${url}?language=${language}`);
+  await captureScreen(page, 'tracking-basic');
   await callStaffApi(servers.apiUrl, 'dispatcher1', `${alertPath}/response`, {
     response: 'responder_sent',
     etaMinutes: 6,
@@ -48,4 +53,8 @@ test('tracking page', async ({ page, servers, language, phoneViewport }) => {
   await page.goto(url);
   await expect(page.getByTestId('tracking-offline')).toBeVisible();
   await captureScreen(page, 'tracking-offline');
+
+  await page.addInitScript('delete window.WebSocket');
+  await page.goto(url);
+  await captureScreen(page, 'tracking-basic-links');
 });

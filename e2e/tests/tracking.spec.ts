@@ -61,6 +61,12 @@ test('the page opens in her language and can be switched', async ({ page, server
 test.describe('in the af-ZA locale', () => {
   test.use({ locale: 'af-ZA' });
 
+  test('an unknown link, which names no language, uses that of the browser', async ({ page, servers }) => {
+    await page.goto(`${servers.apiUrl}/t/unknown`);
+
+    await expect(page.getByTestId('tracking-status')).toContainText('bel 112');
+  });
+
   test('the directions link uses a decimal point', async ({ page, servers }) => {
     const phone = await raiseAlert(servers, { name: 'Thandi' });
 

@@ -4,6 +4,9 @@ import { gzipSync } from 'node:zlib';
 
 import { build, type Plugin, type Rolldown } from 'vite';
 
+import { MESSAGES } from '../src/tracking/messages.ts';
+import { ALERT_STATUSES, NO_LOCATION_MESSAGES } from '../src/tracking/status.ts';
+
 const MAX_COMPRESSED_SIZE_BYTES = 30_000;
 const SOURCE_DIRECTORY = fileURLToPath(new URL('../src/tracking/', import.meta.url));
 
@@ -15,7 +18,7 @@ async function bundleScriptAndStyles(): Promise<{ script: string; styles: string
     define: { 'process.env.NODE_ENV': JSON.stringify('production') },
     build: {
       write: false,
-      // A classic ES2015 script runs in the browser of an Android 5 or KaiOS phone.
+      // An engine without ES2015 cannot parse the script, and gets the links to the basic page.
       target: 'es2015',
       cssTarget: 'chrome49',
       lib: { entry: 'main.ts', formats: ['iife'], name: 'tracking', cssFileName: 'tracking' },
@@ -28,9 +31,19 @@ async function bundleScriptAndStyles(): Promise<{ script: string; styles: string
   };
 }
 
+function renderBasicLinks(): string {
+  return Object.entries(MESSAGES)
+    .map(
+      ([language, { showAlert }]) =>
+        `<a class="button primary" lang="${language}" rel="nofollow" href="?language=${language}">${showAlert}</a>`,
+    )
+    .join('');
+}
+
 /**
  * Adds tracking.html to the build as one self-contained file, so that a slow link needs one
- * round trip, and fails the build when that file exceeds its size budget.
+ * round trip, and fails the build when that file exceeds its size budget. tracking-basic.json holds
+ * what the server needs to render the same alert without JavaScript.
  */
 export function buildTrackingPage(): Plugin {
   return {
@@ -39,6 +52,7 @@ export function buildTrackingPage(): Plugin {
     async generateBundle(): Promise<void> {
       const { script, styles } = await bundleScriptAndStyles();
       const source = readFileSync(`${SOURCE_DIRECTORY}index.html`, 'utf8')
+        .replace('<!-- basic links -->', renderBasicLinks)
         .replace('/* styles */', () => styles)
         .replace('/* script */', () => script.replaceAll('</script', '<\\/script'));
       const sizeBytes = gzipSync(source).byteLength;
@@ -46,6 +60,16 @@ export function buildTrackingPage(): Plugin {
         this.error(`tracking.html has gzip sizeBytes=${sizeBytes}, limit is ${MAX_COMPRESSED_SIZE_BYTES}`);
       }
       this.emitFile({ type: 'asset', fileName: 'tracking.html', source });
+      this.emitFile({
+        type: 'asset',
+        fileName: 'tracking-basic.json',
+        source: JSON.stringify({
+          styles,
+          messages: MESSAGES,
+          statuses: ALERT_STATUSES,
+          noLocationMessages: NO_LOCATION_MESSAGES,
+        }),
+      });
     },
   };
 }

@@ -20,7 +20,7 @@
         <path d="M25 36c-1-8 2-14 9.5-17 2 8-2 15-9.5 17z" fill="#8FD0A3" />
       </svg>
       <strong>Nawe</strong>
-      <select id="language" data-testid="language-select" aria-label="Language">
+      <select id="language" data-testid="language-select" aria-label="Language" hidden>
         <option value="en">English</option>
         <option value="zu">isiZulu</option>
         <option value="xh">isiXhosa</option>
@@ -31,24 +31,22 @@
     <main>
       <p id="offline" class="notice" role="alert" data-testid="tracking-offline" hidden></p>
       <section id="status" class="card status" aria-live="polite" data-testid="tracking-status">
-        <h1 id="title">Nawe</h1>
+        <h1 id="title">Emergency alert</h1>
         <p id="body"></p>
         <p id="time" class="small"></p>
         <p id="no-call-advice" data-message="adviceNoCall" hidden></p>
       </section>
-      <noscript
-        ><p class="notice">
-          This browser cannot show the alert. Open the link in Chrome, or call the control room's number in
-          the SMS.
-        </p></noscript
-      >
+      <!-- The script hides these links once it has started. They work without it. -->
+      <nav id="basic-links" class="calls" data-testid="basic-links">
+        <!-- basic links -->
+      </nav>
       <section id="location" class="card location" hidden>
+        <p id="position-age" data-testid="tracking-position-age"></p>
         <div class="map">
           <svg id="trail" role="img" data-testid="tracking-trail"></svg>
           <div id="street-map" hidden></div>
         </div>
         <div class="location-details">
-          <p id="position-age" data-testid="tracking-position-age"></p>
           <p id="coordinates" data-testid="tracking-coordinates"></p>
           <p id="accuracy" class="small"></p>
           <a

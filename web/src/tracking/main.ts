@@ -92,3 +92,7 @@ followAlert(token, {
   onLoss: () => setState({ ...state, connection: 'lost' }),
   onRefusal: () => setState({ ...INITIAL_STATE, connection: 'refused' }),
 });
+
+// Last, so that an engine that fails on any line above still offers the basic page.
+getElement('basic-links').hidden = true;
+languageSelect.hidden = false;

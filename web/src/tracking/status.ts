@@ -2,13 +2,23 @@ import type { AlertOutcome, LocationSharing, ResponseStage, TrackedAlert } from 
 import type { MessageKey } from './messages';
 import type { PageState } from './page-state';
 
+type StatusKey = Exclude<TrackedAlert['state'], 'acknowledged'> | ResponseStage | AlertOutcome;
+
 interface Status {
   tone: 'neutral' | 'urgent' | 'caution' | 'calm';
   title: MessageKey;
   body: MessageKey;
 }
 
-const OUTCOME_STATUSES: Record<AlertOutcome, Status> = {
+/** backend/nawe/web_pages/basic_tracking.py chooses from this table too. */
+export const ALERT_STATUSES: Record<StatusKey, Status> = {
+  active: { tone: 'urgent', title: 'activeTitle', body: 'waiting' },
+  none: { tone: 'urgent', title: 'activeTitle', body: 'acknowledged' },
+  responder_sent: { tone: 'urgent', title: 'activeTitle', body: 'responderSent' },
+  no_responder: { tone: 'urgent', title: 'activeTitle', body: 'noResponder' },
+  arrived: { tone: 'urgent', title: 'activeTitle', body: 'arrived' },
+  cancelled: { tone: 'caution', title: 'cancelledTitle', body: 'cancelled' },
+  resolved: { tone: 'calm', title: 'endedTitle', body: 'markedSafe' },
   safe: { tone: 'calm', title: 'endedTitle', body: 'outcomeSafe' },
   taken_to_safety: { tone: 'calm', title: 'endedTitle', body: 'outcomeTakenToSafety' },
   medical_care: { tone: 'neutral', title: 'endedTitle', body: 'outcomeMedicalCare' },
@@ -17,14 +27,7 @@ const OUTCOME_STATUSES: Record<AlertOutcome, Status> = {
   not_found: { tone: 'urgent', title: 'personNotFoundTitle', body: 'outcomeNotFound' },
 };
 
-const RESPONSE_MESSAGES: Record<ResponseStage, MessageKey> = {
-  none: 'acknowledged',
-  responder_sent: 'responderSent',
-  no_responder: 'noResponder',
-  arrived: 'arrived',
-};
-
-/** What the page says in place of the map when it has no position. */
+/** What the page says instead of the map when it has no position. */
 export const NO_LOCATION_MESSAGES: Record<LocationSharing, MessageKey> = {
   live: 'locationPending',
   secret: 'locationSecret',
@@ -32,22 +35,16 @@ export const NO_LOCATION_MESSAGES: Record<LocationSharing, MessageKey> = {
   expired: 'locationExpired',
 };
 
-function getAlertStatus({ state, response, outcome }: TrackedAlert): Status {
-  switch (state) {
-    case 'active':
-      return { tone: 'urgent', title: 'activeTitle', body: 'waiting' };
-    case 'acknowledged':
-      return { tone: 'urgent', title: 'activeTitle', body: RESPONSE_MESSAGES[response] };
-    case 'cancelled':
-      return { tone: 'caution', title: 'cancelledTitle', body: 'cancelled' };
-    case 'resolved':
-      return outcome ? OUTCOME_STATUSES[outcome] : { tone: 'calm', title: 'endedTitle', body: 'markedSafe' };
+function getStatusKey({ state, response, outcome }: TrackedAlert): StatusKey {
+  if (state === 'acknowledged') {
+    return response;
   }
+  return state === 'resolved' && outcome ? outcome : state;
 }
 
 export function getStatus({ connection, alert }: PageState): Status {
   if (alert) {
-    return getAlertStatus(alert);
+    return ALERT_STATUSES[getStatusKey(alert)];
   }
   return connection === 'refused'
     ? { tone: 'caution', title: 'notFoundTitle', body: 'notFoundBody' }

@@ -40,6 +40,7 @@ li {
 header {
   display: flex;
   align-items: center;
+  min-height: 68px;
   padding: 10px 0;
 }
 header strong {
@@ -122,13 +123,11 @@ select {
   padding: 14px 20px 18px;
 }
 #position-age {
+  padding: 12px 20px;
   color: #15803d;
   font-weight: 600;
 }
 #position-age.stale {
-  margin-bottom: 8px;
-  padding: 8px 12px;
-  border-radius: 12px;
   background: #fffbeb;
   color: #a85800;
 }
