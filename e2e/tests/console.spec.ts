@@ -101,7 +101,10 @@ test('audio arrives live and can be replayed after a reload', async ({ page, ser
   await expect(page.getByTestId('audio-position')).toHaveValue(/^1[1-9]$/);
 });
 
-test('an alert is handled from start to end with the keyboard among 20 others', async ({ page, servers }) => {
+test('shortcuts act on the selected alert and keep it selected while the queue reorders', async ({
+  page,
+  servers,
+}) => {
   await raiseAlert(servers, { name: 'First' });
   await raiseAlert(servers, { name: 'Second' });
   const otherPhone = await PhoneClient.signUp(servers, { name: 'Other', contacts: [] });
@@ -205,9 +208,9 @@ test('a lost connection is announced and the console catches up without a reload
   servers,
 }) => {
   let isLinkUp = true;
-  let cutLink = () => Promise.resolve();
+  let closeSocket = () => Promise.resolve();
   await page.routeWebSocket('**/staff/alerts/socket', async (socket) => {
-    cutLink = () => socket.close();
+    closeSocket = () => socket.close();
     if (isLinkUp) socket.connectToServer();
     else await socket.close();
   });
@@ -216,7 +219,7 @@ test('a lost connection is announced and the console catches up without a reload
   await expect(page.getByTestId('caller-card')).toBeVisible();
 
   isLinkUp = false;
-  await cutLink();
+  await closeSocket();
   await expect(page.getByTestId('connection-lost-banner')).toBeVisible();
   await expect(page).toHaveTitle(/^CONNECTION LOST/);
   await raiseAlert(servers, { name: 'Nomsa' });

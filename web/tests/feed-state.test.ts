@@ -25,7 +25,7 @@ it('replaces the whole queue with the snapshot after a reconnect', () => {
   expect([state.connection, ...state.queue.keys()]).toEqual(['live', 'alert-2']);
 });
 
-it('ignores a detail that a newer version has overtaken', () => {
+it('ignores a detail older than the stored version', () => {
   const state = reduceActions(
     SNAPSHOT,
     WATCH,

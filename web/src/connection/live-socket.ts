@@ -17,7 +17,7 @@ interface LiveSocketOptions<ServerFrame> {
 }
 
 export interface LiveSocket<ClientFrame> {
-  /** Drops the frame while disconnected; `onOpen` is the place to restore subscriptions. */
+  /** Drops the frame while disconnected; `onOpen` must restore subscriptions. */
   send(frame: ClientFrame): void;
   close(): void;
 }
@@ -51,7 +51,7 @@ export function openLiveSocket<ClientFrame, ServerFrame>(
     }
   }
 
-  function reconnectLater(): void {
+  function scheduleReconnect(): void {
     close();
     setTimer(connect, reconnectDelayMs * (0.5 + Math.random() / 2));
     reconnectDelayMs = Math.min(reconnectDelayMs * 2, options.maxReconnectDelayMs);
@@ -60,7 +60,7 @@ export function openLiveSocket<ClientFrame, ServerFrame>(
 
   function awaitFrame(): void {
     isAwaitingFrame = true;
-    setTimer(reconnectLater, options.responseTimeoutMs);
+    setTimer(scheduleReconnect, options.responseTimeoutMs);
   }
 
   function sendHeartbeat(): void {
@@ -83,7 +83,7 @@ export function openLiveSocket<ClientFrame, ServerFrame>(
       close();
       options.onRefusal();
     } else {
-      reconnectLater();
+      scheduleReconnect();
     }
   }
 

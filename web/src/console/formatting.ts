@@ -8,6 +8,11 @@ export function formatTime(isoTimestamp: string): string {
   return timeFormat.format(new Date(isoTimestamp));
 }
 
+/** "21:42", in South African time. */
+export function formatShortTime(isoTimestamp: string): string {
+  return formatTime(isoTimestamp).slice(0, 5);
+}
+
 /** "10 Jan 2027", in South African time. */
 export function formatDate(isoTimestamp: string): string {
   return dateFormat.format(new Date(isoTimestamp));

@@ -4,7 +4,7 @@ import { getSurroundings, type Position, type Surroundings } from '../../api/gen
 
 const STALE_TIME_MS = 10 * 60_000;
 
-/** Rounding to `decimalCount` places keeps every ping from causing a request. */
+/** Rounding to `decimalCount` decimals keeps every ping from causing a request. */
 export function useSurroundings(
   position: Position | null,
   decimalCount: number,

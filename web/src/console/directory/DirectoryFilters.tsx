@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { DirectoryView, ServiceCategory } from '../../api/generated';
 import { Field } from '../components/Field';
+import { FilterSelect } from '../components/FilterSelect';
 import { CATEGORY_LABELS } from './labels';
 
 const MAX_QUERY_LENGTH = 200;
@@ -39,25 +40,13 @@ export function DirectoryFilters({ filter, onChange }: DirectoryFiltersProps): R
           />
         )}
       </Field>
-      <Field label="Category">
-        {(props) => (
-          <select
-            {...props}
-            value={filter.category ?? ''}
-            onChange={(event) =>
-              onChange({ ...filter, category: (event.target.value as ServiceCategory) || undefined })
-            }
-            data-testid="directory-category-select"
-          >
-            <option value="">All categories</option>
-            {Object.entries(CATEGORY_LABELS).map(([value, label]) => (
-              <option key={value} value={value}>
-                {label}
-              </option>
-            ))}
-          </select>
-        )}
-      </Field>
+      <FilterSelect
+        label="Category"
+        testId="directory-category-select"
+        options={CATEGORY_LABELS}
+        value={filter.category}
+        onChange={(category) => onChange({ ...filter, category })}
+      />
       <div className="directory-views" role="group" aria-label="View">
         {VIEWS.map(({ view, label }) => (
           <button

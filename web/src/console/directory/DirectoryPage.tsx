@@ -6,7 +6,8 @@ import { listDirectoryEntries, type DirectoryEntry } from '../../api/generated';
 import { Button } from '../components/Button';
 import { Notice } from '../components/Notice';
 import { Page } from '../components/Page';
-import { EmptyState, ErrorState, LoadingState } from '../components/states';
+import { PaginationFooter } from '../components/PaginationFooter';
+import { EmptyState, LoadingState } from '../components/states';
 import './directory.css';
 import { DirectoryFilters, type DirectoryFilter } from './DirectoryFilters';
 import { EntryActionDialog, type EntryAction } from './EntryActionDialog';
@@ -89,17 +90,7 @@ export function DirectoryPage(): ReactElement {
           </table>
         </div>
       )}
-      {directory.error && <ErrorState error={directory.error} onRetry={directory.refetch} />}
-      {directory.hasNextPage && (
-        <Button
-          variant="secondary"
-          disabled={directory.isFetching}
-          onClick={() => void directory.fetchNextPage()}
-          data-testid="directory-more-button"
-        >
-          Show more
-        </Button>
-      )}
+      <PaginationFooter query={directory} testId="directory-more-button" />
       {dialog?.action === 'edit' && <EntryFormDialog entry={dialog.entry} {...dialogHandlers} />}
       {dialog && dialog.action !== 'edit' && <EntryActionDialog {...dialog} {...dialogHandlers} />}
     </Page>

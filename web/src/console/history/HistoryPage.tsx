@@ -7,9 +7,9 @@ import { listAlertHistory, type AlertSummary } from '../../api/generated';
 import { AlertBadges } from '../alerts/AlertBadges';
 import { getCallerName } from '../alerts/labels';
 import { AlertWorkspace } from '../alerts/workspace/AlertWorkspace';
-import { Button } from '../components/Button';
 import { Page } from '../components/Page';
-import { EmptyState, ErrorState, LoadingState } from '../components/states';
+import { PaginationFooter } from '../components/PaginationFooter';
+import { EmptyState, LoadingState } from '../components/states';
 import { formatDate, formatDuration, formatTime } from '../formatting';
 
 function formatResponseTime(alert: AlertSummary, at: string | null): string {
@@ -77,17 +77,7 @@ function HistoryList(): ReactElement {
           </table>
         </div>
       )}
-      {history.error && <ErrorState error={history.error} onRetry={history.refetch} />}
-      {history.hasNextPage && (
-        <Button
-          variant="secondary"
-          disabled={history.isFetching}
-          onClick={() => void history.fetchNextPage()}
-          data-testid="history-more-button"
-        >
-          Show older alerts
-        </Button>
-      )}
+      <PaginationFooter query={history} label="Show older alerts" testId="history-more-button" />
     </Page>
   );
 }

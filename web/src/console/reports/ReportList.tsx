@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import { Link } from 'react-router';
 
 import { listReports, type ReportSummary } from '../../api/generated';
-import { Button } from '../components/Button';
-import { EmptyState, ErrorState, LoadingState } from '../components/states';
+import { PaginationFooter } from '../components/PaginationFooter';
+import { EmptyState, LoadingState } from '../components/states';
 import { formatDate } from '../formatting';
 import { OFFICIAL_TYPE_LABELS } from './labels';
 import { REPORT_OVERVIEW_QUERY_KEY, type ReportFilter } from './queries';
@@ -58,7 +58,7 @@ export function ReportList({ filter }: { filter: ReportFilter }): ReactElement {
         <EmptyState icon={Inbox} title="No reports here">
           {Object.values(filter).some(Boolean)
             ? 'No report matches these filters.'
-            : 'Reports sent from the app appear here.'}
+            : 'Reports sent from the app appear here. Anonymous ones appear the next day.'}
         </EmptyState>
       )}
       {reportsById.size > 0 && (
@@ -82,17 +82,7 @@ export function ReportList({ filter }: { filter: ReportFilter }): ReactElement {
           </table>
         </div>
       )}
-      {list.error && <ErrorState error={list.error} onRetry={list.refetch} />}
-      {list.hasNextPage && (
-        <Button
-          variant="secondary"
-          disabled={list.isFetching}
-          onClick={() => void list.fetchNextPage()}
-          data-testid="report-more-button"
-        >
-          Show more
-        </Button>
-      )}
+      <PaginationFooter query={list} testId="report-more-button" />
     </>
   );
 }

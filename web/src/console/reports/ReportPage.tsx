@@ -54,7 +54,8 @@ function ReportAttachments({ report }: { report: ReportDetail }): ReactElement {
       <p className="muted">Files are not scanned for malware. Open a download only if you need to.</p>
       {missingCount > 0 && (
         <Notice tone="neutral">
-          Not arrived from the phone: {missingCount} of {report.attachmentCount}.
+          Not here yet: {missingCount} of {report.attachmentCount}.
+          {report.isAnonymous && ' An anonymous file appears the day after it leaves the phone.'}
         </Notice>
       )}
       <ul className="report-attachments">

@@ -4,7 +4,7 @@ import { acknowledgeAlert, takeOverAlert, type AlertSummary } from '../../../api
 import { getErrorCode, getErrorMessage } from '../../api-errors';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
-import { formatDate, formatTime } from '../../formatting';
+import { formatDate, formatShortTime, formatTime } from '../../formatting';
 import { useStaff } from '../../session/session';
 import { useShortcut } from '../../use-shortcut';
 import { ActionDialog, type DialogAction } from './ActionDialog';
@@ -54,7 +54,7 @@ function describeOwner(alert: AlertSummary, staffId: string): string {
   }
   const owner = alert.dispatcher.id === staffId ? 'You are' : `${alert.dispatcher.name} is`;
   const estimate = alert.responderEtaAt
-    ? ` Responder expected at ${formatTime(alert.responderEtaAt).slice(0, 5)}.`
+    ? ` Responder expected at ${formatShortTime(alert.responderEtaAt)}.`
     : '';
   return `${owner} handling this alert.${estimate}`;
 }

@@ -37,7 +37,7 @@ function updateQueue(
   return nextQueue;
 }
 
-/** A detail also comes from an HTTP response, which a newer socket frame can overtake. */
+/** A detail also comes from an HTTP response, which a newer socket frame can precede. */
 function applyDetail(state: FeedState, alert: AlertDetail): FeedState {
   const isCurrent = alert.id === state.watchedAlertId && alert.version >= (state.detail?.version ?? 0);
   const queue = state.queue.has(alert.id)

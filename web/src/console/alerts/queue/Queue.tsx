@@ -8,7 +8,7 @@ import { findNextAlarm } from './queue-order';
 import { QueueRow } from './QueueRow';
 import { ShortcutsDialog } from './ShortcutsDialog';
 
-/** A surge of alerts must not become a surge of directory requests. */
+/** Bounds the number of directory requests when many alerts are queued. */
 const MAX_TOWN_LOOKUP_COUNT = 20;
 
 interface QueueProps {
@@ -21,6 +21,8 @@ export function Queue({ alerts, selectedAlertId, onSelect }: QueueProps): ReactE
   const listRef = useRef<HTMLUListElement>(null);
   const [isHelpOpen, setIsHelpOpen] = useState(false);
   const selectedIndex = alerts.findIndex((alert) => alert.id === selectedAlertId);
+  const selectedUrgency = alerts[selectedIndex]?.urgency;
+  const alarmCount = alerts.filter((alert) => alert.isAlarming).length;
 
   function selectAlert(alert: AlertSummary | undefined): void {
     if (alert) {
@@ -55,18 +57,20 @@ export function Queue({ alerts, selectedAlertId, onSelect }: QueueProps): ReactE
   useShortcut('N', () => selectAlert(findNextAlarm(alerts, selectedIndex)));
   useShortcut('?', () => setIsHelpOpen(true));
 
+  // An action changes the selected alert's urgency, which can move its row out of view.
   useEffect(() => {
     const row = listRef.current?.querySelector<HTMLElement>('[aria-current=true]');
     row?.scrollIntoView({ block: 'nearest' });
     if (listRef.current?.contains(document.activeElement)) {
       row?.focus();
     }
-  }, [selectedAlertId]);
+  }, [selectedAlertId, selectedUrgency]);
 
   return (
     <section className="queue" aria-labelledby="queue-title">
       <h2 id="queue-title" className="section-title">
         Queue · {alerts.length}
+        {alarmCount > 0 && <span className="over-target"> · {alarmCount} sounding</span>}
       </h2>
       <ul ref={listRef} onClick={handleClick} onKeyDown={handleKeyDown}>
         {alerts.map((alert, index) => (

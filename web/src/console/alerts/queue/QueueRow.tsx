@@ -3,7 +3,7 @@ import { memo, type ReactElement } from 'react';
 
 import type { AlertSummary, Position } from '../../../api/generated';
 import { formatCoordinates } from '../../../map/position';
-import { formatDuration, formatTime } from '../../formatting';
+import { formatDuration, formatShortTime } from '../../formatting';
 import { useStaff } from '../../session/session';
 import { useServerNowMs } from '../../use-server-now';
 import { AlertBadges } from '../AlertBadges';
@@ -60,7 +60,7 @@ export const QueueRow = memo(function QueueRow({
           {isAlertOpen(alert) ? (
             <ElapsedTime alert={alert} />
           ) : (
-            <span className="muted numeric">at {formatTime(alert.startedAt).slice(0, 5)}</span>
+            <span className="muted numeric">at {formatShortTime(alert.startedAt)}</span>
           )}
         </span>
         <span className="muted">

@@ -58,7 +58,7 @@ export function AlertHeader({ alert, checkInNote }: AlertHeaderProps): ReactElem
       {alert.source === 'check_in' && (
         <Notice tone="neutral">
           <strong>{alert.isDuress ? 'Raised by a check-in timer.' : 'The check-in timer ran out.'}</strong>{' '}
-          The position is the last one that the phone sent.
+          {alert.position && 'The position is the last one that the phone sent.'}
           {checkInNote && <p className="user-text">Their note: “{checkInNote}”</p>}
         </Notice>
       )}

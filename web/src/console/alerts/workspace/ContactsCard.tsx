@@ -26,6 +26,11 @@ function ContactRow({ contact }: { contact: ConsoleContact }): ReactElement {
         <p className="muted">
           <PhoneLink phone={contact.phone} />
         </p>
+        {contact.isUnconfirmed && (
+          <p className="notice tone-warning">
+            Added without the caller’s earlier PIN, possibly by the abuser. Do not share the location.
+          </p>
+        )}
       </div>
       <Badge tone={tone}>{text}</Badge>
     </li>
