@@ -4,6 +4,7 @@ import sys
 from typing import Annotated
 
 import typer
+from sqlalchemy.exc import OperationalError
 
 from nawe.logs import configure_logging
 from nawe.main import create_production_app, serve_app
@@ -27,7 +28,7 @@ cli.add_typer(operations_commands)
 
 @cli.command("migrate")
 def apply_migrations() -> None:
-    """Bring the schema of DATABASE_URL up to date."""
+    """Bring the schema and the helplines of DATABASE_URL up to date."""
     migrate_database(load_settings(DatabaseSettings).database_url)
 
 
@@ -59,3 +60,5 @@ def main() -> None:
         cli()
     except ConfigurationError as error:
         sys.exit(str(error))
+    except OperationalError as error:
+        sys.exit(f"The database of DATABASE_URL is unavailable: {error.orig}")

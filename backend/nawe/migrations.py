@@ -7,7 +7,9 @@ from alembic import command
 from alembic.config import Config
 from alembic.runtime.migration import MigrationContext
 from alembic.script import ScriptDirectory
-from sqlalchemy import Connection
+from sqlalchemy import Connection, NullPool, create_engine
+
+from nawe.service_directory.helplines import sync_helplines
 
 _MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 
@@ -20,6 +22,8 @@ def create_alembic_config(database_url: str) -> Config:
 
 def migrate_database(database_url: str) -> None:
     command.upgrade(create_alembic_config(database_url), "head")
+    with create_engine(database_url, poolclass=NullPool).begin() as connection:
+        sync_helplines(connection)
 
 
 @cache

@@ -1,4 +1,4 @@
-"""Phone numbers as people type them, normalised to E.164."""
+"""Phone numbers as people type them, normalized to E.164."""
 
 from typing import Annotated
 

@@ -27,6 +27,8 @@ class RateLimit:
     name: str
     rate: str
     """In the notation of the `limits` library, such as "5/hour" or "3/10 minutes"."""
+    is_shared: bool = True
+    """If False, each process counts in its own memory, so no key in Redis records the time of a use."""
 
 
 async def _hit_limit(
@@ -68,7 +70,7 @@ class RateLimiter:
         item = limits.parse(limit.rate)
         # Subjects are phone numbers and IP addresses, which must not be readable in Redis.
         key = self._hasher.hash_value(f"rate-limit:{limit.name}", subject).hex()
-        if time.monotonic() >= self._redis_retry_time:
+        if limit.is_shared and time.monotonic() >= self._redis_retry_time:
             try:
                 async with asyncio.timeout(_REDIS_TIMEOUT_SECONDS):
                     return await _hit_limit(self._shared_limiter, item, key, cost)

@@ -10,14 +10,14 @@ from pydantic_settings import BaseSettings, SettingsConfigDict
 from nawe.accounts.settings import AccountsSettings
 from nawe.alerts.settings import AlertsSettings
 from nawe.chat.settings import ChatSettings
+from nawe.loopback import LOOPBACK_HOSTS
 from nawe.operations.settings import OperationsSettings
 from nawe.reports.settings import ReportsSettings
 from nawe.secret_values import SecretKey, SecretKeyList
 from nawe.sms.settings import SmsSettings
+from nawe.staff.settings import StaffSettings
 from nawe.vault.settings import VaultSettings
 from nawe.web_pages.settings import WebPagesSettings
-
-_LOOPBACK_HOSTS = {"localhost", "127.0.0.1", "::1"}
 
 SettingsT = TypeVar("SettingsT", bound=BaseSettings)
 
@@ -43,7 +43,7 @@ def _normalize_public_url(url: str) -> str:
     parts = urlsplit(url)
     if parts.scheme not in {"http", "https"} or not parts.hostname or parts.path.strip("/") or parts.query:
         raise ValueError("must be an origin such as https://nawe.example.org")
-    if parts.scheme == "http" and parts.hostname not in _LOOPBACK_HOSTS:
+    if parts.scheme == "http" and parts.hostname not in LOOPBACK_HOSTS:
         raise ValueError("must use https unless its host is localhost")
     return f"{parts.scheme}://{parts.netloc}"
 
@@ -61,6 +61,7 @@ class Settings(
     DatabaseSettings,
     AccountsSettings,
     SmsSettings,
+    StaffSettings,
     WebPagesSettings,
     AlertsSettings,
     VaultSettings,

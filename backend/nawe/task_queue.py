@@ -49,19 +49,16 @@ class TaskPublisher:
                 "max_retries": 0,
             },
         )
-        # An own thread keeps a frozen Redis from occupying the threads that file I/O uses.
+        # A dedicated thread keeps an unresponsive Redis from occupying the threads that file I/O uses.
         self._executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="task-publisher")
 
-    async def publish_task(self, name: str, *arguments: str, queue: TaskQueue = TaskQueue.DEFAULT) -> bool:
-        """Return whether Redis accepted the task. `arguments` are stored in Redis in the clear."""
-        send_task = partial(self._celery.send_task, name, args=arguments, queue=queue.value, retry=False)
+    async def publish_task(self, name: str, queue: TaskQueue) -> None:
+        send_task = partial(self._celery.send_task, name, queue=queue.value, retry=False)
         try:
             async with asyncio.timeout(_PUBLISH_TIMEOUT_SECONDS):
                 await asyncio.get_running_loop().run_in_executor(self._executor, send_task)
         except (OperationalError, OSError) as error:
             logger.warning("task_publish_failed", task=name, error_type=type(error).__name__)
-            return False
-        return True
 
     def close(self) -> None:
         self._executor.shutdown(wait=False, cancel_futures=True)

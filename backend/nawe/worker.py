@@ -15,17 +15,26 @@ from celery.signals import setup_logging
 
 from nawe.accounts.tasks import TASKS as ACCOUNTS_TASKS
 from nawe.alerts.tasks import TASKS as ALERTS_TASKS
-from nawe.operations.heartbeat import TASKS as HEARTBEAT_TASKS
+from nawe.operations.tasks import TASKS as OPERATIONS_TASKS
 from nawe.providers.container import Providers
 from nawe.reports.tasks import TASKS as REPORTS_TASKS
 from nawe.runtime import Runtime, open_runtime
 from nawe.settings import Settings
 from nawe.sms.tasks import TASKS as SMS_TASKS
+from nawe.staff.tasks import TASKS as STAFF_TASKS
 from nawe.task_queue import TaskQueue, create_celery_client
 from nawe.tasks import TaskDefinition
 from nawe.vault.tasks import TASKS as VAULT_TASKS
 
-TASKS = (*ACCOUNTS_TASKS, *SMS_TASKS, *ALERTS_TASKS, *VAULT_TASKS, *REPORTS_TASKS, *HEARTBEAT_TASKS)
+TASKS = (
+    *ACCOUNTS_TASKS,
+    *SMS_TASKS,
+    *ALERTS_TASKS,
+    *VAULT_TASKS,
+    *REPORTS_TASKS,
+    *STAFF_TASKS,
+    *OPERATIONS_TASKS,
+)
 
 _THREAD_COUNT = 8
 _BROKER_TIMEOUT_SECONDS = 5
@@ -46,12 +55,12 @@ class _TaskRunner:
             self._resources.enter_async_context(open_runtime(settings, providers))
         )
 
-    def run_task(self, definition: TaskDefinition, *arguments: str) -> None:
-        self._run_coroutine(self._await_task(definition, arguments))
+    def run_task(self, definition: TaskDefinition) -> None:
+        self._run_coroutine(self._await_task(definition))
 
-    async def _await_task(self, definition: TaskDefinition, arguments: Sequence[str]) -> None:
+    async def _await_task(self, definition: TaskDefinition) -> None:
         try:
-            await definition.run(self._runtime, *arguments)
+            await definition.run(self._runtime)
         except Exception:
             # Celery would log the error's message, which may quote personal data.
             logger.exception("task_failed", task=definition.name)
@@ -68,7 +77,7 @@ def _keep_logging_configuration(**_arguments: object) -> None:
 def _create_schedule_entry(definition: TaskDefinition) -> dict[str, object]:
     options: dict[str, object] = {"queue": definition.queue.value}
     if isinstance(definition.schedule, timedelta):
-        # Sweeps that piled up while no worker was running are dropped.
+        # Periodic tasks that were queued while no worker was running expire.
         options["expires"] = definition.schedule.total_seconds()
     return {"task": definition.name, "schedule": definition.schedule, "options": options}
 
@@ -99,8 +108,8 @@ def create_celery(settings: Settings, providers: Providers) -> Celery:
 
 def _register_task(celery: Celery, runner: _TaskRunner, definition: TaskDefinition) -> None:
     @celery.task(name=definition.name, shared=False)
-    def run_task(*arguments: str) -> None:
-        runner.run_task(definition, *arguments)
+    def run_task() -> None:
+        runner.run_task(definition)
 
 
 def run_worker(celery: Celery, queues: Sequence[TaskQueue] = tuple(TaskQueue)) -> None:

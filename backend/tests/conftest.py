@@ -19,14 +19,15 @@ from nawe.providers.container import create_providers
 from nawe.secret_values import generate_secrets
 from nawe.settings import Settings
 from nawe.sms.delivery import send_due_messages
+from nawe_dev.instance import DEFAULT_REDIS_URL
 from tests.support.database import create_temporary_database, delete_all_rows
 from tests.support.servers import run_server
 from tests.support.sms import StubSmsGateway
 from tests.support.users import create_signed_in_user
 
-pytest_plugins = ["tests.support.staff"]
+pytest_plugins = ["tests.support.cli", "tests.support.staff"]
 
-REDIS_URL = os.environ.get("REDIS_URL", "redis://localhost:6379/0")
+REDIS_URL = os.environ.get("REDIS_URL", DEFAULT_REDIS_URL)
 SECRETS = {variable.lower(): value for variable, value in generate_secrets().items()}
 
 hypothesis_settings.register_profile(
@@ -134,11 +135,11 @@ async def user(create_user):
 def deliver_sms(runtime):
     """Do what the worker does: send every due message to `sms_gateway`."""
 
-    async def deliver():
+    async def deliver_messages():
         await send_due_messages(runtime)
         await runtime.background_calls.wait_until_idle()
 
-    return deliver
+    return deliver_messages
 
 
 @pytest.fixture

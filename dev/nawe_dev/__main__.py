@@ -4,6 +4,7 @@ import asyncio
 import os
 import sys
 from dataclasses import replace
+from datetime import timedelta
 from typing import Annotated
 
 import psycopg
@@ -12,13 +13,16 @@ import typer
 import uvicorn
 from aiosmtpd.smtp import SMTP
 from fastapi.middleware.cors import CORSMiddleware
+from sqlalchemy import update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from nawe.cli import cli as production_cli
+from nawe.clock import get_current_date
 from nawe.logs import configure_logging
 from nawe.main import create_app, serve_app
 from nawe.migrations import migrate_database
 from nawe.providers.container import create_providers
+from nawe.reports.models import Report, ReportAttachment
 from nawe.runtime import Runtime, run_command
 from nawe.settings import Settings, load_settings
 from nawe_dev.fake_assistant import FakeAssistant, FakeAssistantMode
@@ -74,6 +78,19 @@ def prepare_instance(context: typer.Context) -> None:
 def delete_instance(context: typer.Context) -> None:
     """Delete the instance's database, Redis keys and files."""
     context.obj.delete_storage()
+
+
+async def move_reports_to_previous_day(runtime: Runtime, db: AsyncSession) -> None:
+    today = get_current_date()
+    yesterday = today - timedelta(days=1)
+    await db.execute(update(Report).filter_by(submitted_on=today).values(submitted_on=yesterday))
+    await db.execute(update(ReportAttachment).filter_by(updated_on=today).values(updated_on=yesterday))
+
+
+@cli.command("backdate-reports")
+def backdate_reports() -> None:
+    """Date today's reports yesterday, so that reviewers see the anonymous ones now."""
+    run_command(move_reports_to_previous_day)
 
 
 @cli.command("api")

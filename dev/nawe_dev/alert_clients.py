@@ -16,6 +16,7 @@ from uuid import UUID, uuid4
 from websockets.asyncio.client import ClientConnection, connect
 from websockets.exceptions import ConnectionClosed
 
+# Parsed JSON, not the server's schemas, so that these clients stay independent of it.
 Frame = dict[str, Any]
 
 DEFAULT_TIMEOUT_SECONDS = 20

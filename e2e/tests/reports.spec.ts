@@ -47,6 +47,7 @@ test('an anonymous report queued offline in another time zone reaches a reviewer
   await expect(phone.getByTestId('report-attachment-sent')).toHaveCount(2);
 
   await test.step('the reviewer reads it as text', async () => {
+    await servers.runCommand('backdate-reports');
     await signInToConsole(page, servers.apiUrl, 'reviewer');
     await page.getByTestId('institution-count').filter({ hasText: INSTITUTION }).click();
     await page.getByRole('link', { name: reference }).click();

@@ -3,9 +3,7 @@
 from datetime import timedelta
 
 from nawe.runtime import Runtime
-from nawe.tasks import TaskDefinition
 
-_INTERVAL = timedelta(seconds=15)
 _LIFETIME = timedelta(minutes=1)
 
 
@@ -19,6 +17,3 @@ async def record_worker_heartbeat(runtime: Runtime) -> None:
 
 async def has_worker_heartbeat(runtime: Runtime) -> bool:
     return bool(await runtime.redis.exists(_get_key(runtime)))
-
-
-TASKS = [TaskDefinition("operations.record_worker_heartbeat", record_worker_heartbeat, schedule=_INTERVAL)]

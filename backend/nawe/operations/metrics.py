@@ -26,6 +26,8 @@ from nawe.providers.sms import SmsFailureReason, SmsStatus
 from nawe.runtime import Runtime
 from nawe.sms.models import SmsMessage
 
+# An exact value would record the time and size of each anonymous attachment.
+FREE_SPACE_RESOLUTION_BYTES = 1024**3
 _WINDOW = timedelta(hours=1)
 _STORE_TIMEOUT_SECONDS = 3
 
@@ -126,7 +128,8 @@ async def _collect_redis(gauges: _Gauges, runtime: Runtime) -> None:
 
 async def _collect_media(gauges: _Gauges, runtime: Runtime) -> None:
     usage = await asyncio.to_thread(shutil.disk_usage, runtime.settings.media_directory)
-    gauges.add_value("media_free_bytes", "Free space in MEDIA_DIRECTORY.", usage.free)
+    free_bytes = usage.free - usage.free % FREE_SPACE_RESOLUTION_BYTES
+    gauges.add_value("media_free_bytes", "Free space in MEDIA_DIRECTORY, rounded down.", free_bytes)
 
 
 _COLLECTORS: dict[str, Callable[[_Gauges, Runtime], Awaitable[None]]] = {

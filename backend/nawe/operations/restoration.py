@@ -10,6 +10,7 @@ from nawe.check_ins.service import expire_check_ins
 from nawe.migrations import migrate_database
 from nawe.operations import backups
 from nawe.operations.key_rotation import require_known_keys
+from nawe.operations.revocations import apply_revocations, load_revocations
 from nawe.runtime import Runtime
 from nawe.staff.models import StaffSession
 
@@ -34,6 +35,7 @@ async def restore_backup(runtime: Runtime, backup: Path) -> int:
         await require_known_keys(runtime, db)
         # A session may have been ended after the backup.
         await db.execute(delete(StaffSession))
+        await apply_revocations(db, await load_revocations(runtime))
     await asyncio.to_thread(backups.restore_media, settings, backup)
     # An overdue timer was either ended or has already texted its contacts. A dispatcher finds out which.
     while await expire_check_ins(runtime, notifies_contacts=False):

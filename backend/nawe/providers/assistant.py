@@ -1,4 +1,4 @@
-"""The interface to whatever words a chat reply. Guides, referrals and crisis are decided before it."""
+"""The interface to the generator of chat replies. Guides, referrals and crisis are decided before it."""
 
 from dataclasses import dataclass
 from enum import StrEnum

@@ -49,7 +49,7 @@ class BulkSmsGateway:
         # httpx scans its whole pool for every request, which is quadratic in a burst. One client per
         # connection avoids that. The stack order reuses warm connections first.
         self._idle_clients: list[httpx.AsyncClient] = []
-        self._client_slots = asyncio.Semaphore(CLIENT_COUNT)
+        self._client_semaphore = asyncio.Semaphore(CLIENT_COUNT)
 
     async def send_sms(self, submission: SmsSubmission) -> SmsOutcome:
         response = await self._post_message(submission)
@@ -77,7 +77,7 @@ class BulkSmsGateway:
             "longMessageMaxParts": _MAX_MESSAGE_PARTS,
         }
         parameters = {"deduplication-id": str(submission.deduplication_id), "auto-unicode": "true"}
-        async with self._client_slots:
+        async with self._client_semaphore:
             client = self._idle_clients.pop() if self._idle_clients else self._create_client()
             try:
                 return await client.post("/messages", params=parameters, json=[message])

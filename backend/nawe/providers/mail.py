@@ -9,9 +9,10 @@ from typing import Protocol
 
 import structlog
 
+from nawe.loopback import LOOPBACK_HOSTS
+
 _TIMEOUT_SECONDS = 20
 _IMPLICIT_TLS_PORT = 465
-_LOOPBACK_HOSTS = {"localhost", "127.0.0.1", "::1"}
 
 logger = structlog.get_logger()
 
@@ -41,7 +42,7 @@ class SmtpMailer:
             if has_implicit_tls
             else smtplib.SMTP(self.host, self.port, timeout=_TIMEOUT_SECONDS)
         ) as connection:
-            if not has_implicit_tls and self.host not in _LOOPBACK_HOSTS:
+            if not has_implicit_tls and self.host not in LOOPBACK_HOSTS:
                 connection.starttls(context=context)
             if self.username is not None:
                 connection.login(self.username, self.password)

@@ -129,14 +129,14 @@ class MediaStore:
         async with self.open_for_writing(name, offset) as file:
             write = asyncio.create_task(asyncio.sleep(0))
             try:
-                async for group in _group_chunks(self._pace_chunks(chunks)):
+                async for group in _group_chunks(self._throttle_chunks(chunks)):
                     await write
                     write = asyncio.create_task(_write_chunks(file, offset, group))
                     offset += sum(map(len, group))
             finally:
                 await write
 
-    async def _pace_chunks(self, chunks: AsyncIterator[bytes]) -> AsyncIterator[bytes]:
+    async def _throttle_chunks(self, chunks: AsyncIterator[bytes]) -> AsyncIterator[bytes]:
         """Let one stream advance per iteration of the event loop, which keeps iterations short for alerts."""
         async for chunk in chunks:
             async with self._stream_lock:

@@ -9,7 +9,7 @@ from sqlalchemy import update
 
 from nawe.clock import get_current_date
 from nawe.reports.models import Report
-from nawe.reports.review import IS_VISIBLE
+from nawe.reports.visibility import build_visibility_filter
 from nawe.runtime import Runtime
 from nawe.settings import Settings
 
@@ -40,7 +40,11 @@ async def send_daily_mail(runtime: Runtime) -> None:
         references = sorted(
             await db.scalars(
                 update(Report)
-                .where(~Report.is_in_daily_mail, Report.submitted_on < get_current_date(), IS_VISIBLE)
+                .where(
+                    ~Report.is_in_daily_mail,
+                    Report.submitted_on < get_current_date(),
+                    build_visibility_filter(),
+                )
                 .values(is_in_daily_mail=True)
                 .returning(Report.reference)
             )

@@ -3,7 +3,7 @@
 from http import HTTPStatus
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, exists, func, select
+from sqlalchemy import ColumnElement, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from nawe.accounts.models import User
@@ -20,12 +20,10 @@ from nawe.reports.schemas import (
     ReportSummary,
 )
 from nawe.reports.uploads import list_attachments
+from nawe.reports.visibility import build_visibility_filter, is_attachment_visible
 
 _PAGE_SIZE = 50
 _MAX_INSTITUTION_COUNT = 500
-
-# A named report disappears as soon as its account's deletion is requested.
-IS_VISIBLE = ~exists().where(User.id == Report.user_id, User.deletion_requested_at.is_not(None))
 
 
 def _summarize_report(report: Report) -> ReportSummary:
@@ -42,7 +40,7 @@ def _summarize_report(report: Report) -> ReportSummary:
 
 
 def _build_conditions(report_filter: ReportFilter) -> list[ColumnElement[bool]]:
-    conditions: list[ColumnElement[bool]] = [IS_VISIBLE]
+    conditions: list[ColumnElement[bool]] = [build_visibility_filter()]
     if report_filter.status is not None:
         conditions.append(Report.status == report_filter.status)
     if report_filter.official_type is not None:
@@ -76,7 +74,7 @@ async def count_by_institution(db: AsyncSession) -> list[InstitutionCount]:
             func.count().label("report_count"),
             func.count().filter(Report.status == ReportStatus.SUBMITTED).label("unreceived_count"),
         )
-        .where(IS_VISIBLE)
+        .where(build_visibility_filter())
         .group_by(Report.institution_hash)
         .subquery()
     )
@@ -98,15 +96,15 @@ async def count_by_institution(db: AsyncSession) -> list[InstitutionCount]:
 
 
 async def get_report(db: AsyncSession, report_id: UUID) -> Report:
-    report = await db.scalar(select(Report).where(Report.id == report_id, IS_VISIBLE))
+    report = await db.scalar(select(Report).where(Report.id == report_id, build_visibility_filter()))
     if report is None:
         raise ApiError(HTTPStatus.NOT_FOUND, "report_not_found", f"no report has id={report_id}")
     return report
 
 
-async def get_complete_attachment(db: AsyncSession, report: Report, position: int) -> ReportAttachment:
+async def get_visible_attachment(db: AsyncSession, report: Report, position: int) -> ReportAttachment:
     for attachment in await list_attachments(db, report.id):
-        if attachment.position == position and attachment.upload.is_complete:
+        if attachment.position == position and is_attachment_visible(report, attachment):
             return attachment
     raise ApiError(HTTPStatus.NOT_FOUND, "attachment_not_found", f"position={position} has not arrived")
 
@@ -130,6 +128,6 @@ async def describe_report(db: AsyncSession, report: Report) -> ReportDetail:
         attachments=[
             summarize_attachment(report, attachment)
             for attachment in attachments
-            if attachment.upload.is_complete
+            if is_attachment_visible(report, attachment)
         ],
     )

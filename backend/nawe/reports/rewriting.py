@@ -11,7 +11,7 @@ from nawe.reports import files
 from nawe.reports.models import Report, ReportAttachment
 from nawe.runtime import Runtime
 
-# Longer than a day, so that the next run makes up for a missed one.
+# Longer than a day, so that the next run covers a missed one.
 _REWRITE_PERIOD = timedelta(days=3)
 
 logger = structlog.get_logger()

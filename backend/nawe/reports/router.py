@@ -9,6 +9,7 @@ from nawe.body_limits import limit_body_size
 from nawe.dependencies import ClientAddress, CurrentRuntime, DbSession
 from nawe.reports import staff_router, submission, uploads
 from nawe.reports.schemas import (
+    BINARY_CONTENT,
     PART_SIZE_BYTES,
     AttachmentPart,
     AttachmentProgress,
@@ -19,10 +20,7 @@ from nawe.reports.schemas import (
 )
 from nawe.schemas import Hex32Bytes
 
-_BINARY_BODY = {
-    "required": True,
-    "content": {"application/octet-stream": {"schema": {"type": "string", "format": "binary"}}},
-}
+_BINARY_BODY = {"required": True, "content": BINARY_CONTENT}
 
 router = APIRouter(tags=["reports"])
 router.include_router(staff_router.router)

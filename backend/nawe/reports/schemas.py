@@ -99,3 +99,6 @@ class InstitutionCount(Schema):
     institution: str
     report_count: int
     unreceived_count: int
+
+
+BINARY_CONTENT = {"application/octet-stream": {"schema": {"type": "string", "format": "binary"}}}

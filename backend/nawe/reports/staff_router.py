@@ -9,7 +9,7 @@ from fastapi.responses import StreamingResponse
 from nawe.dependencies import CurrentRuntime, DbSession
 from nawe.reports import files, review
 from nawe.reports.models import ReportStatus
-from nawe.reports.schemas import InstitutionCount, ReportDetail, ReportFilter, ReportPage
+from nawe.reports.schemas import BINARY_CONTENT, InstitutionCount, ReportDetail, ReportFilter, ReportPage
 from nawe.staff.audit import record_audit_entry
 from nawe.staff.dependencies import CurrentReviewer
 
@@ -48,15 +48,13 @@ async def mark_report_received(report_id: UUID, reviewer: CurrentReviewer, db: D
 @router.get(
     "/{report_id}/attachments/{position}",
     response_class=StreamingResponse,
-    responses={
-        200: {"content": {"application/octet-stream": {"schema": {"type": "string", "format": "binary"}}}}
-    },
+    responses={200: {"content": BINARY_CONTENT}},
 )
 async def download_report_attachment(
     report_id: UUID, position: int, reviewer: CurrentReviewer, runtime: CurrentRuntime, db: DbSession
 ) -> StreamingResponse:
     report = await review.get_report(db, report_id)
-    attachment = await review.get_complete_attachment(db, report, position)
+    attachment = await review.get_visible_attachment(db, report, position)
     summary = review.summarize_attachment(report, attachment)
     record_audit_entry(db, staff_id=reviewer.id, action="report.open_attachment", subject_id=report.id)
     return StreamingResponse(
@@ -67,7 +65,5 @@ async def download_report_attachment(
             "Content-Disposition": f'attachment; filename="{summary.file_name}"',
             "Content-Security-Policy": "default-src 'none'; sandbox",
             "Cross-Origin-Resource-Policy": "same-origin",
-            "X-Content-Type-Options": "nosniff",
-            "Cache-Control": "no-store",
         },
     )

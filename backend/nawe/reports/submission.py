@@ -24,7 +24,7 @@ from nawe.service_directory.names import build_name_key
 _REFERENCE_ALPHABET = "23456789ABCDEFGHJKMNPQRSTVWXYZ"
 _REFERENCE_GROUP_LENGTH = 5
 _MAX_CLOCK_SKEW = timedelta(minutes=5)
-_ANONYMOUS_LIMIT = RateLimit("anonymous-reports", "120/hour")
+_ANONYMOUS_LIMIT = RateLimit("anonymous-reports", "120/hour", is_shared=False)
 _NAMED_LIMIT = RateLimit("named-reports", "20/day")
 
 

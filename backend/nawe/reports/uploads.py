@@ -18,8 +18,8 @@ from nawe.reports.schemas import PART_SIZE_BYTES, AttachmentPart, AttachmentProg
 from nawe.reports.submission import get_report_by_token
 from nawe.runtime import Runtime
 
-# Both count bytes. The limit per report keeps one sender's retries from using up the shared budget.
-_REPORT_LIMIT = RateLimit("report-attachment-bytes", f"{300 * 1024**2}/day")
+# Both count bytes. The limit per report keeps one sender's retries from exhausting the anonymous budget.
+_REPORT_LIMIT = RateLimit("report-attachment-bytes", f"{300 * 1024**2}/day", is_shared=False)
 _NAMED_LIMIT = RateLimit("named-attachment-bytes", f"{500 * 1024**2}/day")
 
 
@@ -41,9 +41,8 @@ async def _enforce_limits(runtime: Runtime, report: Report) -> None:
     await limiter.enforce_limit(_REPORT_LIMIT, str(report.id), cost=PART_SIZE_BYTES)
     if report.user_id is None:
         rate = f"{runtime.settings.anonymous_attachment_daily_bytes}/day"
-        await limiter.enforce_limit(
-            RateLimit("anonymous-attachment-bytes", rate), "all", cost=PART_SIZE_BYTES
-        )
+        budget = RateLimit("anonymous-attachment-bytes", rate, is_shared=False)
+        await limiter.enforce_limit(budget, "all", cost=PART_SIZE_BYTES)
     else:
         await limiter.enforce_limit(_NAMED_LIMIT, str(report.user_id), cost=PART_SIZE_BYTES)
 

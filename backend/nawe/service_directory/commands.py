@@ -9,7 +9,8 @@ from typing import Annotated
 import typer
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from nawe.clock import get_current_time
+from nawe.clock import get_current_date
+from nawe.command_errors import exit_on_error
 from nawe.database import create_database_engine
 from nawe.service_directory.importer.localities import import_localities
 from nawe.service_directory.importer.report import ImportReport
@@ -40,7 +41,7 @@ def import_service_file(
     """Add or update service listings from a register."""
     if not source.strip():
         raise typer.BadParameter("must not be empty", param_hint="--source")
-    if source_date.date() > get_current_time().astimezone().date():
+    if source_date.date() > get_current_date():
         raise typer.BadParameter("must not be in the future", param_hint="--source-date")
     register = Register(source.strip(), source_date.date(), is_verified=verified, default_category=category)
     _import_file(lambda db, rows: import_services(db, rows, register), file, encoding, is_dry_run=dry_run)
@@ -55,11 +56,8 @@ def import_locality_file(
 
 
 def _import_file(importer: Importer, file: Path, encoding: str, *, is_dry_run: bool) -> None:
-    try:
+    with exit_on_error(TableError, prefix=f"{file}: "):
         rows = read_table(file, encoding)
-    except TableError as error:
-        typer.echo(f"{file}: {error}", err=True)
-        raise typer.Exit(1) from error
     report = asyncio.run(_run_importer(importer, rows, is_dry_run=is_dry_run))
     for message in report.messages:
         typer.echo(message)

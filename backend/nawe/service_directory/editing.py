@@ -1,13 +1,11 @@
 """Staff queries and changes to the service directory."""
 
-from datetime import date
 from http import HTTPStatus
-from zoneinfo import ZoneInfo
 
 from sqlalchemy import ColumnElement, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from nawe.clock import get_current_time
+from nawe.clock import get_current_date
 from nawe.errors import ApiError
 from nawe.service_directory.enums import (
     CATEGORY_BY_KIND,
@@ -17,7 +15,7 @@ from nawe.service_directory.enums import (
     Verification,
 )
 from nawe.service_directory.geo import Point
-from nawe.service_directory.hours import normalise_hours
+from nawe.service_directory.hours import normalize_hours
 from nawe.service_directory.localities import get_locality_index
 from nawe.service_directory.locality_index import Locality
 from nawe.service_directory.models import ServiceListing
@@ -33,10 +31,6 @@ from nawe.service_directory.shelters import conceal_after_edit, is_confidential_
 
 PAGE_SIZE = 25
 STAFF_SOURCE = "Nawe staff"
-
-
-def _get_today() -> date:
-    return get_current_time().astimezone(ZoneInfo("Africa/Johannesburg")).date()
 
 
 def _create_field_error(field: str, message: str) -> ApiError:
@@ -83,7 +77,7 @@ async def lock_listing(db: AsyncSession, service_id: str) -> ServiceListing:
 
 
 async def create_listing(db: AsyncSession, request: DirectoryEntryRequest) -> ServiceListing:
-    listing = ServiceListing(source=STAFF_SOURCE, source_date=_get_today())
+    listing = ServiceListing(source=STAFF_SOURCE, source_date=get_current_date())
     await update_listing(db, listing, request)
     return listing
 
@@ -99,7 +93,7 @@ async def update_listing(db: AsyncSession, listing: ServiceListing, request: Dir
     await _set_location(db, listing, request)
 
     listing.name, listing.category, listing.kind = request.name, request.category, request.kind
-    listing.phone, listing.hours = phone, normalise_hours(request.hours)
+    listing.phone, listing.hours = phone, normalize_hours(request.hours)
     listing.is_staff_managed = True
     listing.verification, listing.confirmed_on = Verification.NONE, None
     if request.is_confirmed:
@@ -109,7 +103,7 @@ async def update_listing(db: AsyncSession, listing: ServiceListing, request: Dir
 
 
 def confirm_listing(listing: ServiceListing) -> None:
-    listing.verification, listing.confirmed_on = Verification.STAFF, _get_today()
+    listing.verification, listing.confirmed_on = Verification.STAFF, get_current_date()
     listing.is_staff_managed = True
     listing.wrong_number_flag_count = listing.closed_flag_count = 0
 

@@ -6,6 +6,8 @@ from pathlib import Path
 
 from pydantic import BaseModel, ConfigDict
 from pydantic.alias_generators import to_camel
+from sqlalchemy import Connection, case, update
+from sqlalchemy.dialects.postgresql import insert
 
 from nawe.service_directory.enums import (
     LocationPrecision,
@@ -14,6 +16,7 @@ from nawe.service_directory.enums import (
     Verification,
 )
 from nawe.service_directory.hours import HOURS_ALWAYS_OPEN
+from nawe.service_directory.models import ServiceListing
 
 HELPLINES_PATH = Path(__file__).parents[3] / "content" / "helplines.json"
 
@@ -61,3 +64,22 @@ def build_helpline_rows() -> list[dict[str, object]]:
         }
         for helpline in load_helplines()
     ]
+
+
+def sync_helplines(connection: Connection) -> None:
+    """Make the directory's helplines equal to the file's. A changed number loses its confirmation."""
+    for row in build_helpline_rows():
+        statement = insert(ServiceListing).values(row)
+        has_same_phone = ServiceListing.phone == row["phone"]
+        changes = row | {
+            "verification": case((has_same_phone, ServiceListing.verification), else_=row["verification"]),
+            "confirmed_on": case((has_same_phone, ServiceListing.confirmed_on)),
+            "is_retired": False,
+        }
+        connection.execute(statement.on_conflict_do_update(index_elements=[ServiceListing.id], set_=changes))
+    current_ids = [helpline.id for helpline in load_helplines()]
+    connection.execute(
+        update(ServiceListing)
+        .where(ServiceListing.kind == ServiceKind.HELPLINE, ServiceListing.id.not_in(current_ids))
+        .values(is_retired=True)
+    )

@@ -6,5 +6,5 @@ HOURS_ALWAYS_OPEN = "24h"
 ALWAYS_OPEN_KEYS = frozenset({"24h", "24hr", "24hrs", "24hours", "247", "open24hours"})
 
 
-def normalise_hours(hours: str) -> str | None:
+def normalize_hours(hours: str) -> str | None:
     return HOURS_ALWAYS_OPEN if build_name_key(hours) in ALWAYS_OPEN_KEYS else hours or None

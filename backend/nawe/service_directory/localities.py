@@ -33,7 +33,7 @@ async def get_locality_index(db: AsyncSession) -> LocalityIndex:
     revision: Revision = tuple((await db.execute(_REVISION_QUERY)).one())
     if revision == _cache.revision:
         return _cache.index
-    imported, service_towns = await _load_imported(db), await _load_service_towns(db)
+    imported, service_towns = await _load_imported_localities(db), await _load_service_towns(db)
     # Building takes a few hundred milliseconds, which must not stall this process's alert sockets.
     index = await asyncio.to_thread(LocalityIndex, imported, service_towns)
     _cache.revision, _cache.index = revision, index
@@ -44,7 +44,7 @@ async def find_town_in_text(db: AsyncSession, text: str) -> Locality | None:
     return find_mentioned_town(await get_locality_index(db), text)
 
 
-async def _load_imported(db: AsyncSession) -> list[Locality]:
+async def _load_imported_localities(db: AsyncSession) -> list[Locality]:
     rows = await db.execute(
         select(
             LocalityRecord.name,

@@ -16,7 +16,7 @@ from nawe.service_directory.names import build_name_key, split_words
 from nawe.service_directory.place_names import build_stem_keys, get_name_group, load_name_groups
 from nawe.service_directory.provinces import PROVINCE_BY_KEY, LocationError, parse_province
 
-SAME_PLACE_RADIUS_KM = 15
+SAME_LOCALITY_RADIUS_KM = 15
 MAX_MATCH_COUNT = 8
 MAX_PREFIX_KEY_COUNT = 500
 MIN_PREFIX_LENGTH = 2
@@ -66,7 +66,7 @@ class LocalityIndex:
 
     def _add_locality(self, locality: Locality) -> Locality | None:
         if any(
-            compute_distance_km(known.point, locality.point) <= SAME_PLACE_RADIUS_KM
+            compute_distance_km(known.point, locality.point) <= SAME_LOCALITY_RADIUS_KM
             for known in self.find_by_name(locality.name, locality.province)
         ):
             return None
@@ -80,8 +80,8 @@ class LocalityIndex:
         return locality
 
     def _has_group(self, group: list[str], province: Province) -> bool:
-        namesakes = self.find_by_name(group[0], province)
-        return any(set(group) <= set(known.alternate_names) for known in namesakes)
+        homonyms = self.find_by_name(group[0], province)
+        return any(set(group) <= set(known.alternate_names) for known in homonyms)
 
     def _add_provinces(self) -> None:
         """A province is searched from its main town, since its centroid may be empty land."""
@@ -96,7 +96,7 @@ class LocalityIndex:
 
     def find_by_name(self, name: str, province: Province | None = None) -> list[Locality]:
         localities = self._by_key.get(build_name_key(name), [])
-        return [place for place in localities if province in {None, place.province}]
+        return [locality for locality in localities if province in {None, locality.province}]
 
     def search_localities(self, query: str) -> list[LocalityMatch]:
         """Match a typed place, optionally followed by its province. The best match is first."""
@@ -122,7 +122,7 @@ class LocalityIndex:
         best, *others = [match.locality for match in matches if match.quality is matches[0].quality]
         if any(
             other.population >= best.population
-            and compute_distance_km(best.point, other.point) > SAME_PLACE_RADIUS_KM
+            and compute_distance_km(best.point, other.point) > SAME_LOCALITY_RADIUS_KM
             for other in others
         ):
             raise LocationError(f"town={town!r} names several places; use a larger town nearby")

@@ -1,4 +1,4 @@
-"""Normalisation of place and service names for comparison."""
+"""Normalization of place and service names for comparison."""
 
 import re
 import unicodedata

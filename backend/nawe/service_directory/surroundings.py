@@ -22,12 +22,12 @@ async def get_surroundings(db: AsyncSession, point: Point) -> Surroundings:
         )
         if town
         else None,
-        police_station=await _find_nearest(db, point, ServiceCategory.POLICE, None),
-        care_centre=await _find_nearest(db, point, ServiceCategory.HEALTH, ServiceKind.CARE_CENTRE),
+        police_station=await _find_nearest_service(db, point, ServiceCategory.POLICE, None),
+        care_centre=await _find_nearest_service(db, point, ServiceCategory.HEALTH, ServiceKind.CARE_CENTRE),
     )
 
 
-async def _find_nearest(
+async def _find_nearest_service(
     db: AsyncSession, point: Point, category: ServiceCategory, kind: ServiceKind | None
 ) -> NearestService | None:
     result = await find_nearby_services(

@@ -1,4 +1,4 @@
-"""Hands due outbox messages to the provider and records what became of them."""
+"""Submits due outbox messages to the provider and records their outcomes."""
 
 import asyncio
 from collections import defaultdict
@@ -44,7 +44,7 @@ async def send_due_messages(runtime: Runtime, overdue_by: timedelta = timedelta(
 
 
 async def record_outcomes(runtime: Runtime, outcomes: Sequence[tuple[str, SmsOutcome]]) -> None:
-    """`outcomes` pairs a message's reference with what the provider said about it."""
+    """`outcomes` pairs a message's reference with the outcome that the provider reported."""
     references_by_outcome: defaultdict[SmsOutcome, list[str]] = defaultdict(list)
     for reference, outcome in outcomes:
         references_by_outcome[outcome].append(reference)

@@ -17,6 +17,8 @@ _secret_scheme = APIKeyQuery(name="secret", scheme_name="SmsWebhookSecret", auto
 async def require_webhook_secret(
     runtime: CurrentRuntime, secret: Annotated[str | None, Depends(_secret_scheme)]
 ) -> None:
-    expected_secret = runtime.settings.sms_webhook_secret.get_secret_value()
-    if secret is None or not hmac.compare_digest(secret.encode(), expected_secret.encode()):
+    valid_secrets = runtime.settings.sms_webhook_secret.get_secret_value().split(",")
+    if secret is None or not any(
+        hmac.compare_digest(secret.encode(), valid_secret.strip().encode()) for valid_secret in valid_secrets
+    ):
         raise ApiError(HTTPStatus.UNAUTHORIZED, "unauthenticated", "secret is missing or does not match")

@@ -1,11 +1,13 @@
 """The record of what each staff member saw and did."""
 
-from datetime import datetime
+from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from nawe.clock import get_current_time
+from nawe.runtime import Runtime
 from nawe.staff.models import AuditEntry, StaffMember
 
 
@@ -32,3 +34,9 @@ async def list_audit_entries(
     if since is not None:
         query = query.where(AuditEntry.at >= since)
     return [(entry, username) for entry, username in await db.execute(query.limit(limit))]
+
+
+async def purge_expired_entries(runtime: Runtime) -> None:
+    cutoff = get_current_time() - timedelta(days=runtime.settings.audit_log_retention_days)
+    async with runtime.sessions.begin() as db:
+        await db.execute(delete(AuditEntry).where(AuditEntry.at < cutoff))

@@ -7,6 +7,7 @@ from typing import Annotated, TypeVar
 import typer
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from nawe.command_errors import exit_on_error
 from nawe.runtime import run_command
 from nawe.staff import accounts
 from nawe.staff.audit import list_audit_entries
@@ -19,11 +20,8 @@ commands = typer.Typer(help="Manage staff accounts and read the audit log.", no_
 
 
 def _run_operation(operation: Callable[[AsyncSession], Awaitable[ResultT]]) -> ResultT:
-    try:
+    with exit_on_error(accounts.StaffAccountError):
         return run_command(lambda _runtime, db: operation(db))
-    except accounts.StaffAccountError as error:
-        typer.echo(str(error), err=True)
-        raise typer.Exit(1) from error
 
 
 def _print_credentials(member: StaffMember, credentials: accounts.Credentials) -> None:

@@ -24,7 +24,7 @@ SESSION_COOKIE_NAME = "nawe_staff_session"
 # Longer than a 12-hour shift, so that a session does not end during one.
 SESSION_LIFETIME = timedelta(hours=16)
 
-# No limit counts by username alone, because a stranger could use it to lock a dispatcher out.
+# No limit counts by username alone, because an attacker could use it to lock a dispatcher out.
 _ADDRESS_LIMIT = RateLimit("staff-sign-in-address", "200/15 minutes")
 _PASSWORD_LIMIT = RateLimit("staff-sign-in-password", "10/15 minutes")
 _CODE_LIMIT = RateLimit("staff-sign-in-code", "20/hour")
@@ -69,7 +69,7 @@ async def verify_credentials(
     limiter = runtime.rate_limiter
     await limiter.enforce_limit(_ADDRESS_LIMIT, client_address)
     await limiter.enforce_limit(_PASSWORD_LIMIT, f"{client_address} {normalize_username(request.username)}")
-    # An own session returns its connection to the pool before the slow password check.
+    # A separate session returns its connection to the pool before the slow password check.
     async with runtime.sessions() as lookup_db:
         member = await find_member(lookup_db, request.username)
     is_password_valid = await verify_password(request.password, member.password_hash if member else None)

@@ -69,7 +69,7 @@ def send_query(**query):
     return lambda scenario, token: {"params": query}
 
 
-def name_ended_alert(scenario, token):
+def select_ended_alert(scenario, token):
     return {"path_ids": {"alert_id": scenario.ids["ended_alert_id"]}}
 
 
@@ -148,7 +148,7 @@ RULES = [
     Rule("GET /alerts/contact-statuses", OWN_ACCOUNT),
     Rule("GET /alerts/handovers", OWN_ACCOUNT),
     Rule("GET /alerts/{alert_id}/audio", restrict_to_owner(404)),
-    Rule("POST /alerts/{alert_id}/handover", restrict_to_owner(404), name_ended_alert),
+    Rule("POST /alerts/{alert_id}/handover", restrict_to_owner(404), select_ended_alert),
     Rule("GET /alerts", restrict_to_phone()),
     Rule(
         "POST /alerts",
@@ -223,7 +223,7 @@ RULES = [
     Rule("POST /staff/alerts/{alert_id}/notes", DISPATCHER, send_json({"text": "Note"})),
     Rule("POST /staff/alerts/{alert_id}/response", DISPATCHER, send_json({"response": "responder_sent"})),
     Rule("POST /staff/alerts/{alert_id}/resolve", DISPATCHER, send_json({"outcome": "safe"})),
-    Rule("POST /staff/alerts/{alert_id}/clear", DISPATCHER, name_ended_alert),
+    Rule("POST /staff/alerts/{alert_id}/clear", DISPATCHER, select_ended_alert),
     Rule("POST /staff/surroundings", DISPATCHER, send_json(POINT)),
     Rule("GET /staff/reports", REVIEWER),
     Rule("GET /staff/reports/institutions", REVIEWER),

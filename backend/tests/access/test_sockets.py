@@ -10,7 +10,7 @@ from tests.access.leaks import list_changed_stores, list_leaks, read_stored_stat
 from tests.access.sockets import SOCKET_RULES, build_event, open_raw_socket
 
 BINARY_EVENTS = {"audio.chunk"}
-OUTSIDERS = [
+UNAUTHORIZED_CALLERS = [
     caller for caller in Caller if caller not in (Caller.OWNER, Caller.DISPATCHER, Caller.TRACKING_TOKEN)
 ]
 
@@ -57,10 +57,10 @@ async def test_each_caller_may_send_exactly_its_events(live_server, scenario, is
     assert accepted == expected
 
 
-async def test_outsiders_read_and_change_nothing(live_server, runtime, scenario, issuer):
+async def test_unauthorized_callers_read_and_change_nothing(live_server, runtime, scenario, issuer):
     alert_id = scenario.ids["alert_id"]
     state = await read_stored_state(runtime)
-    for caller in OUTSIDERS:
+    for caller in UNAUTHORIZED_CALLERS:
         token = await issuer.issue_token(caller)
         for path in SOCKET_RULES:
             _, received_text = await send_every_event(live_server, path, token, alert_id)

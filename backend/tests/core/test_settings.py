@@ -6,6 +6,7 @@ import pytest
 from nawe.secret_values import generate_secrets
 from nawe.settings import ConfigurationError, Settings, load_settings
 from tests.support.environment import create_environment
+from tests.support.servers import reserve_unavailable_port
 
 CREDENTIAL_VARIABLES = [*generate_secrets(), "BULKSMS_TOKEN_ID", "BULKSMS_TOKEN_SECRET"]
 REQUIRED_CREDENTIAL_VARIABLES = [variable for variable in CREDENTIAL_VARIABLES if variable != "METRICS_TOKEN"]
@@ -67,3 +68,13 @@ def test_server_exits_without_an_sms_provider(monkeypatch):
 def test_every_setting_is_documented(request):
     manual = (request.config.rootpath.parent / "docs" / "settings.md").read_text()
     assert [name for name in Settings.model_fields if f"`{name.upper()}`" not in manual] == []
+
+
+def test_a_command_names_an_unavailable_database_without_a_traceback(monkeypatch):
+    with reserve_unavailable_port() as port:
+        monkeypatch.setenv("DATABASE_URL", f"postgresql://127.0.0.1:{port}/nawe")
+        result = subprocess.run(
+            [sys.executable, "-m", "nawe", "migrate"], capture_output=True, text=True, timeout=60
+        )
+
+    assert result.stderr.startswith("The database of DATABASE_URL is unavailable: ")

@@ -1,4 +1,4 @@
-"""A TCP relay between the phones and one API process, which a test can cut or stall."""
+"""A TCP relay between the phones and one API process, which a test can disconnect or stall."""
 
 import asyncio
 from contextlib import suppress
@@ -11,7 +11,7 @@ READ_SIZE_BYTES = 65536
 class Link:
     def __init__(self, api_port):
         self._api_port = api_port
-        self._is_cut = False
+        self._is_disconnected = False
         self._is_sending = asyncio.Event()
         self._is_receiving = asyncio.Event()
         self._writers = set()
@@ -25,11 +25,11 @@ class Link:
     async def __aexit__(self, *exception_info):
         self._server.close()
         self.restore()
-        self.cut()
+        self.disconnect()
 
-    def cut(self):
+    def disconnect(self):
         """Reset every connection and refuse new ones."""
-        self._is_cut = True
+        self._is_disconnected = True
         for writer in self._writers:
             writer.transport.abort()
 
@@ -43,7 +43,7 @@ class Link:
         self._is_receiving.clear()
 
     def restore(self):
-        self._is_cut = False
+        self._is_disconnected = False
         self._is_sending.set()
         self._is_receiving.set()
 
@@ -53,7 +53,7 @@ class Link:
             api_reader, api_writer = await asyncio.open_connection(HOST, self._api_port)
             writers.append(api_writer)
             self._writers.update(writers)
-            if not self._is_cut:
+            if not self._is_disconnected:
                 await asyncio.gather(
                     _copy_stream(phone_reader, api_writer, self._is_sending),
                     _copy_stream(api_reader, phone_writer, self._is_receiving),
@@ -63,11 +63,11 @@ class Link:
             writer.close()
 
 
-async def _copy_stream(reader, writer, is_flowing):
+async def _copy_stream(reader, writer, is_forwarding):
     with suppress(OSError):
         while data := await reader.read(READ_SIZE_BYTES):
-            await is_flowing.wait()
+            await is_forwarding.wait()
             writer.write(data)
             await writer.drain()
-    await is_flowing.wait()
+    await is_forwarding.wait()
     writer.close()

@@ -114,7 +114,7 @@ async def test_worker_is_killed_while_it_sends(cluster, traffic, invariants, sms
     assert await invariants.has_retried_sms(phones)
 
 
-@pytest.mark.parametrize("break_link", [Link.cut, Link.stall, Link.stall_replies])
+@pytest.mark.parametrize("break_link", [Link.disconnect, Link.stall, Link.stall_replies])
 async def test_phone_link_fails(traffic, invariants, break_link):
     for link in traffic.links:
         break_link(link)

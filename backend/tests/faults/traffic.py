@@ -13,7 +13,7 @@ from tests.support.users import create_signed_in_user
 from tests.support.waiting import wait_until
 
 CONTACT_COUNT = 3
-# Covers the 15 s after which another process takes over the SMS of a dead one.
+# Covers the 15 s after which another process takes over the SMS of a terminated one.
 RECOVERY_TIMEOUT_SECONDS = 60
 
 _user_numbers = itertools.count()

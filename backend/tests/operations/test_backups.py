@@ -7,8 +7,10 @@ from uuid import uuid4
 
 import pytest
 
+from nawe.accounts.models import User
 from nawe.clock import get_current_time
 from nawe.operations.backups import BACKUP_RETENTION, BackupError, create_backup
+from nawe.operations.revocations import save_revocations
 from nawe.secret_values import generate_key
 from nawe.sms.delivery import send_due_messages
 from nawe.sms.outbox import OutgoingSms, enqueue_sms
@@ -27,7 +29,7 @@ def backups_directory(settings, tmp_path):
 
 
 @pytest.fixture
-def back_up(settings, backups_directory, run_cli):
+def run_backup_command(settings, backups_directory, run_cli):
     async def run_backup():
         return Path((await run_cli(settings, "backup", backups_directory)).stdout.strip())
 
@@ -46,12 +48,12 @@ async def enqueue_text(runtime, body):
 
 
 async def test_a_restored_server_returns_the_same_data(
-    client, runtime, back_up, empty_settings, sms_gateway, run_cli
+    client, runtime, run_backup_command, empty_settings, sms_gateway, run_cli
 ):
     scenario = await create_scenario(client, runtime)
     expected_data = await read_private_data(client, scenario)
 
-    assert (await run_cli(empty_settings, "restore", await back_up())).exit_code == 0
+    assert (await run_cli(empty_settings, "restore", await run_backup_command())).exit_code == 0
 
     async with open_instance(empty_settings, sms_gateway) as (restored_client, restored_runtime):
         assert (
@@ -64,10 +66,10 @@ async def test_a_restored_server_returns_the_same_data(
 
 
 async def test_a_restore_neither_repeats_nor_drops_an_sms(
-    runtime, back_up, deliver_sms, empty_settings, sms_gateway, run_cli
+    runtime, run_backup_command, deliver_sms, empty_settings, sms_gateway, run_cli
 ):
     await enqueue_text(runtime, "queued at the backup")
-    backup = await back_up()
+    backup = await run_backup_command()
     await enqueue_text(runtime, "lost with the database")
     await deliver_sms()
     # No real restore finishes within the second of the last message.
@@ -86,13 +88,13 @@ async def test_a_restore_neither_repeats_nor_drops_an_sms(
 
 
 async def test_an_overdue_timer_reaches_the_console_and_texts_no_contact(
-    settings, back_up, empty_settings, sms_gateway, run_cli, time_machine
+    settings, run_backup_command, empty_settings, sms_gateway, run_cli, time_machine
 ):
     async with open_instance(settings, sms_gateway) as (client, runtime):
         await delete_all_rows(runtime.engine)
         user = await create_signed_in_user(runtime, contact_phones=[CONTACT_PHONE])
         await client.put(f"/check-ins/{uuid4()}", json={"durationSeconds": 600}, headers=user.headers)
-    backup = await back_up()
+    backup = await run_backup_command()
     time_machine.move_to(get_current_time() + timedelta(hours=1))
 
     result = await run_cli(empty_settings, "restore", backup)
@@ -103,15 +105,47 @@ async def test_an_overdue_timer_reaches_the_console_and_texts_no_contact(
     assert sms_gateway.get_bodies(CONTACT_PHONE) == []
 
 
-async def test_a_restore_refuses_a_database_in_use(settings, back_up, run_cli):
-    result = await run_cli(settings, "restore", await back_up())
+async def test_a_restore_keeps_a_later_deletion(
+    client, runtime, settings, user, run_backup_command, empty_settings, sms_gateway, run_cli
+):
+    backup = await run_backup_command()
+    (await client.post("/account/deletion", json={"pinProof": None}, headers=user.headers)).raise_for_status()
+    await save_revocations(runtime)
+    restored_settings = replace_settings(empty_settings, media_directory=settings.media_directory)
+
+    await run_cli(restored_settings, "restore", backup)
+
+    async with open_instance(restored_settings, sms_gateway) as (restored_client, restored_runtime):
+        assert (await restored_client.get("/account", headers=user.headers)).status_code == 401
+        async with restored_runtime.sessions() as db:
+            assert (await db.get_one(User, user.id)).deletion_requested_at is not None
+
+
+@pytest.mark.usefixtures("admin")
+async def test_a_restore_keeps_a_staff_member_disabled(
+    runtime, settings, run_backup_command, empty_settings, run_cli
+):
+    backup = await run_backup_command()
+    await run_cli(settings, "staff", "disable", "admin")
+    await save_revocations(runtime)
+    restored_settings = replace_settings(empty_settings, media_directory=settings.media_directory)
+
+    await run_cli(restored_settings, "restore", backup)
+
+    assert "disabled" in (await run_cli(restored_settings, "staff", "list")).stdout
+
+
+async def test_a_restore_refuses_a_database_in_use(settings, run_backup_command, run_cli):
+    result = await run_cli(settings, "restore", await run_backup_command())
     assert (result.exit_code, "restore into an empty one" in result.stderr) == (1, True)
 
 
 @pytest.mark.usefixtures("user")
-async def test_a_restore_reports_a_missing_key(back_up, empty_settings, run_cli):
+async def test_a_restore_reports_a_missing_key(run_backup_command, empty_settings, run_cli):
     result = await run_cli(
-        replace_settings(empty_settings, encryption_keys=generate_key()), "restore", await back_up()
+        replace_settings(empty_settings, encryption_keys=generate_key()),
+        "restore",
+        await run_backup_command(),
     )
     assert (result.exit_code, "no key in ENCRYPTION_KEYS" in result.stderr) == (1, True)
 

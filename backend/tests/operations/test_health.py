@@ -8,11 +8,11 @@ from tests.support.servers import reserve_unavailable_port
 
 @pytest.fixture
 def get_health(settings, sms_gateway):
-    async def get(path, **changes):
+    async def send_request(path, **changes):
         async with open_instance(replace_settings(settings, **changes), sms_gateway) as (client, _):
             return await client.get(path)
 
-    return get
+    return send_request
 
 
 async def test_a_process_without_postgresql_is_alive(get_health):

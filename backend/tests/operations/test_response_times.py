@@ -14,7 +14,7 @@ COUNT_FIELDS = ("onTimeCount", "lateCount", "noArrivalCount", "excludedCount")
 def add_alert(client, runtime, user):
     """Each other keyword is a time column, in seconds after `received_at`."""
 
-    async def add(received_at=None, response="none", **offsets_seconds):
+    async def create_alert(received_at=None, response="none", **offsets_seconds):
         received_at = received_at or get_past_time(hours=1)
         times = {name: received_at + timedelta(seconds=offset) for name, offset in offsets_seconds.items()}
         alert_id = await post_alert(client, user)
@@ -25,15 +25,15 @@ def add_alert(client, runtime, user):
                 .values(received_at=received_at, response=response, **times)
             )
 
-    return add
+    return create_alert
 
 
 @pytest.fixture
 def get_report(client, admin):
-    async def get(**query):
+    async def request_report(**query):
         return (await client.get("/staff/response-times", params=query, headers=admin.headers)).json()
 
-    return get
+    return request_report
 
 
 @pytest.mark.parametrize(

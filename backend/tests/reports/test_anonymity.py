@@ -13,6 +13,8 @@ from tests.support.database import dump_database
 from tests.support.reports import download_attachment, list_reports, submit_report, upload_attachment
 from tests.support.vault import create_record, list_media_files, register_vault, upload_file
 
+pytestmark = pytest.mark.usefixtures("next_day_review")
+
 FILE = b"marker of the attachment " * 1001
 REPORT_TABLES = ("reports", "report_attachments")
 # UUIDs, hexadecimal values, phone numbers and sizes.
@@ -59,6 +61,12 @@ async def test_no_stored_value_joins_the_report_to_her_account(runtime, settings
 
 async def test_the_submission_is_not_logged(receipt, production_log):
     assert [word for word in ("report", *receipt.values()) if word in production_log.text] == []
+
+
+async def test_redis_holds_no_key_for_an_anonymous_report(client, runtime, redis_key_prefix):
+    await upload_attachment(client, await submit_report(client, attachmentCount=1), FILE)
+
+    assert await runtime.redis.keys(f"{redis_key_prefix}limits*") == []
 
 
 async def test_no_column_holds_a_time_of_day(runtime, receipt):

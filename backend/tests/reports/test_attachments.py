@@ -16,6 +16,8 @@ from tests.support.reports import (
 from tests.support.responses import get_error
 from tests.support.vault import list_media_files
 
+pytestmark = pytest.mark.usefixtures("next_day_review")
+
 FILE = random.Random(1).randbytes(2 * PART_SIZE_BYTES + 1000)
 
 

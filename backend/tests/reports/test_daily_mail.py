@@ -17,7 +17,7 @@ from tests.support.database import move_to_past
 from tests.support.reports import submit_report
 
 
-class FallibleMailStandIn(MailStandIn):
+class RefusingMailStandIn(MailStandIn):
     is_refusing = False
 
     async def handle_DATA(self, server, session, envelope):  # noqa: N802 (aiosmtpd's hook name)
@@ -26,7 +26,7 @@ class FallibleMailStandIn(MailStandIn):
 
 @pytest.fixture
 def inbox():
-    return FallibleMailStandIn()
+    return RefusingMailStandIn()
 
 
 @pytest.fixture
@@ -93,6 +93,6 @@ async def test_sends_nothing_without_new_reports(runtime, inbox):
 
 
 async def test_a_remote_server_without_tls_is_refused(monkeypatch, providers):
-    monkeypatch.setattr(mail, "_LOOPBACK_HOSTS", set())
+    monkeypatch.setattr(mail, "LOOPBACK_HOSTS", set())
     with pytest.raises(smtplib.SMTPNotSupportedError):
         await providers.mail.send_message(EmailMessage())

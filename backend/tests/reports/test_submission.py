@@ -8,6 +8,8 @@ from tests.support.database import dump_database
 from tests.support.reports import build_submission, get_progress, read_report, submit_report
 from tests.support.responses import get_error
 
+pytestmark = pytest.mark.usefixtures("next_day_review")
+
 
 async def test_spec_check_10_report_validation_rejects_a_10_character_description(client):
     response = await client.post("/reports", json=build_submission(description="0123456789"))

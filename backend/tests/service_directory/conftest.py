@@ -5,6 +5,8 @@ import pytest
 from nawe.service_directory.importer.services import Register, import_services
 from nawe.service_directory.importer.tables import read_table
 
+HEADER = "name,category,province,town,address,lat,lng,phone"
+
 
 @pytest.fixture
 async def db(runtime):
@@ -14,20 +16,19 @@ async def db(runtime):
 
 @pytest.fixture
 def write_csv(tmp_path):
-    def write(text, encoding="utf-8"):
+    def write_file(text, encoding="utf-8"):
         path = tmp_path / "register.csv"
         path.write_bytes(text.encode(encoding))
         return path
 
-    return write
+    return write_file
 
 
 @pytest.fixture
 def import_rows(runtime, write_csv):
-    """Import `rows` under the header "name,category,province,town,address,lat,lng,phone"."""
 
-    async def run_import(*rows, source="Register A", year=2020, is_verified=True):
-        path = write_csv("\n".join(["name,category,province,town,address,lat,lng,phone", *rows]))
+    async def run_import(*rows, source="Register A", year=2020, is_verified=True, header=HEADER):
+        path = write_csv("\n".join([header, *rows]))
         async with runtime.sessions.begin() as session:
             return await import_services(
                 session, read_table(path), Register(source, date(year, 1, 1), is_verified)
@@ -38,8 +39,8 @@ def import_rows(runtime, write_csv):
 
 @pytest.fixture
 def search_soweto(client):
-    async def search(**params):
+    async def search_services(**params):
         response = await client.get("/services", params={"lat": -26.27, "lng": 27.86, **params})
         return response.json()["services"]
 
-    return search
+    return search_services

@@ -11,7 +11,7 @@ from nawe.service_directory.enums import (
     ServiceKind,
     Verification,
 )
-from nawe.service_directory.geo import Point
+from nawe.service_directory.geo import KM_PER_DEGREE, Point
 from nawe.service_directory.helplines import build_helpline_rows
 from nawe.service_directory.models import LocalityRecord, ServiceListing
 
@@ -56,3 +56,7 @@ async def add_locality(
 async def add_helplines(db):
     await db.execute(insert(ServiceListing), build_helpline_rows())
     await db.commit()
+
+
+def get_lat_north_of_soweto(distance_km):
+    return SOWETO.lat + distance_km / KM_PER_DEGREE

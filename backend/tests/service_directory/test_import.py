@@ -12,7 +12,7 @@ CLINIC = "Zola Clinic,health,Gauteng,Soweto,1 Main Road,-26.24,27.84,011 555 010
 
 @pytest.fixture
 def run_import_command(database_url, app, write_csv):
-    async def run(*options):
+    async def invoke_command(*options):
         path = write_csv("Clinics\nname,lat,lng\nZola Clinic,-26.24,27.84\n\nSea Clinic,0,0")
         arguments = [
             "import-services",
@@ -27,7 +27,7 @@ def run_import_command(database_url, app, write_csv):
         ]
         return await asyncio.to_thread(CliRunner().invoke, cli, arguments, env={"DATABASE_URL": database_url})
 
-    return run
+    return invoke_command
 
 
 async def test_command_prints_each_skipped_row_with_its_line_and_reason(run_import_command):
@@ -63,7 +63,7 @@ async def test_command_options_decide_what_is_stored(
         ("A,bakery,Gauteng,,,-26.24,27.84,", "category='bakery'"),
     ],
 )
-async def test_bad_row_is_kept_out(import_rows, row, expected_reason):
+async def test_invalid_row_is_skipped(import_rows, row, expected_reason):
     report = await import_rows(row)
 
     assert report.accepted_count == 0
@@ -132,6 +132,20 @@ async def test_service_in_two_sources_is_listed_once(import_rows, search_soweto,
     assert len(await search_soweto()) == expected_count
 
 
+async def test_newer_edition_without_a_phone_column_keeps_the_number(import_rows, search_soweto):
+    await import_rows(CLINIC)
+    await import_rows("Zola Clinic,health,-26.24,27.84", header="name,category,lat,lng", year=2024)
+
+    assert [service["phone"] for service in await search_soweto()] == ["+27115550101"]
+
+
+async def test_newer_edition_with_an_empty_phone_cell_withdraws_the_number(import_rows, search_soweto):
+    await import_rows(CLINIC)
+    await import_rows(CLINIC.removesuffix("011 555 0101"), year=2024)
+
+    assert [service["phone"] for service in await search_soweto()] == [None]
+
+
 async def test_newer_source_without_a_phone_does_not_replace_a_listing_with_one(import_rows, search_soweto):
     await import_rows(CLINIC)
 
@@ -161,7 +175,7 @@ async def test_import_never_overwrites_or_duplicates_a_staff_correction(
     assert [(service["name"], service["lat"]) for service in await search_soweto()] == [("Renamed", -26.4)]
 
 
-async def test_import_does_not_bring_back_a_retired_listing(client, admin, import_rows, search_soweto):
+async def test_import_does_not_restore_a_retired_listing(client, admin, import_rows, search_soweto):
     await import_rows(CLINIC)
     [service] = await search_soweto()
     await client.post(f"/staff/services/{service['id']}/retire", headers=admin.headers)

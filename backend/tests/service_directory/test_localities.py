@@ -71,7 +71,7 @@ def test_property_any_query_gives_at_most_eight_distinct_matches(query):
     assert len(set(localities)) == len(localities) <= 8
 
 
-def test_town_with_an_equally_likely_namesake_is_not_guessed():
+def test_town_with_an_equally_likely_homonym_is_not_guessed():
     with pytest.raises(LocationError, match="several places"):
         INDEX.resolve_town("Letaba", Province.LIMPOPO)
 

@@ -25,11 +25,11 @@ async def _add_soweto(db):
 
 @pytest.fixture
 def find_stored_secrets(runtime):
-    async def find():
+    async def find_secrets():
         dump = str(await dump_database(runtime.engine))
         return [secret for secret in ("Hidden", "26.2345", "27.8765") if secret in dump]
 
-    return find
+    return find_secrets
 
 
 @pytest.mark.parametrize(

@@ -12,14 +12,16 @@ from nawe.sms.delivery import BATCH_SIZE, CLAIM_DURATION, send_due_messages
 from nawe.sms.models import SmsMessage
 from nawe.sms.outbox import OutgoingSms, enqueue_sms
 from nawe.sms.tasks import UNOWNED_MESSAGE_RETENTION, purge_unowned_messages
+from nawe_dev.instance import derive_secret
 from tests.support.database import move_to_past
 from tests.support.servers import reserve_unavailable_port
 from tests.support.waiting import wait_until
 
 PHONE = "+27825550148"
+ROTATING_SECRETS = [derive_secret("old"), derive_secret("new")]
 
 
-async def enqueue(runtime, *messages):
+async def enqueue_messages(runtime, *messages):
     async with runtime.sessions.begin() as db:
         await enqueue_sms(runtime, db, messages)
 
@@ -37,7 +39,7 @@ async def post_reports(client, settings, reference, *statuses):
 
 @pytest.fixture
 async def sent_message(runtime, deliver_sms, sms_gateway):
-    await enqueue(runtime, OutgoingSms(PHONE, "text"))
+    await enqueue_messages(runtime, OutgoingSms(PHONE, "text"))
     await deliver_sms()
     return sms_gateway.messages[0]
 
@@ -51,35 +53,37 @@ async def test_a_rolled_back_message_is_not_sent(runtime, deliver_sms, sms_gatew
 
 async def test_a_repeated_id_is_sent_once(runtime, deliver_sms, sms_gateway):
     message = OutgoingSms(PHONE, "text")
-    await enqueue(runtime, message)
-    await enqueue(runtime, message)
+    await enqueue_messages(runtime, message)
+    await enqueue_messages(runtime, message)
     await deliver_sms()
     assert sms_gateway.get_bodies(PHONE) == ["text"]
 
 
 async def test_concurrent_senders_submit_each_message_once(runtime, sms_gateway):
-    await enqueue(runtime, *(OutgoingSms(PHONE, str(index)) for index in range(300)))
+    await enqueue_messages(runtime, *(OutgoingSms(PHONE, str(index)) for index in range(300)))
     await asyncio.gather(*(send_due_messages(runtime) for _ in range(4)))
     assert sorted(int(submission.body) for submission in sms_gateway.submissions) == list(range(300))
 
 
-async def test_an_urgent_message_overtakes_sign_in_codes(runtime, deliver_sms, sms_gateway):
-    await enqueue(runtime, *(OutgoingSms(PHONE, "code", is_urgent=False) for _ in range(BATCH_SIZE * 2)))
-    await enqueue(runtime, OutgoingSms(PHONE, "alert"))
+async def test_an_urgent_message_is_sent_before_sign_in_codes(runtime, deliver_sms, sms_gateway):
+    await enqueue_messages(
+        runtime, *(OutgoingSms(PHONE, "code", is_urgent=False) for _ in range(BATCH_SIZE * 2))
+    )
+    await enqueue_messages(runtime, OutgoingSms(PHONE, "alert"))
     await deliver_sms()
     assert "alert" in sms_gateway.get_bodies(PHONE)[:BATCH_SIZE]
 
 
 async def test_an_unconfirmed_message_stays_queued(runtime, deliver_sms, sms_gateway):
     sms_gateway.is_unavailable = True
-    await enqueue(runtime, OutgoingSms(PHONE, "text"))
+    await enqueue_messages(runtime, OutgoingSms(PHONE, "text"))
     await deliver_sms()
     assert (await get_stored_message(runtime)).status is SmsStatus.QUEUED
 
 
 async def test_a_retry_after_a_lost_response_does_not_send_twice(runtime, deliver_sms, sms_gateway):
     sms_gateway.drops_responses = True
-    await enqueue(runtime, OutgoingSms(PHONE, "text"))
+    await enqueue_messages(runtime, OutgoingSms(PHONE, "text"))
     await deliver_sms()
     sms_gateway.drops_responses = False
     await move_to_past(runtime.engine, SmsMessage.next_attempt_at, timedelta(minutes=1))
@@ -88,10 +92,10 @@ async def test_a_retry_after_a_lost_response_does_not_send_twice(runtime, delive
     assert (await get_stored_message(runtime)).status is SmsStatus.SENT
 
 
-async def test_a_message_claimed_by_a_dead_sender_is_sent_later(
+async def test_a_message_claimed_by_a_terminated_sender_is_sent_later(
     runtime, deliver_sms, sms_gateway, monkeypatch
 ):
-    await enqueue(runtime, OutgoingSms(PHONE, "text"))
+    await enqueue_messages(runtime, OutgoingSms(PHONE, "text"))
     has_started = asyncio.Event()
 
     async def block_forever(_submission):
@@ -109,7 +113,7 @@ async def test_a_message_claimed_by_a_dead_sender_is_sent_later(
 
 
 async def test_an_expired_message_fails_without_being_sent(runtime, deliver_sms, sms_gateway):
-    await enqueue(runtime, OutgoingSms(PHONE, "text", lifetime=timedelta()))
+    await enqueue_messages(runtime, OutgoingSms(PHONE, "text", lifetime=timedelta()))
     await deliver_sms()
     assert sms_gateway.submissions == []
     assert (await get_stored_message(runtime)).failure_reason is SmsFailureReason.EXPIRED
@@ -123,7 +127,7 @@ async def test_a_status_change_is_reported_with_its_subject(runtime, deliver_sms
 
     monkeypatch.setattr(delivery, "handle_sms_status_changes", record_subjects)
     subject_id = uuid4()
-    await enqueue(runtime, OutgoingSms(PHONE, "text", subject_id=subject_id))
+    await enqueue_messages(runtime, OutgoingSms(PHONE, "text", subject_id=subject_id))
     await deliver_sms()
     assert reported_ids == [subject_id]
 
@@ -135,13 +139,13 @@ async def test_the_api_process_sends_while_redis_is_down(settings, providers, sm
         update = {"redis_url": f"redis://127.0.0.1:{port}", "sms_overdue_after_seconds": 0}
         app = create_app(settings.model_copy(update=update), providers)
         async with app.router.lifespan_context(app):
-            await enqueue(app.state.runtime, OutgoingSms(PHONE, "text"))
+            await enqueue_messages(app.state.runtime, OutgoingSms(PHONE, "text"))
             await wait_until(lambda: sms_gateway.messages)
     assert sms_gateway.get_bodies(PHONE) == ["text"]
 
 
 async def test_old_messages_without_a_user_are_purged(runtime, user):
-    await enqueue(runtime, OutgoingSms(PHONE, "code"), OutgoingSms(PHONE, "alert", user_id=user.id))
+    await enqueue_messages(runtime, OutgoingSms(PHONE, "code"), OutgoingSms(PHONE, "alert", user_id=user.id))
     await move_to_past(runtime.engine, SmsMessage.created_at, UNOWNED_MESSAGE_RETENTION)
     await purge_unowned_messages(runtime)
     assert (await get_stored_message(runtime)).body == "alert"
@@ -168,3 +172,11 @@ async def test_acknowledges_the_registration_probe_and_unknown_messages(client, 
 @pytest.mark.parametrize("parameters", [{}, {"secret": "wröng"}])
 async def test_a_report_needs_the_secret(client, parameters):
     assert (await client.post("/sms/delivery-reports", params=parameters, json=[])).status_code == 401
+
+
+@pytest.mark.parametrize("secret", ROTATING_SECRETS)
+@pytest.mark.parametrize(
+    "settings_overrides", [{"sms_webhook_secret": ",".join(ROTATING_SECRETS)}], ids=["two secrets"]
+)
+async def test_either_secret_is_accepted_during_a_rotation(client, secret):
+    assert (await client.post("/sms/delivery-reports", params={"secret": secret}, json=[])).status_code == 200

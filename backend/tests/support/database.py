@@ -12,8 +12,7 @@ from sqlalchemy.orm import InstrumentedAttribute
 
 from nawe.models import metadata
 from nawe.settings import DatabaseSettings
-
-DEFAULT_DATABASE_URL = "postgresql://postgres@localhost:5432/postgres"
+from nawe_dev.instance import DEFAULT_DATABASE_URL
 
 
 @contextmanager

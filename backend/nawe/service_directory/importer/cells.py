@@ -38,7 +38,7 @@ def parse_name(row: TableRow) -> str:
     return name
 
 
-def fix_capitals(name: str) -> str:
+def normalize_case(name: str) -> str:
     """Convert "KING WILLIAM'S TOWN" to title case; leave mixed case as the publisher wrote it."""
     if not name.isupper():
         return name
@@ -55,10 +55,10 @@ def parse_row_province(row: TableRow) -> Province | None:
 
 def parse_coordinate(field: str, text: str) -> float:
     """Read decimal degrees with a point or a comma, or degrees, minutes and seconds."""
-    normalised = text.removeprefix("'").upper().translate(COORDINATE_SYMBOLS)
+    normalized = text.removeprefix("'").upper().translate(COORDINATE_SYMBOLS)
     # The accounting number format writes a negative value in parentheses.
-    normalised = re.sub(r"^\((.*)\)$", r"-\1", unicodedata.normalize("NFKC", normalised))
-    match = COORDINATE_PATTERN.fullmatch(normalised)
+    normalized = re.sub(r"^\((.*)\)$", r"-\1", unicodedata.normalize("NFKC", normalized))
+    match = COORDINATE_PATTERN.fullmatch(normalized)
     if match is None:
         raise RowError(f"{field}={text!r} is not a coordinate")
     degrees = (

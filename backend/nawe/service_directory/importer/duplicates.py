@@ -94,14 +94,14 @@ class DuplicateFinder:
         return min(
             (
                 listing
-                for listing in self._iterate_neighbours(parsed.point)
+                for listing in self._iterate_neighbors(parsed.point)
                 if listing.id not in excluded_ids and _is_same_service(parsed, listing)
             ),
             key=lambda listing: _measure_distance_km(parsed, listing),
             default=None,
         )
 
-    def _iterate_neighbours(self, point: Point) -> Iterator[ServiceListing]:
+    def _iterate_neighbors(self, point: Point) -> Iterator[ServiceListing]:
         row, column = _get_grid_cell(*point)
         for row_offset in (-1, 0, 1):
             for column_offset in (-1, 0, 1):

@@ -11,14 +11,14 @@ from nawe.service_directory.enums import Province
 from nawe.service_directory.geo import Point, compute_distance_km
 from nawe.service_directory.importer.cells import (
     RowError,
-    fix_capitals,
+    normalize_case,
     parse_name,
     parse_point,
     parse_row_province,
 )
 from nawe.service_directory.importer.report import ImportReport
 from nawe.service_directory.importer.tables import TableRow
-from nawe.service_directory.locality_index import SAME_PLACE_RADIUS_KM
+from nawe.service_directory.locality_index import SAME_LOCALITY_RADIUS_KM
 from nawe.service_directory.models import LocalityRecord
 from nawe.service_directory.names import build_name_key
 from nawe.service_directory.provinces import LocationError, check_location
@@ -30,9 +30,9 @@ async def import_localities(db: AsyncSession, rows: Iterable[TableRow]) -> Impor
     """Merge `rows` into the localities. The caller commits, or rolls back for a dry run."""
     await db.execute(text("LOCK TABLE localities IN EXCLUSIVE MODE"))
     report = ImportReport()
-    namesakes: defaultdict[tuple[Province, str], list[LocalityRecord]] = defaultdict(list)
+    records_by_name: defaultdict[tuple[Province, str], list[LocalityRecord]] = defaultdict(list)
     for record in await db.scalars(select(LocalityRecord).order_by(LocalityRecord.id)):
-        namesakes[record.province, build_name_key(record.name)].append(record)
+        records_by_name[record.province, build_name_key(record.name)].append(record)
 
     for row in rows:
         try:
@@ -40,8 +40,8 @@ async def import_localities(db: AsyncSession, rows: Iterable[TableRow]) -> Impor
         except (RowError, LocationError) as error:
             report.record_skip(row, str(error))
             continue
-        records = namesakes[incoming.province, build_name_key(incoming.name)]
-        known = next((record for record in records if _is_same_place(record, incoming)), None)
+        records = records_by_name[incoming.province, build_name_key(incoming.name)]
+        known = next((record for record in records if _is_same_locality(record, incoming)), None)
         if known is None:
             db.add(incoming)
             records.append(incoming)
@@ -55,7 +55,7 @@ async def import_localities(db: AsyncSession, rows: Iterable[TableRow]) -> Impor
 
 
 def _parse_locality_row(row: TableRow) -> LocalityRecord:
-    name = fix_capitals(parse_name(row))
+    name = normalize_case(parse_name(row))
     point = parse_point(row)
     if point is None:
         raise RowError("no coordinates")
@@ -77,9 +77,9 @@ def _parse_population(cell: str) -> int:
     return int(re.sub(r"\D", "", match.group(1)))
 
 
-def _is_same_place(first: LocalityRecord, second: LocalityRecord) -> bool:
+def _is_same_locality(first: LocalityRecord, second: LocalityRecord) -> bool:
     distance_km = compute_distance_km(Point(first.lat, first.lng), Point(second.lat, second.lng))
-    return distance_km <= SAME_PLACE_RADIUS_KM
+    return distance_km <= SAME_LOCALITY_RADIUS_KM
 
 
 def _merge_record(incoming: LocalityRecord, known: LocalityRecord) -> bool:

@@ -11,10 +11,10 @@ from nawe.service_directory.enums import (
     ServiceKind,
 )
 from nawe.service_directory.geo import Point, compute_distance_km
-from nawe.service_directory.hours import HOURS_ALWAYS_OPEN, normalise_hours
+from nawe.service_directory.hours import HOURS_ALWAYS_OPEN, normalize_hours
 from nawe.service_directory.importer.cells import (
     RowError,
-    fix_capitals,
+    normalize_case,
     parse_name,
     parse_point,
     parse_row_province,
@@ -50,9 +50,10 @@ class ParsedService:
     point: Point
     location_precision: LocationPrecision
     phone: str | None
+    has_phone_column: bool
     hours: str | None
-    location_doubt: str | None = None
-    phone_doubt: str | None = None
+    location_warning: str | None = None
+    phone_warning: str | None = None
 
 
 def parse_service_row(row: TableRow, localities: LocalityIndex, default_category: str = "") -> ParsedService:
@@ -61,15 +62,15 @@ def parse_service_row(row: TableRow, localities: LocalityIndex, default_category
     category, kind = _parse_classification(row, default_category)
     name = _build_display_name(raw_name, row.get_value("service_type"), category, kind)
     province = parse_row_province(row)
-    town = fix_capitals(parse_text(row, "town")) or None
+    town = normalize_case(parse_text(row, "town")) or None
 
     # A shelter's coordinates and address are never read, so they cannot reach a message either.
     is_confidential = is_confidential_service(name, category, row.get_value("service_type"))
     exact_point = None if is_confidential else parse_point(row)
-    location_doubt = None
+    location_warning = None
     if exact_point is not None:
         point, province = exact_point, check_location(exact_point, province)
-        location_doubt = _find_location_doubt(point, town, province, localities)
+        location_warning = _find_location_warning(point, town, province, localities)
     elif town := town or (None if is_confidential else _find_address_town(row, province, localities)):
         locality = localities.resolve_town(town, province)
         point, province, town = locality.point, locality.province, locality.name
@@ -89,9 +90,10 @@ def parse_service_row(row: TableRow, localities: LocalityIndex, default_category
         point=point,
         location_precision=LocationPrecision.EXACT if exact_point else LocationPrecision.TOWN,
         phone=phone,
+        has_phone_column="phone" in row.values,
         hours=_parse_hours(row),
-        location_doubt=location_doubt,
-        phone_doubt=f"phone={phone_cell!r} has no complete number" if is_phone_unreadable else None,
+        location_warning=location_warning,
+        phone_warning=f"phone={phone_cell!r} has no complete number" if is_phone_unreadable else None,
     )
 
 
@@ -124,9 +126,9 @@ def _build_display_name(
         return re.sub(r"\bTCC\b", "Thuthuzela Care Centre", name)
     if kind is ServiceKind.COURT and not re.search(r"(?i)\bcourt\b", name):
         court_type = service_type if "court" in service_type.casefold() else "Court"
-        return f"{fix_capitals(name)} {fix_capitals(court_type)}"
+        return f"{normalize_case(name)} {normalize_case(court_type)}"
     if category is ServiceCategory.POLICE and not re.search(r"(?i)\b(police|saps)\b", name):
-        return f"{fix_capitals(name)} Police Station"
+        return f"{normalize_case(name)} Police Station"
     return name
 
 
@@ -137,14 +139,14 @@ def _find_address_town(row: TableRow, province: Province | None, localities: Loc
     return next((town for town in towns if localities.find_by_name(town, province)), None)
 
 
-def _find_location_doubt(
+def _find_location_warning(
     point: Point, town: str | None, province: Province, localities: LocalityIndex
 ) -> str | None:
     """Only a large town is a usable reference: village names repeat and many are unlisted."""
-    namesakes = localities.find_by_name(town or "", province)
-    if not any(place.population >= MIN_REFERENCE_TOWN_POPULATION for place in namesakes):
+    homonyms = localities.find_by_name(town or "", province)
+    if not any(locality.population >= MIN_REFERENCE_TOWN_POPULATION for locality in homonyms):
         return None
-    distance_km = min(compute_distance_km(point, place.point) for place in namesakes)
+    distance_km = min(compute_distance_km(point, locality.point) for locality in homonyms)
     if distance_km <= MAX_DISTANCE_FROM_TOWN_KM:
         return None
     return f"point is {distance_km:.0f} km from town={town!r}, so the listing is not verified"
@@ -154,7 +156,7 @@ def _parse_hours(row: TableRow) -> str | None:
     """Read an hours column, or column pairs such as "emergency hours per day / days per week"."""
     hours = parse_text(row, "hours")
     if hours:
-        return normalise_hours(hours)
+        return normalize_hours(hours)
     is_always_open = any(
         re.fullmatch(r"24([.,]0+)?", value)
         and re.fullmatch(r"7([.,]0+)?", row.get_value(key.replace("hoursperday", "daysperweek")))

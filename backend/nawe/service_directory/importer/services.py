@@ -58,7 +58,7 @@ async def import_services(db: AsyncSession, rows: Iterable[TableRow], register: 
         if listing is None:
             db.add(incoming)
             report.added_count += 1
-        elif _should_replace(listing, incoming) and _copy_fields(incoming, listing):
+        elif _should_replace(listing, incoming, parsed.has_phone_column) and _copy_fields(incoming, listing):
             report.updated_count += 1
         else:
             report.unchanged_count += 1
@@ -73,7 +73,7 @@ def _parse_rows(
     rows: Iterable[TableRow], localities: LocalityIndex, register: Register, report: ImportReport
 ) -> Iterator[tuple[str, ParsedService]]:
     """Yield each usable row with its import key, which holds no address or coordinate."""
-    namesakes: defaultdict[str, list[tuple[TableRow, ParsedService]]] = defaultdict(list)
+    rows_by_name: defaultdict[str, list[tuple[TableRow, ParsedService]]] = defaultdict(list)
     for row in rows:
         try:
             parsed = parse_service_row(row, localities, register.default_category)
@@ -81,20 +81,20 @@ def _parse_rows(
             report.record_skip(row, str(error))
             continue
         name_key = f"{parsed.category}|{parsed.province}|{build_name_key(parsed.name)}"
-        earlier_rows = namesakes[name_key]
+        earlier_rows = rows_by_name[name_key]
         repeated_lines = [seen.line for seen, other in earlier_rows if is_repeated_row(parsed, other)]
         if repeated_lines:
             report.record_skip(row, f"repeats {repeated_lines[0]}")
             continue
-        for doubt in filter(None, (parsed.location_doubt, parsed.phone_doubt)):
-            report.record_warning(row, doubt)
+        for warning in filter(None, (parsed.location_warning, parsed.phone_warning)):
+            report.record_warning(row, warning)
         ordinal = sum(other.town == parsed.town for _, other in earlier_rows)
         earlier_rows.append((row, parsed))
         yield f"{name_key}|{parsed.town or ''}|{ordinal}", parsed
 
 
 def _build_listing(parsed: ParsedService, register: Register) -> ServiceListing:
-    is_verified = register.is_verified and parsed.location_doubt is None
+    is_verified = register.is_verified and parsed.location_warning is None
     return ServiceListing(
         id=generate_service_id(),
         name=parsed.name,
@@ -114,12 +114,14 @@ def _build_listing(parsed: ParsedService, register: Register) -> ServiceListing:
     )
 
 
-def _should_replace(listing: ServiceListing, incoming: ServiceListing) -> bool:
+def _should_replace(listing: ServiceListing, incoming: ServiceListing, has_phone_column: bool) -> bool:
     """A listing comes whole from one register, so that its source and date are true of it all."""
     if listing.is_staff_managed:
         return False
     if listing.source == incoming.source:
-        return incoming.source_date >= listing.source_date
+        # An empty cell withdraws a number. A file without the column says nothing about it.
+        would_lose_phone = listing.phone is not None and not has_phone_column
+        return incoming.source_date >= listing.source_date and not would_lose_phone
     return _rank_listing(incoming) > _rank_listing(listing)
 
 

@@ -11,10 +11,10 @@ from tests.support.environment import create_environment
 def run_cli():
     """Run the `nawe` command in this process, with `settings` as its environment."""
 
-    async def run(settings, *arguments):
+    async def invoke_command(settings, *arguments):
         environment = create_environment(settings)
         return await asyncio.to_thread(
             CliRunner().invoke, cli, list(map(str, arguments)), env=environment, catch_exceptions=False
         )
 
-    return run
+    return invoke_command
