@@ -8,13 +8,15 @@ import {
   onboardWithContacts,
   pressDown,
   setOnline,
+  startNewVaultWithContact,
   takeSmsDraft,
 } from '../support/alerts';
 import { expect, test } from '../support/fixtures';
 import { createPhoneNumber } from '../support/inbox';
 import { completeOnboarding, enterCalculatorPin, enterPin, getVisible } from '../support/onboarding';
-import { captureScreen } from '../support/screenshots';
+import { captureScreen, captureScreenAt } from '../support/screenshots';
 import { DURESS_PIN, setDuressPin } from '../support/settings';
+import { lockVault } from '../support/vault';
 
 const ESCALATION_TIMEOUT_MS = 60_000;
 
@@ -135,6 +137,22 @@ test('an alert that the duress PIN hides', async ({ phone, inbox, language }) =>
   await captureState(phone, 'panic-button', 'panic-duress-home');
   await getVisible(phone, 'quick-exit').click();
   await enterCalculatorPin(phone);
-  await phone.getByTestId('hidden-alert-notice').scrollIntoViewIfNeeded();
-  await captureScreen(phone, 'panic-duress-revealed');
+  await captureScreenAt(phone, 'hidden-alert-notice', 'panic-duress-revealed');
+  await setOnline(phone, false);
+  await phone.getByTestId(/^sms-/).first().waitFor();
+  await captureScreenAt(phone, 'hidden-alert-notice', 'panic-duress-revealed-offline', 'start');
+});
+
+test('an alert after a new vault', async ({ phone, inbox, language }) => {
+  await onboardWithContacts(phone, inbox, 'Ayanda', language);
+  await startNewVaultWithContact(phone, inbox);
+  await phone.getByTestId('contacts-earlier-vault').scrollIntoViewIfNeeded();
+  await captureScreen(phone, 'panic-new-vault-contacts');
+  await getVisible(phone, 'header-back').click();
+  await lockVault(phone);
+  await phone.getByTestId('new-vault-notice').scrollIntoViewIfNeeded();
+  await captureScreen(phone, 'panic-new-vault-home');
+  await holdUntilVisible(phone);
+  await phone.getByTestId('alert-earlier-contacts').scrollIntoViewIfNeeded();
+  await captureScreen(phone, 'panic-new-vault-alert');
 });

@@ -3,12 +3,14 @@ import { expect, type Page } from '@playwright/test';
 import { callStaffApi } from './console';
 import type { TestOptions } from './fixtures';
 import { createPhoneNumber, type Inbox } from './inbox';
-import { completeOnboarding, getVisible } from './onboarding';
+import { addContact, completeOnboarding, enterPin, getVisible, verifyPhoneNumber } from './onboarding';
+import { openLockScreen } from './vault';
 
 export const TRACKING_LINK_PATTERN = /http\S+\/t\/[\w-]+/;
 /** The SMS stand-in reports every message to these numbers as failed or blocked. */
 export const FAILING_PHONE = '+27825550198';
 export const BLOCKED_PHONE = '+27825550199';
+const NEW_VAULT_PIN = '905173';
 
 interface QueuedAlert {
   id: string;
@@ -85,4 +87,18 @@ export async function startCheckIn(phone: Page, note = '') {
   await phone.getByTestId('check-in-note').fill(note);
   await phone.getByTestId('start-check-in').click();
   await expect(phone.getByTestId('check-in-running-screen')).toBeVisible();
+}
+
+/** Starts a second vault without the PIN, adds one contact to it, and returns that contact's number. */
+export async function startNewVaultWithContact(phone: Page, inbox: Inbox) {
+  const contact = { name: 'Vusi', phone: createPhoneNumber() };
+  await openLockScreen(phone);
+  await getVisible(phone, 'forgot-pin').click();
+  await phone.getByTestId('start-new-vault').click();
+  await verifyPhoneNumber(phone, inbox, createPhoneNumber());
+  await enterPin(phone, NEW_VAULT_PIN + NEW_VAULT_PIN);
+  await phone.getByTestId('recovery-code-postpone').click();
+  await getVisible(phone, 'readiness-contacts-missing').click();
+  await addContact(phone, contact);
+  return contact.phone;
 }

@@ -66,7 +66,7 @@ test.describe('an abuser holds the phone without the PIN', () => {
     await lockVault(phone);
 
     const homeLinks = ['tile-reports', 'tile-cases', 'tile-settings', 'home-safety-plan'];
-    for (const testId of [...homeLinks, 'readiness-contacts-ready']) {
+    for (const testId of [...homeLinks, 'readiness-contacts-locked']) {
       await phone.getByTestId(testId).click();
       await expect(getVisible(phone, 'lock-screen')).toBeVisible();
       await expectNoPrivateText(phone);

@@ -47,7 +47,9 @@ CurrentPhone = Annotated[PhoneIdentity, Depends(authenticate_phone)]
 
 
 def create_not_found_error() -> ApiError:
-    return ApiError(HTTPStatus.NOT_FOUND, "alert_not_found", "no such alert")
+    return ApiError(
+        HTTPStatus.NOT_FOUND, "alert_not_found", "the alert does not exist or belongs to another caller"
+    )
 
 
 async def lock_alert(db: AsyncSession, alert_id: UUID, *conditions: ColumnElement[bool]) -> Alert:

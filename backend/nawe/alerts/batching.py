@@ -52,7 +52,7 @@ class Batcher(Generic[ItemT, ResultT]):
             raise result
         return result
 
-    async def run(self) -> None:
+    async def process_queue(self) -> None:
         while True:
             batch = [await self._queue.get()]
             while len(batch) < MAX_BATCH_SIZE and not self._queue.empty():

@@ -32,7 +32,7 @@ router = APIRouter(prefix="/staff/alerts", tags=["console"])
 @router.websocket("/socket")
 async def serve_console_socket(websocket: WebSocket, pipeline: CurrentPipeline) -> None:
     socket = FrameSocket(websocket)
-    await socket.serve_session(ConsoleSession(socket, pipeline).run())
+    await socket.serve_session(ConsoleSession(socket, pipeline).serve_console())
 
 
 @router.get("")
@@ -68,7 +68,9 @@ async def acknowledge_alert(alert_id: UUID, dispatch: Dispatch) -> AlertDetail:
 
 @router.post("/{alert_id}/take-over")
 async def take_over_alert(alert_id: UUID, dispatch: Dispatch) -> AlertDetail:
-    transition = partial(lifecycle.take_over, dispatcher_id=dispatch.dispatcher_id, now=get_current_time())
+    transition = partial(
+        lifecycle.take_over_alert, dispatcher_id=dispatch.dispatcher_id, now=get_current_time()
+    )
     return await dispatch.change_alert(alert_id, transition, TimelineKind.TAKEN_OVER)
 
 

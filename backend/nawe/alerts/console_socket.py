@@ -38,13 +38,13 @@ class ConsoleSession:
         self._runtime = pipeline.runtime
         self._hub = pipeline.hub
 
-    async def run(self) -> None:
-        staff_id = await self._confirm_dispatcher()
+    async def serve_console(self) -> None:
+        staff_id = await self._authenticate_dispatcher()
         await self._record_view(staff_id, "alert.queue")
         watch_task: asyncio.Task[None] | None = None
         async with asyncio.TaskGroup() as tasks:
             tasks.create_task(self._send_queue())
-            tasks.create_task(self._keep_presence())
+            tasks.create_task(self._renew_presence())
             while True:
                 try:
                     frame = parse_frame(ConsoleClientFrame, await self._socket.receive_message()).root
@@ -60,7 +60,7 @@ class ConsoleSession:
                     await self._record_view(staff_id, "alert.view", frame.alert_id)
                     watch_task = tasks.create_task(self._watch_alert(frame.alert_id))
 
-    async def _confirm_dispatcher(self) -> UUID:
+    async def _authenticate_dispatcher(self) -> UUID:
         async with self._runtime.sessions.begin() as db:
             member = await authenticate_staff_socket(self._socket.websocket, db, StaffRole.DISPATCHER)
             if member is None:
@@ -70,11 +70,11 @@ class ConsoleSession:
             await record_presence(db, member.id)
             return member.id
 
-    async def _keep_presence(self) -> None:
+    async def _renew_presence(self) -> None:
         """Also closes the socket when the session ends or the database fails, so it never looks live."""
         while True:
             await asyncio.sleep(PRESENCE_INTERVAL_SECONDS)
-            await self._confirm_dispatcher()
+            await self._authenticate_dispatcher()
 
     async def _record_view(self, staff_id: UUID, action: str, alert_id: UUID | None = None) -> None:
         async with self._runtime.sessions.begin() as db:
@@ -120,8 +120,7 @@ class ConsoleSession:
     async def _stream_alert(self, alert_id: UUID) -> None:
         sent_sequences: list[int] = []
         sent_state: tuple[AlertSnapshot, int | None] | None = None
-        with self._hub.open_subscription() as subscription:
-            subscription.wants_audio = True
+        with self._hub.open_subscription(includes_audio=True) as subscription:
             snapshot: AlertSnapshot | None = await self._hub.subscribe_to_alert(subscription, alert_id)
             while snapshot is not None:
                 async with self._runtime.sessions() as db:

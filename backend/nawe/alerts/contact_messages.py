@@ -1,7 +1,7 @@
 """Messages to trusted contacts: the alert, how it ended, and the practice message."""
 
 from collections import Counter
-from collections.abc import Iterable, Sequence
+from collections.abc import Sequence
 from datetime import timedelta
 from http import HTTPStatus
 from uuid import UUID
@@ -10,22 +10,20 @@ from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from nawe.accounts.models import TrustedContact, User
-from nawe.alerts.models import Alert, AlertContact, AlertEvent
+from nawe.alerts.models import Alert, AlertContact, AlertEvent, build_disclosure_filter
+from nawe.alerts.recipients import Recipient
 from nawe.alerts.schemas.common import ContactStatus
 from nawe.alerts.schemas.console import TimelineKind
-from nawe.alerts.schemas.phone import AlertRecipient, LatestContactStatus
+from nawe.alerts.schemas.phone import LatestContactStatus
 from nawe.alerts.sms_texts import format_sms_name, get_ending_key, render_sms
 from nawe.clock import get_current_time
 from nawe.errors import ApiError
-from nawe.phone_numbers import parse_mobile_number
 from nawe.providers.sms import SmsFailureReason, SmsStatus
 from nawe.rate_limits import RateLimit
 from nawe.runtime import Runtime
 from nawe.sms.models import SmsMessage
 from nawe.sms.outbox import OutgoingSms, enqueue_sms
 
-MAX_RECIPIENT_COUNT = 5
-MAX_RECIPIENT_NAME_LENGTH = 100
 RECENT_MESSAGE_COUNT = 100
 PRACTICE_LIMIT = RateLimit("practice-messages", "10/day")
 
@@ -38,36 +36,18 @@ def get_contact_status(status: SmsStatus | None, failure_reason: SmsFailureReaso
     )
 
 
-def select_recipients(contacts: Iterable[AlertRecipient]) -> list[AlertRecipient]:
-    """Return the first five distinct mobile numbers that have `notify_on_panic`, in E.164."""
-    recipient_by_phone: dict[str, AlertRecipient] = {}
-    for contact in contacts:
-        try:
-            phone = parse_mobile_number(contact.phone)
-        except ValueError:
-            continue
-        if contact.notify_on_panic:
-            name = contact.name[:MAX_RECIPIENT_NAME_LENGTH]
-            recipient_by_phone.setdefault(phone, contact.model_copy(update={"phone": phone, "name": name}))
-        if len(recipient_by_phone) == MAX_RECIPIENT_COUNT:
-            break
-    return list(recipient_by_phone.values())
-
-
 async def notify_contacts(
-    runtime: Runtime, db: AsyncSession, recipients_by_alert: dict[Alert, list[AlertRecipient]]
+    runtime: Runtime, db: AsyncSession, recipients_by_alert: dict[Alert, list[Recipient]]
 ) -> None:
     """Queue the alert SMS for alerts that have no contact rows yet."""
     now = get_current_time()
     message_counts = await _count_recent_messages(db, [alert.phone_hash for alert in recipients_by_alert])
     messages: list[OutgoingSms] = []
     for alert, recipients in recipients_by_alert.items():
-        body = _render_alert_sms(
-            runtime, alert, "alert_location_secret" if alert.is_location_secret else "alert"
-        )
         remaining_count = max(0, runtime.settings.daily_alert_sms_limit - message_counts[alert.phone_hash])
         alert_messages = [
-            _build_message(alert, recipient.phone, body) for recipient in recipients[:remaining_count]
+            _build_message(runtime, alert, recipient.phone, _get_alert_key(alert, recipient))
+            for recipient in recipients[:remaining_count]
         ]
         message_counts[alert.phone_hash] += len(alert_messages)
         messages += alert_messages
@@ -75,9 +55,10 @@ async def notify_contacts(
             AlertContact(
                 alert_id=alert.id,
                 position=index,
-                contact_id=recipient.id,
+                contact_id=recipient.contact_id,
                 name=recipient.name,
                 phone=recipient.phone,
+                is_unconfirmed=recipient.is_unconfirmed,
                 message_id=alert_messages[index].id if index < remaining_count else None,
             )
             for index, recipient in enumerate(recipients)
@@ -90,14 +71,14 @@ async def notify_contacts(
 
 
 async def notify_contacts_of_ending(runtime: Runtime, db: AsyncSession, alert: Alert) -> None:
-    """Whoever got the alert hears how it ended, whatever the daily limit."""
+    """Send the ending to every recipient of the alert SMS. The daily limit does not apply."""
     phones = await db.scalars(
         select(AlertContact.phone).where(
             AlertContact.alert_id == alert.id, AlertContact.message_id.is_not(None)
         )
     )
-    body = _render_alert_sms(runtime, alert, get_ending_key(alert.lifecycle))
-    await enqueue_sms(runtime, db, [_build_message(alert, phone, body) for phone in phones])
+    key = get_ending_key(alert.lifecycle)
+    await enqueue_sms(runtime, db, [_build_message(runtime, alert, phone, key) for phone in phones])
 
 
 async def enqueue_practice_message(runtime: Runtime, db: AsyncSession, user: User, contact_id: UUID) -> None:
@@ -121,7 +102,7 @@ async def load_latest_contact_statuses(db: AsyncSession, user_id: UUID) -> list[
     """Match by number, so that correcting a contact's number clears its failure."""
     messages = await db.execute(
         select(SmsMessage.recipient, SmsMessage.status, SmsMessage.failure_reason)
-        .where(SmsMessage.user_id == user_id)
+        .where(SmsMessage.user_id == user_id, build_disclosure_filter(SmsMessage.subject_id))
         .order_by(SmsMessage.sequence_number.desc())
         .limit(RECENT_MESSAGE_COUNT)
     )
@@ -148,15 +129,18 @@ async def _count_recent_messages(db: AsyncSession, phone_hashes: Sequence[bytes]
     return Counter(dict(rows.all()))
 
 
-def _render_alert_sms(runtime: Runtime, alert: Alert, key: str) -> str:
-    return render_sms(
+def _get_alert_key(alert: Alert, recipient: Recipient) -> str:
+    if recipient.is_unconfirmed:
+        return "alert_without_link"
+    return "alert_location_secret" if alert.is_location_secret else "alert"
+
+
+def _build_message(runtime: Runtime, alert: Alert, phone: str, key: str) -> OutgoingSms:
+    body = render_sms(
         key,
         alert.language,
         name=format_sms_name(alert.display_name, alert.phone),
         control_room_phone=runtime.settings.control_room_phone,
         link=f"{runtime.settings.public_url}/t/{alert.tracking_token}",
     )
-
-
-def _build_message(alert: Alert, phone: str, body: str) -> OutgoingSms:
     return OutgoingSms(phone, body, user_id=alert.user_id, subject_id=alert.id)

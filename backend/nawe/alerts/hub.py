@@ -29,18 +29,18 @@ Snapshots = dict[UUID, AlertSnapshot]
 class Subscription:
     """Holds only the newest snapshot of each alert, so a slow socket cannot grow a backlog."""
 
-    def __init__(self) -> None:
+    def __init__(self, *, includes_audio: bool) -> None:
         self.alert_ids: set[UUID] = set()
-        self.wants_audio = False
+        self.includes_audio = includes_audio
         self._changes: dict[UUID, AlertSnapshot | None] = {}
-        self._is_awake = asyncio.Event()
+        self._has_update = asyncio.Event()
 
     def add_change(self, alert_id: UUID, snapshot: AlertSnapshot | None) -> None:
         self._changes[alert_id] = snapshot
         self.notify_subscriber()
 
     def notify_subscriber(self) -> None:
-        self._is_awake.set()
+        self._has_update.set()
 
     async def wait_for_changes(
         self, timeout_seconds: float | None = None
@@ -48,8 +48,8 @@ class Subscription:
         """A purged alert maps to None. The result is empty after a timeout or new audio."""
         with suppress(TimeoutError):
             async with asyncio.timeout(timeout_seconds):
-                await self._is_awake.wait()
-        self._is_awake.clear()
+                await self._has_update.wait()
+        self._has_update.clear()
         changes, self._changes = self._changes, {}
         return changes
 
@@ -70,17 +70,19 @@ class AlertHub:
         self._outgoing = Notification(sender_id=self._id)
         self._has_outgoing = asyncio.Event()
 
-    async def run(self) -> None:
+    async def distribute_changes(self) -> None:
         async with asyncio.TaskGroup() as tasks:
-            tasks.create_task(self._reads.run())
-            tasks.create_task(self._queue_reads.run())
+            tasks.create_task(self._reads.process_queue())
+            tasks.create_task(self._queue_reads.process_queue())
             tasks.create_task(self._refresh_outdated_alerts())
             tasks.create_task(self._publish_outgoing())
             tasks.create_task(receive_notifications(self._runtime, self._receive_notification))
 
     @contextmanager
-    def open_subscription(self, *, includes_queue: bool = False) -> Iterator[Subscription]:
-        subscription = Subscription()
+    def open_subscription(
+        self, *, includes_queue: bool = False, includes_audio: bool = False
+    ) -> Iterator[Subscription]:
+        subscription = Subscription(includes_audio=includes_audio)
         if includes_queue:
             self._queue_subscriptions.add(subscription)
         try:
@@ -145,7 +147,7 @@ class AlertHub:
             self._has_outdated_ids.set()
         for alert_id in audio_alert_ids:
             for subscription in self._subscriptions.get(alert_id, ()):
-                if subscription.wants_audio:
+                if subscription.includes_audio:
                     subscription.notify_subscriber()
 
     async def _refresh_outdated_alerts(self) -> None:

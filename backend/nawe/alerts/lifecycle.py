@@ -111,7 +111,7 @@ def mark_duress(current: Lifecycle) -> Lifecycle:
     return replace(current, is_duress=True) if current.is_open else current
 
 
-def take_over(current: Lifecycle, *, dispatcher_id: UUID, now: datetime) -> Lifecycle:
+def take_over_alert(current: Lifecycle, *, dispatcher_id: UUID, now: datetime) -> Lifecycle:
     _require_queued(current)
     if current.dispatcher_id == dispatcher_id and current.alarm is None:
         return current
@@ -131,7 +131,7 @@ def acknowledge_alert(current: Lifecycle, *, dispatcher_id: UUID, now: datetime)
         raise TransitionError(
             "alert_owned_by_other", f"dispatcher_id={current.dispatcher_id} owns this alert"
         )
-    return take_over(current, dispatcher_id=dispatcher_id, now=now)
+    return take_over_alert(current, dispatcher_id=dispatcher_id, now=now)
 
 
 def record_response(

@@ -21,11 +21,11 @@ PIPELINE_CONNECTION_COUNT = 3
 
 @asynccontextmanager
 async def lifespan(app: FastAPI, runtime: Runtime) -> AsyncIterator[None]:
-    # A batch that meets a dead connection is repeated, which saves every other batch the ping's round trip.
+    # A batch is retried after a connection is invalidated, so no batch pays for the pre-ping round trip.
     engine = create_database_engine(runtime.settings.database_url, PIPELINE_CONNECTION_COUNT, pre_ping=False)
     pipeline = AlertPipeline(runtime, engine)
     app.state.alert_pipeline = pipeline
-    pipeline_task = asyncio.create_task(pipeline.run())
+    pipeline_task = asyncio.create_task(pipeline.process_queues())
     try:
         async with (
             run_periodically(pipeline.hub.poll_database, POLL_INTERVAL_SECONDS),

@@ -109,7 +109,7 @@ async def store_media(db: AsyncSession, items: Sequence[MediaItem]) -> list[ApiE
         if results[-1] is not None:
             continue
         recorded_at = content.at + (alert.clock_offset or timedelta())
-        # A backlog from before the end belongs to the alert; where she went afterwards does not.
+        # Delayed pings recorded before `resolved_at` are stored. Later ones are discarded.
         if alert.resolved_at is None or (recorded_at <= alert.resolved_at and not alert.is_trail_purged):
             ping_rows.append(build_ping_row(alert.id, content, recorded_at, content.battery_level))
     await insert_pings(db, ping_rows)

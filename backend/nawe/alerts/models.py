@@ -16,6 +16,8 @@ from sqlalchemy import (
     Index,
     Uuid,
     any_,
+    exists,
+    false,
     literal,
     text,
 )
@@ -82,6 +84,8 @@ class Alert(Base):
     battery_level: Mapped[float | None]
     check_in_note: Mapped[str | None] = mapped_column(EncryptedText)
     is_location_secret: Mapped[bool]
+    has_earlier_account: Mapped[bool] = mapped_column(server_default=false())
+    """The account may be the abuser's, so it cannot read this alert's recipients, link or positions."""
     tracking_token: Mapped[str] = mapped_column(EncryptedText)
     tracking_token_hash: Mapped[bytes] = mapped_column(unique=True)
     handed_over_at: Mapped[datetime | None]
@@ -104,6 +108,11 @@ class Alert(Base):
     lifecycle: Mapped[Lifecycle] = composite(Lifecycle, *(field.name for field in fields(Lifecycle)))
 
 
+def build_disclosure_filter(alert_id: InstrumentedAttribute[UUID | None]) -> ColumnElement[bool]:
+    """Match the rows whose `alert_id` is not that of an alert with `has_earlier_account`."""
+    return ~exists().where(Alert.id == alert_id, Alert.has_earlier_account)
+
+
 class AlertContact(Base):
     __tablename__ = "alert_contacts"
 
@@ -112,6 +121,7 @@ class AlertContact(Base):
     contact_id: Mapped[UUID]
     name: Mapped[str] = mapped_column(EncryptedText)
     phone: Mapped[str] = mapped_column(EncryptedText)
+    is_unconfirmed: Mapped[bool] = mapped_column(server_default=false())
     message_id: Mapped[UUID | None]
     """The outbox row of the alert SMS. None if the daily limit was reached."""
 

@@ -48,17 +48,21 @@ def notify_after_commit(runtime: Runtime, db: AsyncSession, alert_ids: Iterable[
     db.info[key].alert_ids.update(alert_ids)
 
 
-async def receive_notifications(runtime: Runtime, handle: Callable[[Notification], None]) -> None:
+async def receive_notifications(
+    runtime: Runtime, handle_notification: Callable[[Notification], None]
+) -> None:
     """Listen until cancelled, and subscribe again whenever Redis stops or freezes."""
     while True:
         try:
-            await _receive_notifications(runtime, handle)
+            await _receive_until_failure(runtime, handle_notification)
         except (RedisError, OSError, ValidationError) as error:
             logger.warning("alert_subscription_lost", error_type=type(error).__name__)
         await asyncio.sleep(RESUBSCRIBE_DELAY_SECONDS)
 
 
-async def _receive_notifications(runtime: Runtime, handle: Callable[[Notification], None]) -> None:
+async def _receive_until_failure(
+    runtime: Runtime, handle_notification: Callable[[Notification], None]
+) -> None:
     redis = Redis.from_url(runtime.settings.redis_url)
     async with redis, redis.pubsub() as subscription:
         async with asyncio.timeout(PING_INTERVAL_SECONDS):
@@ -72,4 +76,4 @@ async def _receive_notifications(runtime: Runtime, handle: Callable[[Notificatio
             if message is None:
                 await subscription.ping()
             elif message["type"] == "message":
-                handle(Notification.model_validate_json(message["data"]))
+                handle_notification(Notification.model_validate_json(message["data"]))

@@ -61,7 +61,7 @@ async def serve_phone(socket: FrameSocket, pipeline: AlertPipeline) -> None:
     phone = await authenticate_phone(pipeline.runtime, await socket.receive_token())
     async with pipeline.phone_socket_limit.admit_socket(phone.session_id):
         with pipeline.hub.open_subscription() as subscription:
-            await _PhoneSession(socket, pipeline, phone, subscription).run()
+            await _PhoneSession(socket, pipeline, phone, subscription).serve_frames()
 
 
 class _PhoneSession:
@@ -77,7 +77,7 @@ class _PhoneSession:
         self._sent_versions: dict[UUID, int] = {}
         self._sent_statuses: dict[tuple[UUID, UUID], ContactStatus] = {}
 
-    async def run(self) -> None:
+    async def serve_frames(self) -> None:
         for alert_id in await list_open_alert_ids(self._pipeline.runtime, self._phone):
             await self._send_current_state(alert_id)
         await self._socket.send_frame(EventAckFrame(type="event.ack", event="auth"))

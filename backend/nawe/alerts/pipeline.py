@@ -37,11 +37,11 @@ class AlertPipeline:
         self._starts: Batcher[AlertStart, None] = Batcher(self._commit_starts)
         self._media: Batcher[MediaItem, None] = Batcher(self._commit_media, MEDIA_PAUSE_SECONDS)
 
-    async def run(self) -> None:
+    async def process_queues(self) -> None:
         async with asyncio.TaskGroup() as tasks:
-            tasks.create_task(self.hub.run())
-            tasks.create_task(self._starts.run())
-            tasks.create_task(self._media.run())
+            tasks.create_task(self.hub.distribute_changes())
+            tasks.create_task(self._starts.process_queue())
+            tasks.create_task(self._media.process_queue())
 
     async def start_alert(self, phone: PhoneIdentity, request: StartAlertRequest) -> None:
         await self._starts.submit_item(AlertStart(phone.session_id, request, get_current_time()))

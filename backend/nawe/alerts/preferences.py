@@ -23,7 +23,7 @@ async def load_preferences(db: AsyncSession, user_id: UUID) -> AlertPreferences:
 async def save_preferences(
     runtime: Runtime, db: AsyncSession, user_id: UUID, preferences: AlertPreferences
 ) -> None:
-    """Turning secrecy on also covers her open alerts. Turning it off never uncovers one."""
+    """`is_location_secret=True` also applies to open alerts. `False` applies only to later ones."""
     values = dict(preferences)
     await db.execute(
         insert(AlertPreference)

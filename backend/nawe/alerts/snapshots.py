@@ -98,6 +98,7 @@ async def _load_contacts(
             AlertContact.contact_id,
             AlertContact.name,
             AlertContact.phone,
+            AlertContact.is_unconfirmed,
             SmsMessage.status,
             SmsMessage.failure_reason,
             _IS_RETRYING,
@@ -107,11 +108,16 @@ async def _load_contacts(
         .order_by(AlertContact.position)
     )
     contacts: defaultdict[UUID, list[ConsoleContact]] = defaultdict(list)
-    for alert_id, contact_id, name, phone, sms_status, failure_reason, is_retrying in rows:
+    for alert_id, contact_id, name, phone, is_unconfirmed, sms_status, failure_reason, is_retrying in rows:
         status = get_contact_status(sms_status, failure_reason)
         contacts[alert_id].append(
             ConsoleContact(
-                id=contact_id, name=name, phone=phone, status=status, is_retrying=bool(is_retrying)
+                id=contact_id,
+                name=name,
+                phone=phone,
+                status=status,
+                is_retrying=bool(is_retrying),
+                is_unconfirmed=is_unconfirmed,
             )
         )
     return contacts

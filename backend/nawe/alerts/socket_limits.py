@@ -10,7 +10,7 @@ from nawe.errors import ApiError
 
 # The app holds one. The others are connections that a broken link has not closed yet.
 MAX_PHONE_SOCKET_COUNT = 8
-# Five contacts, and everybody to whom they forward the link.
+# The contacts, and everybody to whom they forward the link.
 MAX_TRACKING_SOCKET_COUNT = 100
 
 

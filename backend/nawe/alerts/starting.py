@@ -14,11 +14,12 @@ from nawe.accounts.authentication import Caller, create_authentication_error
 from nawe.accounts.models import SessionState, TrustedContact, User, UserSession
 from nawe.alerts import lifecycle
 from nawe.alerts.access import PhoneIdentity, generate_tracking_token, hash_tracking_token
-from nawe.alerts.contact_messages import notify_contacts, select_recipients
+from nawe.alerts.contact_messages import notify_contacts
 from nawe.alerts.lifecycle import AlertSource, AlertState
 from nawe.alerts.media import Row, build_ping_row, insert_pings
 from nawe.alerts.models import Alert, AlertContact, AlertEvent, AlertPreference, match_any
 from nawe.alerts.notifications import notify_after_commit
+from nawe.alerts.recipients import Recipient, select_recipients
 from nawe.alerts.schemas.console import TimelineKind
 from nawe.alerts.schemas.phone import AlertRecipient, StartAlertRequest
 from nawe.alerts.transitions import apply_cancellation, apply_resolution, record_event
@@ -40,6 +41,13 @@ class AlertStart:
         return self.received_at - timedelta(milliseconds=self.request.age_ms or 0)
 
     @property
+    def is_location_secret(self) -> bool:
+        earlier_accounts = self.request.earlier_accounts or []
+        return bool(self.request.is_location_secret) or any(
+            account.is_location_secret for account in earlier_accounts
+        )
+
+    @property
     def clock_offset(self) -> timedelta | None:
         if self.source is not AlertSource.BUTTON:
             return None
@@ -57,6 +65,13 @@ async def start_alerts(
     return results
 
 
+def _select_display_name(request: StartAlertRequest, user: User) -> str | None:
+    """Prefer the name that the earlier contacts know, then a change that the phone has not synced."""
+    if request.earlier_accounts and request.earlier_accounts[0].display_name:
+        return request.earlier_accounts[0].display_name
+    return user.display_name if request.display_name is None else request.display_name or None
+
+
 class _StartBatch:
     """Collects the rows of all starts, so that the number of statements does not depend on their count."""
 
@@ -69,7 +84,7 @@ class _StartBatch:
         self._alerts: dict[UUID, Alert] = {}
         self._new_alerts: list[Alert] = []
         self._events: list[AlertEvent] = []
-        self._recipients: dict[Alert, list[AlertRecipient]] = {}
+        self._recipients: dict[Alert, list[Recipient]] = {}
         self._ping_rows: list[Row] = []
 
     async def load_rows(self, starts: Sequence[AlertStart]) -> None:
@@ -152,14 +167,14 @@ class _StartBatch:
             started_at=start.started_at,
             received_at=start.received_at,
             clock_offset=start.clock_offset,
-            display_name=caller.user.display_name,
+            display_name=_select_display_name(request, caller.user),
             phone=caller.session.phone,
             phone_hash=self._runtime.lookup_hasher.hash_value("alert-phone", caller.session.phone),
-            language=caller.user.language,
+            language=request.language or caller.user.language,
             battery_level=request.battery_level,
             check_in_note=start.check_in_note,
-            is_location_secret=bool(request.is_location_secret)
-            or caller.user.id in self._secret_location_user_ids,
+            is_location_secret=start.is_location_secret or caller.user.id in self._secret_location_user_ids,
+            has_earlier_account=bool(request.earlier_accounts),
             tracking_token=tracking_token,
             tracking_token_hash=hash_tracking_token(self._runtime, tracking_token),
         )
@@ -171,7 +186,7 @@ class _StartBatch:
             self._add_recipients(start, caller, alert)
 
     async def _merge_start(self, start: AlertStart, caller: Caller, alert: Alert) -> None:
-        """A repeated start changes nothing. One that carries news, such as an offline ending, applies it."""
+        """A repeated start changes nothing. New fields, such as an offline ending, are applied."""
         request = start.request
         if not alert.lifecycle.is_open:
             return
@@ -180,7 +195,10 @@ class _StartBatch:
             alert.clock_offset = start.clock_offset
             alert.battery_level = request.battery_level
             record_event(self._runtime, self._db, alert, TimelineKind.PHONE_CONNECTED)
-        if request.is_location_secret and not alert.is_location_secret:
+        if request.earlier_accounts:
+            alert.has_earlier_account = True
+        alert.check_in_note = alert.check_in_note or start.check_in_note
+        if start.is_location_secret and not alert.is_location_secret:
             alert.is_location_secret = True
             alert.version += 1
         if alert.clock_offset is not None:
@@ -209,5 +227,5 @@ class _StartBatch:
         if contacts is None:
             may_use_saved_contacts = not caller.is_replaced or start.source is AlertSource.CHECK_IN
             contacts = self._saved_contacts[caller.user.id] if may_use_saved_contacts else []
-        if recipients := select_recipients(contacts):
+        if recipients := select_recipients(contacts, start.request):
             self._recipients[alert] = recipients

@@ -1,4 +1,4 @@
-"""The tracking page's socket and its HTTP twin. The token travels in a body, never in an address."""
+"""The tracking page's socket and its HTTP equivalent. The token is sent in a body, never in a URL."""
 
 import asyncio
 from uuid import UUID

@@ -45,7 +45,7 @@ async def apply_transition(
     staff_id: UUID | None = None,
     note: str | None = None,
 ) -> None:
-    """The caller holds the row lock. A transition that changes nothing leaves no trace."""
+    """The caller holds the row lock. A transition that changes nothing records no event."""
     previous = alert.lifecycle
     try:
         current = transition(previous)
@@ -65,7 +65,7 @@ async def apply_cancellation(runtime: Runtime, db: AsyncSession, alert: Alert, e
 
 
 async def apply_resolution(runtime: Runtime, db: AsyncSession, alert: Alert, *, is_duress: bool) -> None:
-    """Under duress the alert stays open and contacts get no all-clear."""
+    """Under duress the alert stays open and contacts get no ending SMS."""
     if is_duress:
         await apply_transition(runtime, db, alert, lifecycle.mark_duress, TimelineKind.DURESS)
         return

@@ -39,20 +39,26 @@ async def export_user_data(runtime: Runtime, db: AsyncSession, user_id: UUID) ->
 
 
 def _export_timer(timer: CheckInTimer) -> JsonValue:
+    location = None if timer.earlier_accounts else timer.location
     return {
         "state": timer.state.value,
         "deadlineAt": timer.deadline_at.isoformat(),
         "note": timer.note,
-        "location": timer.location.model_dump(mode="json") if timer.location else None,
+        "location": location.model_dump(mode="json") if location else None,
     }
 
 
 async def _export_alert(db: AsyncSession, snapshot: AlertSnapshot) -> JsonValue:
     detail = await load_detail(db, snapshot)
     audio = join_audio_chunks(await load_audio_chunks(db, detail.id))
+    if snapshot.alert.has_earlier_account:
+        detail = detail.model_copy(update={"contacts": [], "position": None})
+        trail = []
+    else:
+        trail = await load_trail(db, detail.id, limit=None)
     return {
         **detail.model_dump(mode="json", exclude=_STAFF_FIELDS),
-        "trail": [reading.model_dump(mode="json") for reading in await load_trail(db, detail.id, limit=None)],
+        "trail": [reading.model_dump(mode="json") for reading in trail],
         "audioMuLaw8kHzBase64": base64.b64encode(audio).decode() if audio else None,
     }
 

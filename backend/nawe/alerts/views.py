@@ -135,7 +135,7 @@ def get_location_sharing(alert: Alert) -> LocationSharing:
 def build_tracking_update(
     snapshot: AlertSnapshot, trail: Sequence[Position], control_room_phone: str
 ) -> TrackingUpdateFrame:
-    """The only way to a tracking page, so the only place that must withhold coordinates."""
+    """Every tracking response is built here, so only this function has to omit coordinates."""
     alert = snapshot.alert
     location_sharing = get_location_sharing(alert)
     is_live = location_sharing is LocationSharing.LIVE

@@ -3,14 +3,18 @@
 from datetime import datetime
 from uuid import UUID
 
+from pydantic import RootModel
 from sqlalchemy import ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from nawe.alerts.models import EncryptedModel
 from nawe.alerts.schemas.common import LocationFix
+from nawe.alerts.schemas.phone import EarlierAccount
 from nawe.check_ins.schemas import CheckInState
 from nawe.database import Base
 from nawe.encryption import EncryptedText
+
+EarlierAccountList = RootModel[list[EarlierAccount]]
 
 
 class CheckInTimer(Base):
@@ -31,4 +35,5 @@ class CheckInTimer(Base):
     note: Mapped[str] = mapped_column(EncryptedText)
     location: Mapped[LocationFix | None] = mapped_column(EncryptedModel(LocationFix))
     """`at` is on the server's clock."""
+    earlier_accounts: Mapped[EarlierAccountList | None] = mapped_column(EncryptedModel(EarlierAccountList))
     has_alert: Mapped[bool] = mapped_column(default=False)

@@ -6,31 +6,51 @@ from fastapi import APIRouter
 
 from nawe.accounts.authentication import AlertCaller
 from nawe.check_ins import service
-from nawe.check_ins.schemas import CheckIn, CheckInLocationRequest, EndCheckInRequest, SaveCheckInRequest
+from nawe.check_ins.schemas import (
+    CheckIn,
+    CheckInLocationRequest,
+    CheckInState,
+    EndCheckInRequest,
+    SaveCheckInRequest,
+)
 from nawe.dependencies import CurrentRuntime, DbSession
 
 router = APIRouter(prefix="/check-ins", tags=["check-ins"])
 
 
 @router.get("/current")
-async def get_current_check_in(caller: AlertCaller, db: DbSession) -> CheckIn | None:
+async def get_current_check_in(caller: AlertCaller, runtime: CurrentRuntime, db: DbSession) -> CheckIn | None:
     """The running timer, or an expired one whose alert is open."""
     timer = await service.find_current_timer(db, caller)
-    return service.describe_timer(timer) if timer else None
+    if timer is None:
+        return None
+    await service.end_timer_if_alerted(runtime, db, timer)
+    return None if timer.state is CheckInState.ENDED else service.describe_timer(timer)
 
 
 @router.put("/{check_in_id}")
 async def save_check_in(
-    check_in_id: UUID, request: SaveCheckInRequest, caller: AlertCaller, db: DbSession
+    check_in_id: UUID,
+    request: SaveCheckInRequest,
+    caller: AlertCaller,
+    runtime: CurrentRuntime,
+    db: DbSession,
 ) -> CheckIn:
-    return service.describe_timer(await service.save_timer(db, caller, check_in_id, request))
+    timer = await service.save_timer(db, caller, check_in_id, request)
+    await service.end_timer_if_alerted(runtime, db, timer)
+    return service.describe_timer(timer)
 
 
 @router.put("/{check_in_id}/location")
 async def update_check_in_location(
-    check_in_id: UUID, request: CheckInLocationRequest, caller: AlertCaller, db: DbSession
+    check_in_id: UUID,
+    request: CheckInLocationRequest,
+    caller: AlertCaller,
+    runtime: CurrentRuntime,
+    db: DbSession,
 ) -> CheckIn:
     timer = await service.lock_timer(db, caller, check_in_id)
+    await service.end_timer_if_alerted(runtime, db, timer)
     service.update_location(timer, request.location, request.location_age_ms)
     return service.describe_timer(timer)
 

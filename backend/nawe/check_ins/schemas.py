@@ -1,3 +1,5 @@
+"""Requests and responses of the check-in routes."""
+
 from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
@@ -5,7 +7,7 @@ from uuid import UUID
 from pydantic import Field
 
 from nawe.alerts.schemas.common import LocationFix
-from nawe.alerts.schemas.phone import AgeMs, OptionalFix
+from nawe.alerts.schemas.phone import AgeMs, EarlierAccounts, OptionalFix
 from nawe.schemas import Schema
 
 MIN_DURATION_SECONDS = 60
@@ -22,6 +24,7 @@ class SaveCheckInRequest(Schema):
     duration_seconds: int = Field(ge=MIN_DURATION_SECONDS, le=MAX_DURATION_SECONDS)
     note: str | None = Field(default=None, max_length=500, description="Omit to keep the note.")
     location: OptionalFix = None
+    earlier_accounts: EarlierAccounts = None
     location_age_ms: AgeMs = None
 
 

@@ -16,7 +16,7 @@ from nawe.alerts.models import Alert
 from nawe.alerts.schemas.common import LocationFix
 from nawe.alerts.schemas.phone import StartAlertRequest
 from nawe.alerts.starting import AlertStart, start_alerts
-from nawe.check_ins.models import CheckInTimer
+from nawe.check_ins.models import CheckInTimer, EarlierAccountList
 from nawe.check_ins.schemas import CheckIn, CheckInState, SaveCheckInRequest
 from nawe.clock import get_current_time
 from nawe.errors import ApiError
@@ -63,11 +63,15 @@ async def save_timer(
         timer = await _find_timer(db, caller, timer_id)
     if timer is None:
         raise ApiError(
-            HTTPStatus.CONFLICT, "check_in_already_running", "another timer is running or has this id"
+            HTTPStatus.CONFLICT,
+            "check_in_already_running",
+            f"another timer is running or has timer_id={timer_id}",
         )
     if timer.state is CheckInState.RUNNING:
         timer.deadline_at = deadline_at
         timer.note = timer.note if request.note is None else request.note
+        if request.earlier_accounts:
+            timer.earlier_accounts = EarlierAccountList(request.earlier_accounts)
         update_location(timer, request.location, request.location_age_ms)
     return timer
 
@@ -75,7 +79,7 @@ async def save_timer(
 async def lock_timer(db: AsyncSession, caller: Caller, timer_id: UUID) -> CheckInTimer:
     timer = await _find_timer(db, caller, timer_id)
     if timer is None:
-        raise ApiError(HTTPStatus.NOT_FOUND, "check_in_not_found", "no such check-in timer")
+        raise ApiError(HTTPStatus.NOT_FOUND, "check_in_not_found", f"timer_id={timer_id} was not found")
     return timer
 
 
@@ -96,6 +100,16 @@ async def end_timer(runtime: Runtime, db: AsyncSession, timer: CheckInTimer, *, 
         timer.state, timer.location = CheckInState.ENDED, None
 
 
+async def end_timer_if_alerted(runtime: Runtime, db: AsyncSession, timer: CheckInTimer) -> None:
+    """End a running timer whose id is already an alert's, since its expiry could raise no other.
+
+    The phone raises that alert itself when a request to end the timer under duress fails.
+    """
+    has_alert = select(exists().where(Alert.id == timer.id, Alert.user_id == timer.user_id))
+    if timer.state is CheckInState.RUNNING and await db.scalar(has_alert):
+        await end_timer(runtime, db, timer, is_duress=True)
+
+
 async def find_current_timer(db: AsyncSession, caller: Caller) -> CheckInTimer | None:
     has_open_alert = exists().where(Alert.id == CheckInTimer.id, Alert.resolved_at.is_(None))
     timers = await db.scalars(
@@ -109,6 +123,7 @@ async def find_current_timer(db: AsyncSession, caller: Caller) -> CheckInTimer |
         )
         .order_by(CheckInTimer.deadline_at.desc())
         .limit(1)
+        .with_for_update()
     )
     return timers.first()
 
@@ -159,6 +174,9 @@ async def _raise_alerts(
                 location=timer.location,
                 is_duress=is_duress,
                 contacts=None if notifies_contacts else [],
+                earlier_accounts=timer.earlier_accounts.root
+                if timer.earlier_accounts and notifies_contacts
+                else None,
             ),
             get_current_time(),
             AlertSource.CHECK_IN,

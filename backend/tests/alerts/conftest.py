@@ -58,32 +58,32 @@ def open_tracking_page(open_socket, runtime):
 
 @pytest.fixture
 def get_detail(client, dispatcher):
-    async def get(alert_id):
+    async def request_detail(alert_id):
         return (await client.get(f"/staff/alerts/{alert_id}", headers=dispatcher.headers)).json()
 
-    return get
+    return request_detail
 
 
 @pytest.fixture
 def get_queue(client, dispatcher):
-    async def get():
+    async def request_queue():
         return (await client.get("/staff/alerts", headers=dispatcher.headers)).json()
 
-    return get
+    return request_queue
 
 
 @pytest.fixture
 def post_action(client, dispatcher):
-    async def post(alert_id, action, staff=dispatcher, **body):
+    async def send_action(alert_id, action, staff=dispatcher, **body):
         return await client.post(f"/staff/alerts/{alert_id}/{action}", json=body, headers=staff.headers)
 
-    return post
+    return send_action
 
 
 @pytest.fixture
 def read_sms(deliver_sms, sms_gateway):
-    async def read(recipient=CONTACT_PHONE):
+    async def read_bodies(recipient=CONTACT_PHONE):
         await deliver_sms()
         return sms_gateway.get_bodies(recipient)
 
-    return read
+    return read_bodies

@@ -5,7 +5,7 @@ from nawe.alerts.batching import Batcher
 
 async def submit_together(process_batch, items):
     batcher = Batcher(process_batch)
-    runner = asyncio.create_task(batcher.run())
+    runner = asyncio.create_task(batcher.process_queue())
     results = await asyncio.gather(*map(batcher.submit_item, items), return_exceptions=True)
     runner.cancel()
     return results

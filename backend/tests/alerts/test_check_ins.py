@@ -7,7 +7,7 @@ from nawe.accounts.models import SessionState
 from nawe.check_ins.models import CheckInTimer
 from nawe.check_ins.service import expire_check_ins, purge_finished_check_ins
 from nawe_dev.alert_clients import build_location
-from tests.support.alerts import get_past_time, set_session_state, update_rows
+from tests.support.alerts import get_past_time, post_alert, set_session_state, update_rows
 from tests.support.waiting import wait_until
 
 TIMER = {
@@ -95,6 +95,31 @@ async def test_duress_pin_ends_the_timer_and_raises_a_duress_alert(client, user,
 
     assert (response.json()["state"], response.json()["alertId"]) == ("ended", timer_id)
     assert [alert["isDuress"] for alert in await get_queue()] == [True]
+
+
+async def test_phone_start_after_a_lost_duress_response_raises_no_second_alert(
+    client, user, timer_id, get_queue, read_sms
+):
+    await client.post(f"/check-ins/{timer_id}/end", json={"isDuress": True}, headers=user.headers)
+
+    await post_alert(client, user, alertId=timer_id, isDuress=True)
+
+    assert (len(await get_queue()), len(await read_sms())) == (1, 1)
+
+
+async def test_timer_ends_once_the_phone_has_raised_its_alert(client, user, timer_id):
+    await post_alert(client, user, alertId=timer_id, isDuress=True)
+
+    assert (await client.get("/check-ins/current", headers=user.headers)).json() is None
+
+
+async def test_alert_that_the_phone_raised_gets_the_note_of_the_timer(client, user, timer_id, get_detail):
+    await post_alert(client, user, alertId=timer_id, isDuress=True)
+
+    body = {"location": build_location()}
+    await client.put(f"/check-ins/{timer_id}/location", json=body, headers=user.headers)
+
+    assert (await get_detail(timer_id))["checkInNote"] == "Walking home"
 
 
 async def test_timer_survives_sign_out(runtime, user, timer_id, pass_deadline, console):

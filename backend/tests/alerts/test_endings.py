@@ -47,7 +47,7 @@ async def test_not_found_outcome_never_reads_as_safe(phone, alert_id, post_actio
     assert "safe" not in ending
 
 
-async def test_duress_pin_keeps_the_alert_open_and_sends_no_all_clear(phone, alert_id, console, read_sms):
+async def test_duress_pin_keeps_the_alert_open_and_sends_no_ending_sms(phone, alert_id, console, read_sms):
     await phone.wait_for_reply(await phone.send_event("alert.resolve", isDuress=True))
 
     summary = await console.wait_for_alert(alert_id, lambda alert: alert["isDuress"])

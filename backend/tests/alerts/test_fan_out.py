@@ -68,20 +68,20 @@ async def test_same_start_on_two_processes_sends_one_sms(second_server, open_soc
 
 async def test_listener_subscribes_again_after_losing_redis(monkeypatch, runtime):
     listen, received, notification = (
-        notifications._receive_notifications,
+        notifications._receive_until_failure,
         [],
         Notification(alert_ids={uuid4()}),
     )
 
     async def fail_once(*arguments):
-        monkeypatch.setattr(notifications, "_receive_notifications", listen)
+        monkeypatch.setattr(notifications, "_receive_until_failure", listen)
         raise ConnectionResetError
 
     async def publish_and_check():
         await publish_notification(runtime, notification)
         return received
 
-    monkeypatch.setattr(notifications, "_receive_notifications", fail_once)
+    monkeypatch.setattr(notifications, "_receive_until_failure", fail_once)
     listener = asyncio.create_task(receive_notifications(runtime, received.append))
     await wait_until(publish_and_check)
     listener.cancel()

@@ -27,10 +27,10 @@ async def closed_alert_id(phone, post_action):
 
 @pytest.fixture
 def list_handovers(client, user):
-    async def get():
+    async def request_handovers():
         return (await client.get("/alerts/handovers", headers=user.headers)).json()
 
-    return get
+    return request_handovers
 
 
 async def test_audio_is_in_order_with_silence_for_a_missing_chunk(client, user, closed_alert_id):

@@ -35,20 +35,20 @@ async def create_code(client, user):
     inbound = (await client.get("/alerts/configuration", headers=user.headers)).json()["inboundSms"]
     key_id, key = base64.b64decode(inbound["keyId"]), base64.b64decode(inbound["key"])
 
-    def create(alert_id, flags=0, key=key):
+    def sign_code(alert_id, flags=0, key=key):
         return build_code(key_id, key, alert_id, flags, (-2623120, 2792310, 12, int(time.time()) - 60))
 
-    return create
+    return sign_code
 
 
 @pytest.fixture
 def receive_sms(client, settings):
-    async def receive(*bodies, secret=None):
+    async def post_messages(*bodies, secret=None):
         messages = [{"type": "RECEIVED", "from": "27825550147", "body": body} for body in bodies]
         parameters = {"secret": secret or settings.sms_webhook_secret.get_secret_value()}
         return await client.post("/alerts/inbound-sms", params=parameters, json=messages)
 
-    return receive
+    return post_messages
 
 
 async def test_authentic_sms_raises_an_alert_and_notifies_contacts(

@@ -35,7 +35,7 @@ transitions = st.one_of(
     bind_arguments(lifecycle.cancel_by_phone, elapsed_ms=st.integers(0, 20_000)),
     bind_arguments(lifecycle.end_by_phone, state=st.just(AlertState.RESOLVED)),
     bind_arguments(lifecycle.acknowledge_alert, dispatcher_id=dispatcher_ids),
-    bind_arguments(lifecycle.take_over, dispatcher_id=dispatcher_ids),
+    bind_arguments(lifecycle.take_over_alert, dispatcher_id=dispatcher_ids),
     bind_arguments(
         lifecycle.record_response,
         response=st.sampled_from(ResponseStage),
@@ -127,5 +127,5 @@ def test_alarm_returns_2_minutes_after_acknowledgement_without_a_responder():
 
 def test_take_over_silences_the_disconnection_alarm():
     alarming = lifecycle.mark_dispatcher_disconnected(ACKNOWLEDGED, now=NOW)
-    taken_over = lifecycle.take_over(alarming, dispatcher_id=SECOND_DISPATCHER_ID, now=NOW)
+    taken_over = lifecycle.take_over_alert(alarming, dispatcher_id=SECOND_DISPATCHER_ID, now=NOW)
     assert (alarming.alarm, taken_over.alarm) == (AlarmReason.DISPATCHER_DISCONNECTED, None)

@@ -8,12 +8,12 @@ from tests.support.alerts import CONTACT_PHONE, post_alert
 async def send_practice(client, user):
     [contact] = (await client.get("/contacts", headers=user.headers)).json()
 
-    async def send(sender=user):
+    async def post_message(sender=user):
         return await client.post(
             "/alerts/practice-messages", json={"contactId": contact["id"]}, headers=sender.headers
         )
 
-    return send
+    return post_message
 
 
 async def test_practice_message_is_marked_and_creates_no_alert(send_practice, read_sms, get_queue):

@@ -14,7 +14,15 @@ GSM_CHARACTERS = set(string.ascii_letters + string.digits + " !\"#$%&'()*+,-./:;
 TWO_SEGMENTS_LENGTH = 2 * 153
 LINK = f"https://{'x' * 32}/t/{'T' * 22}"
 PHONE = "+27115550100"
-KEYS = {"alert", "alert_location_secret", "cancelled", "marked_safe", "practice", *AlertOutcome}
+KEYS = {
+    "alert",
+    "alert_location_secret",
+    "alert_without_link",
+    "cancelled",
+    "marked_safe",
+    "practice",
+    *AlertOutcome,
+}
 
 
 @pytest.mark.parametrize("language", Language)

@@ -32,6 +32,12 @@ async def test_contact_gets_her_name_and_the_tracking_link(runtime, alert_id, re
     assert body.endswith(f"https://nawe.test/t/{await read_tracking_token(runtime, alert_id)}")
 
 
+async def test_unsynced_name_and_language_replace_those_of_the_account(phone, read_sms):
+    await phone.start_alert(displayName="Naledi", language="af")
+
+    assert "Naledi het hulp nodig" in (await read_sms())[0]
+
+
 async def test_three_activate_and_end_cycles_each_reach_the_console(phone, console, read_sms):
     for _ in range(3):
         phone.alert_id = str(uuid4())

@@ -19,7 +19,9 @@ async def test_page_opened_late_gets_the_trail(phone, alert_id, open_tracking_pa
     assert len(page.frames[0]["trail"]) == 2
 
 
-async def test_silent_phone_leaves_the_alert_open_with_the_age_of_its_position(phone, open_tracking_page):
+async def test_disconnected_phone_leaves_the_alert_open_with_the_age_of_its_position(
+    phone, open_tracking_page
+):
     await phone.start_alert(location=build_location(at=get_past_time(seconds=45)))
     await phone.close()
 
@@ -78,7 +80,7 @@ async def test_secret_location_reaches_only_the_control_room(
     assert "Only the control room gets the location" in (await read_sms())[0]
 
 
-async def test_turning_secrecy_on_covers_an_open_alert(client, user, phone, open_tracking_page):
+async def test_enabling_secrecy_applies_to_an_open_alert(client, user, phone, open_tracking_page):
     await phone.start_alert(location=build_location())
     page = await open_tracking_page(phone.alert_id)
 

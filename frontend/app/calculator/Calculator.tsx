@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { HOLD_RETENTION_OFFSET } from '../../src/alerts/constants';
 import { PIN_LENGTH } from '../../src/components/PinPad';
 import {
   formatExpression,
@@ -16,8 +17,6 @@ import {
 import { calculatorColors, radii, spacing } from '../../src/theme';
 
 const DISPLAY_HOLD_MS = 5000;
-/** A shaking finger may drift this far from `=` without ending the hold. */
-const EQUALS_RETENTION_OFFSET = 120;
 
 const KEY_ROWS: CalculatorKey[][] = [
   ['AC', '⌫', '%', '÷'],
@@ -113,7 +112,7 @@ export function Calculator({
                 aria-label={key === '⌫' ? t('delete') : key}
                 android_disableSound
                 onPress={() => pressKey(key)}
-                pressRetentionOffset={key === '=' ? EQUALS_RETENTION_OFFSET : undefined}
+                pressRetentionOffset={key === '=' ? HOLD_RETENTION_OFFSET : undefined}
                 onPressIn={key === '=' ? onEqualsPressIn : undefined}
                 onPressOut={key === '=' ? onEqualsPressOut : undefined}
                 style={({ pressed }) => [

@@ -3,16 +3,19 @@ import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { selectVaultSwitchTimeMs } from '../../src/alerts/earlier-accounts';
 import { Banner } from '../../src/components/Banner';
 import { EmptyState } from '../../src/components/EmptyState';
 import { Screen } from '../../src/components/Screen';
 import { Text } from '../../src/components/Text';
 import { useContacts } from '../../src/contacts/use-contacts';
+import { useAppSelector } from '../../src/store/hooks';
 import { ContactList } from './ContactList';
 
 export function ContactsScreen(): ReactElement {
   const { t } = useTranslation('contacts');
   const { contacts, hasUnsyncedChanges } = useContacts();
+  const hasEarlierVault = useAppSelector(selectVaultSwitchTimeMs) !== null;
   return (
     <Screen testID="contacts-screen" title={t('title')}>
       {contacts.length === 0 ? (
@@ -21,6 +24,14 @@ export function ContactsScreen(): ReactElement {
         <Text color="textMuted">{t('introduction')}</Text>
       )}
       <ContactList />
+      {hasEarlierVault && (
+        <Banner
+          testID="contacts-earlier-vault"
+          tone="warning"
+          title={t('earlierVault.title')}
+          message={t('earlierVault.message')}
+        />
+      )}
       {hasUnsyncedChanges && (
         <Banner testID="contacts-unsynced" tone="neutral" icon={CloudUpload} message={t('unsynced')} />
       )}

@@ -15,6 +15,7 @@ import { Screen } from '../../src/components/Screen';
 import { SectionLabel } from '../../src/components/SectionLabel';
 import { Text } from '../../src/components/Text';
 import { useAdapters } from '../../src/runtime/hooks';
+import { logError } from '../../src/runtime/log-error';
 import { useAppDispatch } from '../../src/store/hooks';
 import { spacing } from '../../src/theme';
 import { useAppNavigation } from '../navigation/hooks';
@@ -35,6 +36,12 @@ export function BatteryGuidanceScreen(): ReactElement {
   const isExempt = useBatteryOptimization() === false;
   const [hasOpenFailed, setHasOpenFailed] = useState(false);
 
+  const openSettings = (): void => {
+    battery.openOptimizationSettings().catch((error: unknown) => {
+      logError('Opening the battery settings', error);
+      setHasOpenFailed(true);
+    });
+  };
   const dismissGuidance = (): void => {
     dispatch(alertActions.batteryGuidanceDismissed());
     navigation.goBack();
@@ -44,11 +51,7 @@ export function BatteryGuidanceScreen(): ReactElement {
   ) : (
     <>
       {hasOpenFailed && <Banner tone="danger" message={t('battery.openFailed')} />}
-      <Button
-        testID="battery-open-settings"
-        label={t('battery.open')}
-        onPress={() => void battery.openOptimizationSettings().catch(() => setHasOpenFailed(true))}
-      />
+      <Button testID="battery-open-settings" label={t('battery.open')} onPress={openSettings} />
       <Button
         testID="battery-dismiss"
         variant="text"

@@ -12,6 +12,7 @@ import { useTranslation } from 'react-i18next';
 import { isEndingConfirmed, type EndingKind } from '../../src/alerts/alert-phase';
 import { createFalseAlarmDraft } from '../../src/alerts/sms-drafts';
 import type { LocalAlert } from '../../src/alerts/state';
+import { useDisplayedContacts } from '../../src/alerts/use-displayed-contacts';
 import { Button } from '../../src/components/Button';
 import { EmergencyCall } from '../../src/components/EmergencyCall';
 import { Hero } from '../../src/components/Hero';
@@ -20,7 +21,7 @@ import { Screen } from '../../src/components/Screen';
 import { useRuntime } from '../../src/runtime/hooks';
 import { useAppSelector } from '../../src/store/hooks';
 import type { Tone } from '../../src/theme';
-import { isRecordingFinished, RecordingRow } from './AlertRows';
+import { isRecordingFinished, RecordingRow } from './RecordingRow';
 import { SmsButtons } from './SmsButtons';
 import { StatusRow } from './StatusRow';
 
@@ -39,7 +40,8 @@ interface EndedAlertViewProps {
 
 export function EndedAlertView({ alert, kind, onDone }: EndedAlertViewProps): ReactElement {
   const { t } = useTranslation('alerts');
-  const falseAlarmDraft = createFalseAlarmDraft(useRuntime());
+  const falseAlarmDraft = createFalseAlarmDraft(useRuntime(), alert);
+  const hasDisplayedContacts = useDisplayedContacts(alert).length > 0;
   const isLinkDown = useAppSelector((state) => state.alerts.isLinkDown);
   const { testID, icon, tone } = ENDING_STYLES[kind];
   const isClosedByDispatcher = kind === 'closed' || kind === 'notFound';
@@ -76,7 +78,7 @@ export function EndedAlertView({ alert, kind, onDone }: EndedAlertViewProps): Re
             subtitle={isConfirmed ? undefined : t('ending.unconfirmedDetail')}
           />
         )}
-        {isConfirmed && hasServerContacts && (
+        {isConfirmed && hasDisplayedContacts && (
           <StatusRow
             testID="ending-contacts"
             icon={Users}

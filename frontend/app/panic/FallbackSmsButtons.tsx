@@ -6,7 +6,12 @@ import type { LocalAlert } from '../../src/alerts/state';
 import { useRuntime } from '../../src/runtime/hooks';
 import { SmsButtons } from './SmsButtons';
 
-const TEST_IDS = { everyone: 'sms-everyone', controlRoom: 'sms-control-room', contacts: 'sms-contacts' };
+const TEST_IDS = {
+  everyone: 'sms-everyone',
+  controlRoom: 'sms-control-room',
+  contacts: 'sms-contacts',
+  newContacts: 'sms-new-contacts',
+};
 
 export function FallbackSmsButtons({ alert }: { alert: LocalAlert }): ReactElement {
   const { t } = useTranslation('alerts');

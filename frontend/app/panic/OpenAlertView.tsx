@@ -4,8 +4,14 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getAlertPhase, getCancelWindowRemainingMs, type AlertPhase } from '../../src/alerts/alert-phase';
+import { selectVaultSwitchTimeMs } from '../../src/alerts/earlier-accounts';
 import { getAlertAgeMs, type LocalAlert } from '../../src/alerts/state';
 import type { ClockReading } from '../../src/alerts/use-clock-reading';
+import {
+  getEarlierRecipients,
+  useDisplayedContacts,
+  type DisplayedContact,
+} from '../../src/alerts/use-displayed-contacts';
 import { Banner } from '../../src/components/Banner';
 import { Button } from '../../src/components/Button';
 import { ButtonRow } from '../../src/components/ButtonRow';
@@ -15,9 +21,14 @@ import { Pill } from '../../src/components/Pill';
 import { Screen } from '../../src/components/Screen';
 import { useScreenSize } from '../../src/components/use-screen-size';
 import { useFormatters } from '../../src/formatting/use-formatters';
-import { ContactsRow, ControlRoomRow, isRecordingFinished, LocationRow, RecordingRow } from './AlertRows';
+import { useAppSelector } from '../../src/store/hooks';
 import { AlertSummary } from './AlertSummary';
+import { ContactsRow } from './ContactsRow';
+import { ControlRoomRow } from './ControlRoomRow';
+import { EarlierContactsRow } from './EarlierContactsRow';
 import { FallbackSmsButtons } from './FallbackSmsButtons';
+import { LocationRow } from './LocationRow';
+import { isRecordingFinished, RecordingRow } from './RecordingRow';
 
 /** In these phases nobody is known to be coming, so the emergency call is the main action. */
 const UNATTENDED_PHASES: AlertPhase[] = ['offline', 'unanswered', 'noResponder'];
@@ -26,8 +37,8 @@ interface OpenAlertViewProps {
   alert: LocalAlert;
   now: ClockReading;
   isLinkDown: boolean;
-  /** Marks the screen as practice, and replaces the emergency call. */
-  practiceAction?: ReactNode;
+  /** Marks the screen as practice. `action` replaces the emergency call. */
+  practice?: { action: ReactNode; contacts: DisplayedContact[] };
   onCancel: () => void;
   onSafe: () => void;
 }
@@ -36,14 +47,17 @@ export function OpenAlertView({
   alert,
   now,
   isLinkDown,
-  practiceAction,
+  practice,
   onCancel,
   onSafe,
 }: OpenAlertViewProps): ReactElement {
   const { t } = useTranslation('alerts');
   const { formatDuration } = useFormatters();
-  const { isShort, hasLargeText } = useScreenSize();
-  const isPractice = practiceAction !== undefined;
+  const { isNarrow, isShort, hasLargeText } = useScreenSize();
+  const contacts = useDisplayedContacts(alert);
+  const canShowEarlierVault = useAppSelector(selectVaultSwitchTimeMs) !== null;
+  const earlierRecipients = canShowEarlierVault ? getEarlierRecipients(alert) : [];
+  const isPractice = practice !== undefined;
   const phase = getAlertPhase(alert, isLinkDown);
   const isUnattended = UNATTENDED_PHASES.includes(phase);
   const cancelSeconds = Math.ceil(getCancelWindowRemainingMs(alert, now.monotonicTimeMs) / 1_000);
@@ -53,7 +67,7 @@ export function OpenAlertView({
   const areActionsFirst = isShort && hasLargeText;
   const actions = (
     <>
-      {practiceAction ?? <EmergencyCall variant={isUnattended ? 'solid' : 'outline'} />}
+      {practice?.action ?? <EmergencyCall variant={isUnattended ? 'solid' : 'outline'} />}
       <ButtonRow>
         {cancelSeconds > 0 && (
           <Button
@@ -79,7 +93,7 @@ export function OpenAlertView({
       headerLeft={
         <Pill
           testID="alert-status"
-          maxFontSizeMultiplier={1.25}
+          maxFontSizeMultiplier={isNarrow ? 1 : 1.25}
           tone={isPractice ? 'warning' : 'danger'}
           icon={isPractice ? GraduationCap : Radio}
           label={`${statusText} · ${formatDuration(getAlertAgeMs(alert, now.wallTimeMs))}`}
@@ -96,7 +110,10 @@ export function OpenAlertView({
       <ListCard>
         <ControlRoomRow serverAlert={alert.serverAlert} />
         <LocationRow alert={alert} wallTimeMs={now.wallTimeMs} />
-        <ContactsRow serverAlert={alert.serverAlert} />
+        {(contacts.length > 0 || earlierRecipients.length === 0) && (
+          <ContactsRow contacts={practice?.contacts ?? contacts} />
+        )}
+        {earlierRecipients.length > 0 && <EarlierContactsRow recipients={earlierRecipients} />}
         {isRecordingFinished(alert.recordingStatus) && <RecordingRow status={alert.recordingStatus} />}
       </ListCard>
     </Screen>

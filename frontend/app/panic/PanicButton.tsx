@@ -2,7 +2,6 @@ import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useAlertContacts } from '../../src/alerts/use-alert-contacts';
 import { useOpenAlert } from '../../src/alerts/use-open-alert';
 import { usePanicHold } from '../../src/alerts/use-panic-hold';
 import { Text } from '../../src/components/Text';
@@ -10,7 +9,8 @@ import { usePermission } from '../../src/permissions/use-permission';
 import { useAdapters } from '../../src/runtime/hooks';
 import { spacing } from '../../src/theme';
 import { useAppNavigation } from '../navigation/hooks';
-import { HoldButton, RoundButton } from './HoldButton';
+import { HoldButton } from './HoldButton';
+import { RoundButton } from './RoundButton';
 
 function useMissingPermission(): 'location' | 'microphone' | 'both' | null {
   const [isLocationMissing, isMicrophoneMissing] = [
@@ -27,7 +27,6 @@ export function PanicButton(): ReactElement {
   const { haptics } = useAdapters().platform;
   const openAlertId = useOpenAlert()?.id;
   const hasOpenAlert = openAlertId !== undefined;
-  const contactCount = useAlertContacts().length;
   const missingPermission = useMissingPermission();
   const hold = usePanicHold({ onRaised: () => haptics.play('heavy') });
 
@@ -44,8 +43,6 @@ export function PanicButton(): ReactElement {
       SOS
     </Text>
   );
-  const holdCaption =
-    contactCount > 0 ? t('button.caption', { count: contactCount }) : t('button.captionNoContacts');
 
   return (
     <View style={styles.container}>
@@ -68,7 +65,7 @@ export function PanicButton(): ReactElement {
         />
       )}
       <Text variant="caption" color="textMuted" align="center" style={styles.caption}>
-        {hasOpenAlert ? t('button.openCaption') : holdCaption}
+        {t(hasOpenAlert ? 'button.openCaption' : 'button.caption')}
       </Text>
       {missingPermission && !hasOpenAlert && (
         <Text testID="panic-permission-warning" variant="captionStrong" color="warning" align="center">

@@ -3,8 +3,7 @@ import Siren from 'lucide-react-native/icons/siren';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { simulatePracticeAlert } from '../../src/alerts/practice-alert';
-import { useAlertContacts } from '../../src/alerts/use-alert-contacts';
+import { simulateContactStatus, simulatePracticeAlert } from '../../src/alerts/practice-alert';
 import { useClockReading } from '../../src/alerts/use-clock-reading';
 import { Button } from '../../src/components/Button';
 import { Hero } from '../../src/components/Hero';
@@ -14,18 +13,16 @@ import { OpenAlertView } from './OpenAlertView';
 import { PinStep } from './PinStep';
 import { PracticeMessagesLink } from './PracticeMessagesLink';
 
+/** Practice needs no PIN, so it shows neither the names nor the number of her contacts. */
+const PRACTICE_CONTACT_NUMBERS = [1, 2];
+
 export function PracticeAlertScreen(): ReactElement {
   const { t } = useTranslation('alerts');
   const navigation = useAppNavigation();
-  const contactCount = useAlertContacts().length;
-  // Practice needs no PIN, so it does not show the real names.
-  const contactNames = Array.from({ length: contactCount }, (_, index) =>
-    t('practice.contactName', { number: index + 1 }),
-  );
   const now = useClockReading();
   const [start] = useState(now);
   const [step, setStep] = useState<'alert' | 'pin' | 'done'>('alert');
-  const returnHome = (): void => navigation.popTo('Tabs');
+  const navigateHome = (): void => navigation.popTo('Tabs');
 
   if (step === 'pin') {
     return (
@@ -42,27 +39,34 @@ export function PracticeAlertScreen(): ReactElement {
       <Screen
         testID="practice-done-screen"
         hasBackButton={false}
-        footer={<Button testID="practice-done" label={t('actions.home')} onPress={returnHome} />}
+        footer={<Button testID="practice-done" label={t('actions.home')} onPress={navigateHome} />}
       >
         <Hero icon={GraduationCap} title={t('practice.done.title')} message={t('practice.done.message')} />
         <PracticeMessagesLink />
       </Screen>
     );
   }
+  const contacts = PRACTICE_CONTACT_NUMBERS.map((number) => ({
+    label: t('practice.contactName', { number }),
+    status: simulateContactStatus(start, now),
+  }));
   return (
     <OpenAlertView
-      alert={simulatePracticeAlert(start, now, contactNames)}
+      alert={simulatePracticeAlert(start, now)}
       now={now}
       isLinkDown={false}
-      practiceAction={
-        <Button
-          testID="practice-real-help"
-          variant="dangerOutline"
-          icon={Siren}
-          label={t('practice.realAlert')}
-          onPress={returnHome}
-        />
-      }
+      practice={{
+        contacts,
+        action: (
+          <Button
+            testID="practice-real-help"
+            variant="dangerOutline"
+            icon={Siren}
+            label={t('practice.realAlert')}
+            onPress={navigateHome}
+          />
+        ),
+      }}
       onCancel={() => setStep('done')}
       onSafe={() => setStep('pin')}
     />

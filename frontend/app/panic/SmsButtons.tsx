@@ -8,6 +8,7 @@ import { Banner } from '../../src/components/Banner';
 import { Button } from '../../src/components/Button';
 import { Text } from '../../src/components/Text';
 import { useAdapters } from '../../src/runtime/hooks';
+import { logError } from '../../src/runtime/log-error';
 import { spacing } from '../../src/theme';
 
 interface SmsOption {
@@ -25,7 +26,10 @@ export function SmsButtons({ options }: { options: SmsOption[] }): ReactElement 
 
   const openDraft = (draft: SmsDraft): void => {
     setHasFailed(false);
-    smsComposer.openDraft(draft).catch(() => setHasFailed(true));
+    smsComposer.openDraft(draft).catch((error: unknown) => {
+      logError('Opening the SMS composer', error);
+      setHasFailed(true);
+    });
   };
   return (
     <View style={styles.container}>

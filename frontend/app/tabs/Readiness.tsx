@@ -1,32 +1,40 @@
 import Check from 'lucide-react-native/icons/check';
+import Lock from 'lucide-react-native/icons/lock';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useAlertContacts } from '../../src/alerts/use-alert-contacts';
 import { Pill } from '../../src/components/Pill';
-import { useContacts } from '../../src/contacts/use-contacts';
 import { usePermission } from '../../src/permissions/use-permission';
 import { logError } from '../../src/runtime/log-error';
 import { sizes, spacing } from '../../src/theme';
+import { useVaultState } from '../../src/vault/hooks';
 import { useAppNavigation } from '../navigation/hooks';
+
+const PILL_STYLES = {
+  ready: { labelKey: 'ready', tone: 'primary', icon: Check },
+  missing: { labelKey: 'missing', tone: 'warning', icon: Plus },
+  locked: { labelKey: 'ready', tone: 'neutral', icon: Lock },
+} as const;
 
 interface ReadinessPillProps {
   item: 'location' | 'microphone' | 'contacts';
-  isReady: boolean;
+  state: keyof typeof PILL_STYLES;
   onPress?: () => void;
 }
 
-function ReadinessPill({ item, isReady, onPress }: ReadinessPillProps): ReactElement {
+function ReadinessPill({ item, state, onPress }: ReadinessPillProps): ReactElement {
   const { t } = useTranslation('home');
-  const state = isReady ? 'ready' : 'missing';
+  const { labelKey, tone, icon } = PILL_STYLES[state];
   return (
     <View style={styles.cell}>
       <Pill
         testID={`readiness-${item}-${state}`}
-        label={t(`readiness.${item}.${state}`)}
-        tone={isReady ? 'primary' : 'warning'}
-        icon={isReady ? Check : Plus}
+        label={t(`readiness.${item}.${labelKey}`)}
+        tone={tone}
+        icon={icon}
         isTall
         onPress={onPress}
       />
@@ -41,18 +49,30 @@ function PermissionPill({ name }: { name: 'location' | 'microphone' }): ReactEle
     request().catch((error: unknown) => logError(`Requesting permission ${name}`, error));
   };
   const isReady = status === 'granted';
-  return <ReadinessPill item={name} isReady={isReady} onPress={isReady ? undefined : requestPermission} />;
+  return (
+    <ReadinessPill
+      item={name}
+      state={isReady ? 'ready' : 'missing'}
+      onPress={isReady ? undefined : requestPermission}
+    />
+  );
 }
 
 /** What an alert would include right now. Each missing item is the button that fixes it. */
 export function Readiness(): ReactElement {
   const navigation = useAppNavigation();
-  const hasContacts = useContacts().contacts.some((contact) => contact.notifyOnPanic);
+  const hasContacts = useAlertContacts().length > 0;
+  // A tick while locked would contradict a decoy that has no contacts.
+  const presentState = useVaultState().status === 'locked' ? 'locked' : 'ready';
   return (
     <View style={styles.row}>
       <PermissionPill name="location" />
       <PermissionPill name="microphone" />
-      <ReadinessPill item="contacts" isReady={hasContacts} onPress={() => navigation.navigate('Contacts')} />
+      <ReadinessPill
+        item="contacts"
+        state={hasContacts ? presentState : 'missing'}
+        onPress={() => navigation.navigate('Contacts')}
+      />
     </View>
   );
 }

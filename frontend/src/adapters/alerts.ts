@@ -22,7 +22,7 @@ export type LocationListener = (fix: LocationFix) => Promise<void>;
 export interface LocationProvider {
   getLastKnownFix(): Promise<LocationFix | null>;
   getCurrentFix(): Promise<LocationFix>;
-  /** Starts updates that continue in the background. Android requires the app to be visible. */
+  /** Starts updates that continue in the background. On Android, only a change of mode works there. */
   startTracking(mode: TrackingMode, notification: ServiceNotification): Promise<void>;
   stopTracking(): Promise<void>;
   subscribe(listener: LocationListener): () => void;

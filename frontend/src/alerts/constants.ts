@@ -1,4 +1,6 @@
 export const HOLD_DURATION_MS = 5_000;
+/** A shaking finger may drift this many points from the control without ending the hold. */
+export const HOLD_RETENTION_OFFSET = 120;
 export const CANCEL_WINDOW_MS = 10_000;
 export const PING_INTERVAL_MS = 10_000;
 /** Time without a link to the server after which the SMS fallback starts. */

@@ -3,7 +3,7 @@ import type { Runtime } from '../runtime/runtime';
 import { alertActions } from './slice';
 
 /** Only the SMS provider's confirmation counts as a notification. */
-export function isNotified(status: ContactStatus): boolean {
+export function isNotified(status: ContactStatus | null): boolean {
   return status === 'sent' || status === 'delivered';
 }
 

@@ -1,4 +1,4 @@
-import type { PhoneAlert } from '../api/generated';
+import type { ContactStatus, PhoneAlert } from '../api/generated';
 import { RECORDING_CHUNK_COUNT } from './constants';
 import { createLocalAlert, type LocalAlert } from './state';
 import type { ClockReading } from './use-clock-reading';
@@ -9,10 +9,9 @@ const ACKNOWLEDGED_AFTER_MS = 6_000;
 const RESPONDER_SENT_AFTER_MS = 14_000;
 const SIMULATED_ACCURACY_M = 15;
 
-function simulateServerAlert(startedAtMs: number, elapsedMs: number, contactNames: string[]): PhoneAlert {
+function simulateServerAlert(startedAtMs: number, elapsedMs: number): PhoneAlert {
   const formatOffset = (offsetMs: number): string => new Date(startedAtMs + offsetMs).toISOString();
   const isAcknowledged = elapsedMs >= ACKNOWLEDGED_AFTER_MS;
-  const status = elapsedMs >= CONTACTS_NOTIFIED_AFTER_MS ? 'sent' : 'queued';
   return {
     id: 'practice',
     version: 0,
@@ -27,20 +26,20 @@ function simulateServerAlert(startedAtMs: number, elapsedMs: number, contactName
     isUnanswered: false,
     isDuress: false,
     outcome: null,
-    contacts: contactNames.map((name) => ({ id: name, name, status })),
+    contacts: [],
     serverTime: formatOffset(elapsedMs),
   };
+}
+
+export function simulateContactStatus(start: ClockReading, now: ClockReading): ContactStatus {
+  return now.monotonicTimeMs - start.monotonicTimeMs >= CONTACTS_NOTIFIED_AFTER_MS ? 'sent' : 'queued';
 }
 
 /**
  * Returns what the practice screen shows at `now`. The result never enters the store, so the engine
  * cannot send it and it cannot block a real alert.
  */
-export function simulatePracticeAlert(
-  start: ClockReading,
-  now: ClockReading,
-  contactNames: string[],
-): LocalAlert {
+export function simulatePracticeAlert(start: ClockReading, now: ClockReading): LocalAlert {
   const elapsedMs = Math.max(0, now.monotonicTimeMs - start.monotonicTimeMs);
   const recordedChunkCount = Math.min(Math.floor(elapsedMs / 1_000), RECORDING_CHUNK_COUNT);
   const isConfirmed = elapsedMs >= CONFIRMED_AFTER_MS;
@@ -55,7 +54,7 @@ export function simulatePracticeAlert(
       activatedAtMonotonicMs: start.monotonicTimeMs,
       isDuress: false,
     }),
-    serverAlert: isConfirmed ? simulateServerAlert(start.wallTimeMs, elapsedMs, contactNames) : null,
+    serverAlert: isConfirmed ? simulateServerAlert(start.wallTimeMs, elapsedMs) : null,
     sharedFix: isConfirmed ? fix : null,
     recordingStatus: recordedChunkCount < RECORDING_CHUNK_COUNT ? 'recording' : 'none',
     recordedChunkCount,

@@ -1,6 +1,8 @@
+import { getAccountLanguage } from '../account/slice';
 import { createUuid } from '../crypto/bytes';
 import { defineService } from '../runtime/runtime';
 import { getVault } from '../vault/get-vault';
+import { selectEarlierAccounts } from './earlier-accounts';
 import { AlertEngine } from './engine/alert-engine';
 import { createFallbackDrafts } from './sms-drafts';
 
@@ -20,11 +22,18 @@ export const getAlertEngine = defineService((runtime) => {
     createAlertId: () => createUuid(adapters.vault.crypto),
     getSessionToken: () => session.getToken(),
     getContacts: () => store.getState().contacts.items,
+    getUnsyncedProfile() {
+      const { account } = store.getState();
+      return account.hasUnsyncedProfile
+        ? { displayName: account.displayName, language: getAccountLanguage(account) }
+        : null;
+    },
+    getEarlierAccounts: () => selectEarlierAccounts(store.getState()),
     getServiceNotification: () => ({
       title: i18n.t('alerts:service.title'),
       body: i18n.t('alerts:service.body'),
     }),
-    isDisguised: () => store.getState().quickExit.isCalculatorShown,
+    isCalculatorShown: () => store.getState().quickExit.isCalculatorShown,
     isCheckInRunning: () => store.getState().checkIn.timer !== null,
     async openFallbackSms(alert) {
       const [draft] = createFallbackDrafts(runtime, alert);

@@ -18,6 +18,7 @@ import {
   isOpen,
   isVisiblyOpen,
   needsServer,
+  type AccountSnapshot,
   type AlertOrigin,
   type AlertsState,
   type LocalAlert,
@@ -33,6 +34,14 @@ interface ProcessStart {
   wallTimeMs: number;
 }
 
+interface VaultSwitch {
+  previousVaultId: string;
+  /** Null if the store held no account, as after a sign-out. */
+  previousSnapshot: AccountSnapshot | null;
+  vaultId: string;
+  isNewOnPhone: boolean;
+}
+
 const initialState: AlertsState = {
   items: [],
   isLinkDown: false,
@@ -41,6 +50,7 @@ const initialState: AlertsState = {
   configuration: null,
   contactStatuses: [],
   isBatteryGuidanceDismissed: false,
+  vaultHistory: [],
 };
 
 function removeSettledAlerts(state: AlertsState): void {
@@ -57,6 +67,13 @@ function updateAlert(state: AlertsState, id: string, update: (alert: LocalAlert)
   if (!alert) return;
   update(alert);
   removeSettledAlerts(state);
+}
+
+/** Clears the snapshots of `vaultId` and of every newer vault. */
+function clearSnapshotsFrom({ vaultHistory }: AlertsState, vaultId: string): void {
+  const index = vaultHistory.findIndex((entry) => entry.vaultId === vaultId);
+  if (index === -1) return;
+  for (const entry of vaultHistory.slice(index)) entry.snapshot = null;
 }
 
 function dequeueData(alert: LocalAlert, event: OutboundEvent): void {
@@ -86,11 +103,31 @@ export const alertsSlice = createSlice({
       }
       dismissEndings(state);
     },
-    /** Keeps only the alerts that are open or that the server has yet to hear of. */
+    /** Keeps only `vaultHistory` and the alerts that are open or have unsent events. */
     accountCleared(state) {
       dismissEndings(state);
-      const { items, isLinkDown, isLocationSecret } = state;
-      Object.assign(state, initialState, items.length > 0 && { items, isLinkDown, isLocationSecret });
+      const { items, isLinkDown, isLocationSecret, vaultHistory } = state;
+      Object.assign(
+        state,
+        initialState,
+        { vaultHistory },
+        items.length > 0 && { items, isLinkDown, isLocationSecret },
+      );
+    },
+    vaultSwitched(state, { payload }: PayloadAction<VaultSwitch>) {
+      const { previousVaultId, previousSnapshot, vaultId, isNewOnPhone } = payload;
+      const { vaultHistory } = state;
+      const previousEntry = vaultHistory.find((entry) => entry.vaultId === previousVaultId);
+      if (previousEntry) previousEntry.snapshot ??= previousSnapshot;
+      else vaultHistory.push({ vaultId: previousVaultId, snapshot: previousSnapshot });
+      // An unlisted vault that is already on the phone is older than every listed one.
+      if (!vaultHistory.some((entry) => entry.vaultId === vaultId))
+        vaultHistory.splice(isNewOnPhone ? vaultHistory.length : 0, 0, { vaultId, snapshot: null });
+      clearSnapshotsFrom(state, vaultId);
+    },
+    vaultRemoved(state, { payload: vaultId }: PayloadAction<string>) {
+      clearSnapshotsFrom(state, vaultId);
+      state.vaultHistory = state.vaultHistory.filter((entry) => entry.vaultId !== vaultId);
     },
     alertRaised(state, { payload: origin }: PayloadAction<AlertOrigin>) {
       if (state.items.some(({ id }) => id === origin.id)) return;

@@ -1,5 +1,12 @@
 import type { LocationFix } from '../adapters/alerts';
-import type { AlertConfiguration, AlertRecipient, LatestContactStatus, PhoneAlert } from '../api/generated';
+import type {
+  AlertConfiguration,
+  AlertRecipient,
+  EarlierAccount,
+  LatestContactStatus,
+  PhoneAlert,
+} from '../api/generated';
+import type { TrustedContact } from '../contacts/slice';
 
 type AlertEnding = { state: 'cancelled'; elapsedMs: number } | { state: 'resolved' };
 
@@ -12,6 +19,10 @@ export interface LocalAlert {
   sessionToken: string;
   /** The contacts at activation. They are sent only if the phone has left that session. */
   contacts: AlertRecipient[];
+  /** The earlier accounts at activation, oldest first. Absent if there were none. */
+  earlierAccounts?: EarlierAccount[];
+  /** Raised while the calculator was shown. */
+  isCovert?: boolean;
   startedAtMs: number;
   /** Added to the wall clock, so that this alert's times increase if the clock is set back. */
   clockOffsetMs: number;
@@ -39,6 +50,18 @@ export interface LocalAlert {
   pendingChunkNumbers: number[];
 }
 
+/** The state of an account at the moment when the phone moved to a newer vault. */
+export interface AccountSnapshot {
+  displayName: string;
+  phone: string | null;
+  contacts: TrustedContact[];
+  hasUnsyncedContacts: boolean;
+  isLocationSecret: boolean;
+  leftAtMs: number;
+  /** True after a sign-out or deletion in the decoy: no screen may show that this account exists. */
+  isConcealed: boolean;
+}
+
 export interface AlertsState {
   /** Newest first. An alert stays until it is dismissed and the server has all of its events. */
   items: LocalAlert[];
@@ -50,6 +73,8 @@ export interface AlertsState {
   configuration: AlertConfiguration | null;
   contactStatuses: LatestContactStatus[];
   isBatteryGuidanceDismissed: boolean;
+  /** In order of arrival on this phone. Only vaults older than the current one have a snapshot. */
+  vaultHistory: { vaultId: string; snapshot: AccountSnapshot | null }[];
 }
 
 export function hasServerEnded({ serverAlert }: LocalAlert): boolean {
@@ -75,6 +100,10 @@ export function needsServer(alert: LocalAlert): boolean {
   return !alert.isRefused && (!hasServerEnded(alert) || hasPendingData);
 }
 
+export function hasEarlierLocationSecrecy({ earlierAccounts = [] }: LocalAlert): boolean {
+  return earlierAccounts.some(({ isLocationSecret }) => isLocationSecret);
+}
+
 export function getAlertTimeMs(alert: LocalAlert, wallTimeMs: number): number {
   return wallTimeMs + alert.clockOffsetMs;
 }
@@ -85,7 +114,14 @@ export function getAlertAgeMs(alert: LocalAlert, wallTimeMs: number): number {
 
 export type AlertOrigin = Pick<
   LocalAlert,
-  'id' | 'sessionToken' | 'contacts' | 'startedAtMs' | 'activatedAtMonotonicMs' | 'isDuress'
+  | 'id'
+  | 'sessionToken'
+  | 'contacts'
+  | 'earlierAccounts'
+  | 'isCovert'
+  | 'startedAtMs'
+  | 'activatedAtMonotonicMs'
+  | 'isDuress'
 >;
 
 export function createLocalAlert(origin: AlertOrigin): LocalAlert {

@@ -1,5 +1,6 @@
 import type { LocationFix } from '../adapters/alerts';
 import { getCurrentLocation } from '../alerts/current-location';
+import { selectEarlierAccounts } from '../alerts/earlier-accounts';
 import { toApiFix } from '../alerts/engine/protocol';
 import { isValidFix } from '../alerts/ping-queue';
 import { getAlertEngine } from '../alerts/service';
@@ -64,7 +65,8 @@ class CheckInService {
       if (isDuress) engine.raiseSilentAlert(data.alertId ?? undefined);
       this.applyCheckIn(data);
     } catch (error) {
-      if (isDuress) engine.raiseSilentAlert();
+      // The server may have raised the alert before the response was lost. It has the timer's id.
+      if (isDuress) engine.raiseSilentAlert(timer.id);
       throw error;
     }
   }
@@ -100,7 +102,12 @@ class CheckInService {
 
   private async saveTimer(id: string, durationMs: number, note?: string): Promise<void> {
     const durationSeconds = Math.min(Math.round(durationMs / 1_000), MAX_DURATION_SECONDS);
-    const { data } = await saveCheckIn({ path: { check_in_id: id }, body: { durationSeconds, note } });
+    const body = {
+      durationSeconds,
+      note,
+      earlierAccounts: selectEarlierAccounts(this.runtime.store.getState()),
+    };
+    const { data } = await saveCheckIn({ path: { check_in_id: id }, body });
     this.applyCheckIn(data);
   }
 
@@ -108,10 +115,11 @@ class CheckInService {
     const timer = this.getTimer();
     if (!timer || !isValidFix(fix)) return;
     const locationAgeMs = Math.max(0, this.getWallTimeMs() - fix.timestampMs);
-    await updateCheckInLocation({
+    const { data } = await updateCheckInLocation({
       path: { check_in_id: timer.id },
       body: { location: toApiFix(fix), locationAgeMs },
     });
+    if (data.state !== 'running' && this.getTimer()?.id === data.id) this.applyCheckIn(data);
   }
 
   private applyCheckIn(checkIn: CheckIn | null): void {

@@ -12,6 +12,7 @@ export const startCheckIn: StartFeature = (runtime) => {
   const { store, adapters } = runtime;
   const service = getCheckInService(runtime);
   const logFailure = (error: unknown): void => logError('Updating the check-in timer', error);
+  const refreshTimer = createRefresh(runtime, 'Refreshing the check-in timer', () => service.refreshTimer());
   let deadlineTimer: ReturnType<typeof setInterval> | undefined;
 
   const watchDeadline = (): void => {
@@ -26,11 +27,15 @@ export const startCheckIn: StartFeature = (runtime) => {
 
   const stopFunctions = [
     () => clearInterval(deadlineTimer),
-    startServerRefresh(
-      runtime,
-      createRefresh(runtime, 'Refreshing the check-in timer', () => service.refreshTimer()),
-    ),
+    startServerRefresh(runtime, refreshTimer),
     adapters.alerts.location.subscribe((fix) => service.receiveTrackedFix(fix).catch(logFailure)),
+    // The server ends a timer whose duress alert has arrived from the phone.
+    watchStore(
+      store,
+      ({ alerts, checkIn }) =>
+        alerts.items.some(({ id, serverAlert }) => id === checkIn.timer?.id && serverAlert !== null),
+      (hasTimerAlert) => hasTimerAlert && refreshTimer(),
+    ),
     // The timer keeps running on the server, and a sign-in to the same account shows it again.
     watchSignOut(store, () => store.dispatch(timerCleared())),
     watchStore(

@@ -38,10 +38,16 @@ export const contactsSlice = createSlice({
       state.revision += 1;
       state.syncedRevision = state.revision;
     },
+    /** Like `contactsRestored`, for a list that the server does not have yet. */
+    contactsReplaced(state, { payload: contacts }: PayloadAction<TrustedContact[]>) {
+      state.items = contacts;
+      state.revision += 1;
+    },
     contactsSynced(state, { payload: revision }: PayloadAction<number>) {
       state.syncedRevision = revision;
     },
   },
 });
 
-export const { contactSaved, contactRemoved, contactsRestored, contactsSynced } = contactsSlice.actions;
+export const { contactSaved, contactRemoved, contactsRestored, contactsReplaced, contactsSynced } =
+  contactsSlice.actions;

@@ -114,6 +114,11 @@ export class Vault {
     this.vaultLock.lock();
   }
 
+  /** Returns the ids of the real vaults, the primary one first. */
+  getVaultIds(): string[] {
+    return this.keyring.getEntries().flatMap(({ id, realVaultId }) => (realVaultId === null ? [id] : []));
+  }
+
   /** For services that must leave real data alone. No screen may show it. */
   isDecoyOpen(): boolean {
     return this.vaultLock.session.get()?.isDecoy ?? false;

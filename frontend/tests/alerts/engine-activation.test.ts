@@ -1,4 +1,5 @@
 import { resetAccount } from '../../src/account/reset-account';
+import { displayNameChanged } from '../../src/account/slice';
 import { alertsSlice } from '../../src/alerts/slice';
 import { contactRemoved, contactsRestored } from '../../src/contacts/slice';
 import { selectCanSwitchAccount } from '../../src/vault/account/alert-selectors';
@@ -80,6 +81,17 @@ describe('activation', () => {
     setOnline(adapters, true);
     await jest.advanceTimersByTimeAsync(0);
     expect(server.getReceivedEvents('alert.start')[0]?.contacts?.map(({ id }) => id)).toEqual([LERATO.id]);
+  });
+
+  it('carries a name that has not been synced', async () => {
+    const { holdAndRaise, runtime, api, server } = await startEngine();
+    api.on('PATCH /account', () => 'network-error');
+    runtime.store.dispatch(displayNameChanged('Naledi'));
+    await holdAndRaise();
+    expect(server.getReceivedEvents('alert.start')[0]).toMatchObject({
+      displayName: 'Naledi',
+      language: 'en',
+    });
   });
 
   it('raises one alert for holds repeated within a minute, and another after it', async () => {

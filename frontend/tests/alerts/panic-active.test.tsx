@@ -69,7 +69,7 @@ describe('an open alert', () => {
     expect(screen.getByTestId('alert-contacts')).toHaveTextContent(/0 of 2/);
     await act(async () => server.setContactStatus(LERATO.id, 'sent'));
     await act(async () => server.setContactStatus(SIPHO.id, 'failed'));
-    expect(screen.getByTestId('alert-contacts')).toHaveTextContent(/1 of 2Lerato · could not reach Sipho/);
+    expect(screen.getByTestId('alert-contacts')).toHaveTextContent(/1 of 2L. · could not reach S./);
   });
 
   it('stops saying that the location is shared when the last fix is old', async () => {

@@ -42,7 +42,7 @@ export function setOnline({ platform, alerts }: FakeAdapters, isOnline: boolean)
   platform.network.setOnline(isOnline);
 }
 
-function describeContext(context: Awaited<ReturnType<typeof createTestRuntime>>) {
+function createEngineContext(context: Awaited<ReturnType<typeof createTestRuntime>>) {
   const { runtime, adapters } = context;
   const { panicRecordings } = getVault(runtime);
   const engine = getAlertEngine(runtime);
@@ -67,9 +67,9 @@ function describeContext(context: Awaited<ReturnType<typeof createTestRuntime>>)
 }
 
 export async function startEngine() {
-  return describeContext(await createTestRuntime({ prepare: addContacts }));
+  return createEngineContext(await createTestRuntime({ prepare: addContacts }));
 }
 
 export async function restartEngine(runtime: Runtime) {
-  return describeContext(await restartRuntime(runtime));
+  return createEngineContext(await restartRuntime(runtime));
 }

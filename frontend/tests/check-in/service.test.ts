@@ -141,6 +141,27 @@ it('queues a silent alert when the duress PIN is entered offline', async () => {
   expect(getAlert()).toMatchObject({ isDuress: true, serverAlert: null });
 });
 
+it("uses the id of the server's alert however often a duress ending fails", async () => {
+  const { api, service, getTimer, getState } = await startRunningTimer();
+  const timer = getTimer();
+  api.on('POST /check-ins/:id/end', () => ({ status: 400, body: { code: 'invalid_request' } }));
+  await expect(service.endTimer(timer, { isDuress: true })).rejects.toThrow('400');
+  await expect(service.endTimer(timer, { isDuress: true })).rejects.toThrow('400');
+  expect(getState().items.map(({ id }) => id)).toEqual([timer.id]);
+});
+
+it('clears the timer once the server has the duress alert that was queued offline', async () => {
+  const { adapters, api, server, service, getTimer } = await startRunningTimer();
+  setOnline(adapters, false);
+  await expect(service.endTimer(getTimer(), { isDuress: true })).rejects.toThrow('Network Error');
+  adapters.platform.network.setOnline(true);
+  await jest.advanceTimersByTimeAsync(0);
+  api.on('GET /check-ins/current', () => ({ body: null }));
+  server.setReachability('reachable');
+  await jest.advanceTimersByTimeAsync(10_000);
+  expect(getTimer()).toBeNull();
+});
+
 it('raises a silent alert when it is extended with the duress PIN', async () => {
   const { service, server, getTimer } = await startRunningTimer();
   await service.extendTimer(getTimer(), 15 * MINUTE_MS, { isDuress: true });

@@ -79,6 +79,7 @@ class ConsoleContact(Schema):
     phone: str
     status: ContactStatus
     is_retrying: bool
+    is_unconfirmed: bool = Field(description="Added without the PIN of the phone's first vault.")
 
 
 class TimelineEntry(Schema):

@@ -18,6 +18,7 @@ from nawe.alerts.schemas.common import (
     HeartbeatReplyFrame,
     LocationFix,
 )
+from nawe.languages import Language
 from nawe.schemas import Schema
 from nawe.signing import SignedDocument
 
@@ -36,6 +37,7 @@ def _drop_invalid(value: object, handler: ValidatorFunctionWrapHandler) -> objec
 DropInvalid = WrapValidator(_drop_invalid)
 BatteryLevel = Annotated[Annotated[float, Field(ge=0, le=1)] | None, DropInvalid]
 AgeMs = Annotated[Annotated[float, Field(ge=0, le=MAX_AGE_MS)] | None, DropInvalid]
+DisplayName = Annotated[Annotated[str, Field(max_length=100)] | None, DropInvalid]
 OptionalFix = Annotated[LocationFix | None, DropInvalid]
 
 
@@ -54,15 +56,33 @@ def _drop_invalid_recipients(value: object, handler: ValidatorFunctionWrapHandle
     return handler([entry for entry in entries if _drop_invalid([entry], handler) is not None])
 
 
+Recipients = Annotated[list[AlertRecipient] | None, WrapValidator(_drop_invalid_recipients)]
+
+
+class EarlierAccount(Schema):
+    """An account that the phone left for a newer one, possibly without its PIN."""
+
+    display_name: DisplayName = None
+    contacts: Recipients = None
+    is_location_secret: bool = False
+
+
+EarlierAccounts = Annotated[list[EarlierAccount] | None, DropInvalid, Field(description="Oldest first.")]
+
+
 class StartAlertRequest(Schema):
     alert_id: UUID
     started_at: Annotated[ClockTime | None, DropInvalid] = None
     age_ms: AgeMs = None
     location: OptionalFix = None
     battery_level: BatteryLevel = None
-    contacts: Annotated[list[AlertRecipient] | None, WrapValidator(_drop_invalid_recipients)] = None
+    display_name: DisplayName = None
+    language: Annotated[Language | None, DropInvalid] = None
+    contacts: Recipients = None
+    earlier_accounts: EarlierAccounts = None
     final_state: Annotated[Literal["cancelled", "resolved"] | None, DropInvalid] = None
     is_duress: Annotated[bool | None, DropInvalid] = None
+    is_covert: Annotated[bool | None, DropInvalid] = None
     is_location_secret: Annotated[bool | None, DropInvalid] = None
 
 

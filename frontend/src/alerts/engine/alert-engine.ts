@@ -22,8 +22,8 @@ const UPDATE_INTERVAL_MS = 500;
 const REPEATED_HOLD_WINDOW_MS = 60_000;
 
 /**
- * Keeps the socket, location service, microphone and SMS fallback in step with the alerts in the
- * store. `update` runs on a timer and on every event, because timers stop in the background.
+ * Keeps the socket, location service, microphone and SMS fallback synchronized with the alerts in the
+ * store. `requestUpdate` runs on a timer and on every event, because timers stop in the background.
  */
 export class AlertEngine {
   private readonly uplink: Uplink;
@@ -49,7 +49,7 @@ export class AlertEngine {
     this.uplink = new Uplink(dependencies, {
       getBatteryLevel: () => this.batteryLevel,
       getChunkSamples: (alertId, sequenceNumber) => this.audioQueue.getSamples(alertId, sequenceNumber),
-      onChange: () => this.update(),
+      onChange: () => this.requestUpdate(),
     });
   }
 
@@ -59,7 +59,7 @@ export class AlertEngine {
     const storedChunkNumbers = this.audioQueue.restoreChunks();
     store.dispatch(alertActions.processStarted({ storedChunkNumbers, wallTimeMs: clock.getWallTimeMs() }));
     const unsubscribeFunctions = [
-      store.subscribe(() => this.update()),
+      store.subscribe(() => this.requestUpdate()),
       adapters.location.subscribe((fix) => this.receiveTrackedFix(fix)),
       network.subscribe(() => this.retryNow()),
       appState.subscribe((status) => {
@@ -69,7 +69,7 @@ export class AlertEngine {
       }),
     ];
     this.isRunning = true;
-    this.update();
+    this.requestUpdate();
 
     return () => {
       this.isRunning = false;
@@ -89,7 +89,7 @@ export class AlertEngine {
 
   cancelPreparation(): void {
     this.isPreparing = false;
-    this.update();
+    this.requestUpdate();
   }
 
   /** Sends the start synchronously if the socket is open. Nothing is awaited before it. */
@@ -106,7 +106,7 @@ export class AlertEngine {
     this.openAlert({ ...this.createOrigin(), activatedAtMonotonicMs }, { shouldRecord: true });
   }
 
-  /** Raises a hidden duress alert, unless one is open. `alertId` joins one that the server raised. */
+  /** Raises a hidden duress alert, unless one is open. With `alertId`, it merges with that server alert. */
   raiseSilentAlert(alertId?: string): void {
     const sessionToken = this.dependencies.getSessionToken();
     if (!alertId && this.getState().items.some((alert) => isHiddenInSession(alert, sessionToken))) return;
@@ -145,14 +145,23 @@ export class AlertEngine {
     const startedAtMs = this.dependencies.clock.getWallTimeMs();
     const sessionToken = this.dependencies.getSessionToken() ?? '';
     const contacts = this.dependencies.getContacts();
-    return { id, sessionToken, contacts, startedAtMs, activatedAtMonotonicMs: null, isDuress: false };
+    return {
+      id,
+      sessionToken,
+      contacts,
+      earlierAccounts: this.dependencies.getEarlierAccounts(),
+      isCovert: this.dependencies.isCalculatorShown(),
+      startedAtMs,
+      activatedAtMonotonicMs: null,
+      isDuress: false,
+    };
   }
 
   private openAlert(origin: AlertOrigin, { shouldRecord }: { shouldRecord: boolean }): void {
     // Without an account there is no control room or contact to alert, and no PIN to end it.
     if (origin.sessionToken === '') return this.cancelPreparation();
     if (this.getState().items.some(({ id }) => id === origin.id)) return;
-    this.runBatch(() => {
+    this.batchUpdates(() => {
       if (!this.isPreparing) this.requestDeviceState();
       this.isPreparing = false;
       this.uplink.retryNow();
@@ -165,7 +174,7 @@ export class AlertEngine {
 
   private retryNow(): void {
     this.uplink.retryNow();
-    this.update();
+    this.requestUpdate();
   }
 
   /** Never rejects: a full disk must not end the location task before its ping is sent. */
@@ -189,30 +198,30 @@ export class AlertEngine {
   private async receiveTrackedFix(fix: LocationFix): Promise<void> {
     this.locationTracker.receiveFix(fix);
     this.refreshBatteryLevel();
-    this.update();
+    this.requestUpdate();
     await Promise.all([this.persistState(), this.uplink.waitForHttpRequests()]);
   }
 
   private startRecording(origin: AlertOrigin): void {
-    this.recordings.forEach((recording) => recording.finish());
+    this.recordings.forEach((recording) => recording.finishRecording());
     const recording = new Recording(this.dependencies, origin, {
       onChunk: ({ sequenceNumber, samples }) => {
         const chunkId = { alertId: origin.id, sequenceNumber };
         this.audioQueue.addChunk({ ...chunkId, samples });
         this.dependencies.store.dispatch(alertActions.chunkRecorded(chunkId));
       },
-      onBuffer: () => this.update(),
+      onBuffer: () => this.requestUpdate(),
     });
     this.recordings.set(origin.id, recording);
-    this.microphoneStart = recording.start();
+    this.microphoneStart = recording.startCapture();
   }
 
-  private update(): void {
-    this.runBatch(() => undefined);
+  private requestUpdate(): void {
+    this.batchUpdates(() => undefined);
   }
 
   /** Runs `change`, then updates until nothing changes. Nested calls join the outer one. */
-  private runBatch(change: () => void): void {
+  private batchUpdates(change: () => void): void {
     this.hasPendingUpdate = true;
     if (this.isUpdating) return change();
     this.isUpdating = true;
@@ -228,7 +237,7 @@ export class AlertEngine {
   }
 
   private applyState(): void {
-    this.uplink.update({ isPreparing: this.isPreparing });
+    this.uplink.deliverEvents({ isPreparing: this.isPreparing });
     const { items } = this.getState();
     const idleTrackingMode = this.dependencies.isCheckInRunning() ? 'low-power' : 'off';
     this.locationTracker.setMode(items.some(isOpen) ? 'precise' : idleTrackingMode);
@@ -236,12 +245,12 @@ export class AlertEngine {
     this.updateRecordings();
     this.audioQueue.removeSettledChunks(this.getState().items);
     this.updateLinkStatus();
-    this.smsFallback.update();
+    this.smsFallback.openComposerIfDue();
   }
 
   private setUpdateTimer(isEnabled: boolean): void {
     if (isEnabled) {
-      this.updateTimer ??= setInterval(() => this.update(), UPDATE_INTERVAL_MS);
+      this.updateTimer ??= setInterval(() => this.requestUpdate(), UPDATE_INTERVAL_MS);
     } else if (this.updateTimer !== null) {
       clearInterval(this.updateTimer);
       this.updateTimer = null;
@@ -251,7 +260,7 @@ export class AlertEngine {
   private updateRecordings(): void {
     for (const [alertId, recording] of this.recordings) {
       const alert = this.getState().items.find(({ id }) => id === alertId);
-      if (!alert || !isOpen(alert) || recording.isStalled()) recording.finish();
+      if (!alert || !isOpen(alert) || recording.isStalled()) recording.finishRecording();
       if (!alert) this.recordings.delete(alertId);
     }
   }

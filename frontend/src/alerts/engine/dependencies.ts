@@ -2,8 +2,9 @@ import type { UnknownAction } from '@reduxjs/toolkit';
 
 import type { AlertsAdapters, Battery, ServiceNotification } from '../../adapters/alerts';
 import type { AppStateMonitor, Clock, NetworkMonitor, Unsubscribe } from '../../adapters/platform';
-import type { AlertRecipient } from '../../api/generated';
+import type { AlertRecipient, EarlierAccount } from '../../api/generated';
 import type { AlertsState, LocalAlert } from '../state';
+import type { UnsyncedProfile } from './protocol';
 
 export interface AlertStore {
   getState(): { alerts: AlertsState };
@@ -44,9 +45,11 @@ export interface AlertEngineDependencies {
   createAlertId(): string;
   getSessionToken(): string | null;
   getContacts(): AlertRecipient[];
+  /** Null while the server has her current name and language. */
+  getUnsyncedProfile(): UnsyncedProfile | null;
+  getEarlierAccounts(): EarlierAccount[] | undefined;
   getServiceNotification(): ServiceNotification;
-  /** True while the quick-exit calculator shows. */
-  isDisguised(): boolean;
+  isCalculatorShown(): boolean;
   isCheckInRunning(): boolean;
   openFallbackSms(alert: LocalAlert): Promise<void>;
 }

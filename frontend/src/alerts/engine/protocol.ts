@@ -20,12 +20,15 @@ const AUDIO_SAMPLES_OFFSET = 19;
 /** About one metre. More digits only cost data. */
 export const COORDINATE_DECIMAL_COUNT = 5;
 
+export type UnsyncedProfile = Pick<StartAlertRequest, 'displayName' | 'language'>;
+
 /** Values that are read when an event is sent, not when it is queued. */
 export interface SendContext {
   wallTimeMs: number;
   batteryLevel: number | null;
   sessionToken: string | null;
   contacts: AlertRecipient[];
+  unsyncedProfile: UnsyncedProfile | null;
   isLocationSecret: boolean;
 }
 
@@ -38,22 +41,30 @@ export function toApiFix({ lat, lng, accuracyM, timestampMs }: LocationFix): Api
   };
 }
 
+export function toApiRecipients(contacts: readonly AlertRecipient[]): AlertRecipient[] {
+  return contacts
+    .filter(({ notifyOnPanic }) => notifyOnPanic)
+    .map(({ id, name, phone }) => ({ id, name, phone }));
+}
+
 export function createPing(fix: LocationFix, context: SendContext): PingReport {
   return { ...toApiFix(fix), batteryLevel: context.batteryLevel };
 }
 
 export function createStartRequest(alert: LocalAlert, context: SendContext): StartAlertRequest {
-  const contacts = alert.sessionToken === context.sessionToken ? context.contacts : alert.contacts;
+  const isCurrentSession = alert.sessionToken === context.sessionToken;
+  const contacts = isCurrentSession ? context.contacts : alert.contacts;
   return {
+    ...(isCurrentSession && context.unsyncedProfile),
     alertId: alert.id,
     startedAt: new Date(alert.startedAtMs).toISOString(),
     ageMs: getAlertAgeMs(alert, context.wallTimeMs),
     location: alert.latestFix && toApiFix(alert.latestFix),
     batteryLevel: context.batteryLevel,
     // Default values are omitted: at 128 kbit/s every 16 bytes delay the alert by 1 ms.
-    contacts: contacts
-      .filter(({ notifyOnPanic }) => notifyOnPanic)
-      .map(({ id, name, phone }) => ({ id, name, phone })),
+    contacts: toApiRecipients(contacts),
+    earlierAccounts: alert.earlierAccounts,
+    isCovert: (alert.earlierAccounts && alert.isCovert) || undefined,
     finalState: alert.serverAlert ? undefined : alert.ending?.state,
     isDuress: (alert.isDuress && alert.ending === null) || undefined,
     isLocationSecret: context.isLocationSecret || undefined,

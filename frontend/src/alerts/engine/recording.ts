@@ -30,7 +30,7 @@ export class Recording {
     this.lastBufferAtMs = dependencies.clock.getMonotonicTimeMs();
   }
 
-  async start(): Promise<void> {
+  async startCapture(): Promise<void> {
     this.setStatus('recording');
     try {
       this.capture = await this.dependencies.adapters.microphone.startCapture(
@@ -40,7 +40,7 @@ export class Recording {
       if (this.isFinished) this.stopCapture();
     } catch (error) {
       logError('Starting the microphone', error);
-      this.finish();
+      this.finishRecording();
     }
   }
 
@@ -49,7 +49,7 @@ export class Recording {
   }
 
   /** Stops the microphone and saves what was recorded. Further calls do nothing. */
-  finish(): void {
+  finishRecording(): void {
     if (this.isFinished) return;
     this.stopCapture();
     this.encoder.flushChunks().forEach((chunk) => this.addChunk(chunk));
@@ -77,7 +77,7 @@ export class Recording {
     if (this.isFinished) return;
     this.lastBufferAtMs = this.dependencies.clock.getMonotonicTimeMs();
     this.encoder.encodeBuffer(buffer).forEach((chunk) => this.addChunk(chunk));
-    if (this.encoder.isComplete) this.finish();
+    if (this.encoder.isComplete) this.finishRecording();
     this.handlers.onBuffer();
   }
 

@@ -12,7 +12,7 @@ export class SmsFallback {
     private readonly waitForServices: () => Promise<unknown>,
   ) {}
 
-  update(): void {
+  openComposerIfDue(): void {
     if (this.isOpening || !this.findDueAlert()) return;
     this.isOpening = true;
     this.openComposer().catch((error: unknown) => logError('Opening the SMS composer', error));
@@ -23,7 +23,7 @@ export class SmsFallback {
     const { items, isLinkDown } = store.getState().alerts;
     const alert = items.find(isVisiblyOpen);
     // Over the calculator the composer would disclose the alert, so it opens on her return.
-    const canOpenComposer = appState.getStatus() === 'active' && !this.dependencies.isDisguised();
+    const canOpenComposer = appState.getStatus() === 'active' && !this.dependencies.isCalculatorShown();
     return alert && !alert.hasOpenedFallbackSms && isLinkDown && canOpenComposer ? alert : null;
   }
 

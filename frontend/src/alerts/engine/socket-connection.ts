@@ -11,7 +11,7 @@ import { encodeJsonFrame, isReplyTo } from './protocol';
 /** Control events and pings wait behind at most this many audio chunks. */
 const MAX_CHUNKS_IN_FLIGHT = 2;
 const MAX_PINGS_IN_FLIGHT = 10;
-/** React Native sockets have no read timeout, so only a missing reply reveals a dead link. */
+/** React Native sockets have no read timeout, so only a missing reply reveals a broken connection. */
 const REPLY_TIMEOUT_MS = 10_000;
 const HEARTBEAT_INTERVAL_MS = 7_000;
 /** After a ping, the next one tests the link, so a heartbeat follows only if that one is late. */
@@ -49,7 +49,7 @@ export class SocketConnection {
     this.socket = dependencies.adapters.openSocket(url, {
       onOpen: () => this.authenticate(),
       onMessage: (text) => this.receiveMessage(text),
-      onClose: () => this.fail(),
+      onClose: () => this.handleFailure(),
     });
   }
 
@@ -60,7 +60,7 @@ export class SocketConnection {
 
   /** With `isBulkPaused`, audio and older pings stay queued, which leaves the link free. */
   sendPendingEvents({ isBulkPaused }: { isBulkPaused: boolean }): void {
-    if (this.replyMonitor.getUnansweredMs() >= REPLY_TIMEOUT_MS) this.fail();
+    if (this.replyMonitor.getUnansweredMs() >= REPLY_TIMEOUT_MS) this.handleFailure();
     if (this.status !== 'open' && this.status !== 'authenticated') return;
 
     const { items } = this.dependencies.store.getState().alerts;
@@ -83,7 +83,7 @@ export class SocketConnection {
     this.socket.close();
   }
 
-  private fail(): void {
+  private handleFailure(): void {
     if (this.status === 'closed') return;
     this.close();
     this.handlers.onFailure();
@@ -162,7 +162,7 @@ export class SocketConnection {
 
   private handleError(frame: ErrorFrame): void {
     // The next connection sends everything again, beginning with the start, after a backoff.
-    if (frame.isRetryable) return this.fail();
+    if (frame.isRetryable) return this.handleFailure();
     const event = this.takeEventInFlight(frame);
     if (!event) return;
     this.dependencies.store.dispatch(alertActions.eventRefused(event));

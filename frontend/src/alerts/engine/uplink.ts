@@ -23,7 +23,7 @@ const HTTP_POLL_INTERVAL_MS = 5_000;
 interface UplinkSources {
   getBatteryLevel(): number | null;
   getChunkSamples(alertId: string, sequenceNumber: number): Uint8Array;
-  /** Asks the owner to call `update`. */
+  /** Asks the owner to call `deliverEvents`. */
   onChange(): void;
 }
 
@@ -53,7 +53,7 @@ export class Uplink {
   }
 
   /** With `isPreparing`, the socket is kept open and idle for an alert that may follow. */
-  update({ isPreparing }: { isPreparing: boolean }): void {
+  deliverEvents({ isPreparing }: { isPreparing: boolean }): void {
     const alerts = this.dependencies.store.getState().alerts.items.filter(needsServer);
     const sessionToken = isPreparing ? this.dependencies.getSessionToken() : alerts[0]?.sessionToken;
     if (typeof sessionToken !== 'string') return this.disconnect();
@@ -159,6 +159,7 @@ export class Uplink {
       batteryLevel: this.sources.getBatteryLevel(),
       sessionToken: this.dependencies.getSessionToken(),
       contacts: this.dependencies.getContacts(),
+      unsyncedProfile: this.dependencies.getUnsyncedProfile(),
       isLocationSecret: store.getState().alerts.isLocationSecret,
     };
   }

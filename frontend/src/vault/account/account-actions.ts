@@ -1,5 +1,7 @@
 import { resetAccount } from '../../account/reset-account';
 import { displayNameChanged, signedIn } from '../../account/slice';
+import { applyVaultSwitch } from '../../alerts/earlier-accounts';
+import { alertActions } from '../../alerts/slice';
 import { getAccount, listContacts } from '../../api/generated';
 import { contactsRestored } from '../../contacts/slice';
 import { stepChanged } from '../../onboarding/slice';
@@ -45,9 +47,14 @@ export async function switchAccount(
   if (store.getState().onboarding.step === 'complete' && !selectCanSwitchAccount(store.getState())) {
     throw new VaultError('account_switch_unavailable', 'an alert is open or a check-in timer is running');
   }
+  const vault = getVault(runtime);
+  await vault.waitUntilLoaded();
+  const previousVaultIds = vault.getVaultIds();
   const link = await linkVault();
-  const profile = await getProfile(runtime, link);
   await session.setToken(link.sessionToken);
+  const [vaultId] = vault.getVaultIds();
+  if (vaultId !== undefined) applyVaultSwitch(runtime, previousVaultIds, vaultId);
+  const profile = await getProfile(runtime, link);
   // A reopened account keeps its own number, whichever one was just verified.
   const accountPhone = link.result === 'reopened' ? profile?.phone : phone;
   if (accountPhone !== undefined) store.dispatch(signedIn({ phone: accountPhone }));
@@ -76,5 +83,10 @@ export function signOut(runtime: Runtime): Promise<void> {
 
 /** Erases the open vault at once and asks the server to delete its account, later if offline. */
 export function deleteAccount(runtime: Runtime): Promise<void> {
-  return leaveAccount(runtime, () => getVault(runtime).account.deleteAccount());
+  const vault = getVault(runtime);
+  const { openVaultId } = vault.state.get();
+  return leaveAccount(runtime, async () => {
+    await vault.account.deleteAccount();
+    if (openVaultId !== null) runtime.store.dispatch(alertActions.vaultRemoved(openVaultId));
+  });
 }

@@ -77,3 +77,61 @@ it('rejects tracking while location is switched off', async () => {
     'disabled',
   );
 });
+
+describe('when Android refuses precise tracking in the background', () => {
+  const NOTIFICATION = { title: '', body: '' };
+  const REFUSAL = Object.assign(new Error('Refused'), { code: 'ERR_FOREGROUND_SERVICE_START_NOT_ALLOWED' });
+  let pendingRequests: { resolve(location: Location.LocationObject): void; reject(error: Error): void }[];
+  const listener = jest.fn().mockResolvedValue(undefined);
+  let unsubscribe: () => void;
+
+  async function answerRequest(timestamp: number) {
+    pendingRequests.shift()?.resolve(createLocation(timestamp));
+    await new Promise(setImmediate);
+  }
+
+  beforeEach(async () => {
+    pendingRequests = [];
+    listener.mockClear();
+    unsubscribe = locationProvider.subscribe(listener);
+    jest
+      .mocked(Location.getCurrentPositionAsync)
+      .mockImplementation(() => new Promise((resolve, reject) => pendingRequests.push({ resolve, reject })));
+    jest.mocked(Location.hasStartedLocationUpdatesAsync).mockResolvedValue(true);
+    jest.mocked(Location.startLocationUpdatesAsync).mockRejectedValueOnce(REFUSAL);
+    await locationProvider.startTracking('precise', NOTIFICATION);
+  });
+
+  afterEach(async () => {
+    unsubscribe();
+    await locationProvider.stopTracking();
+    await answerRequest(0);
+  });
+
+  it('reports a polled fix every 5 s', async () => {
+    for (let second = 100; second <= 110; second++) await answerRequest(second * 1_000);
+    expect(listener.mock.calls.map(([fix]) => fix.timestampMs)).toEqual([100_000, 105_000, 110_000]);
+  });
+
+  it.each([
+    ['tracking stops', () => locationProvider.stopTracking()],
+    ['the service accepts the mode', () => locationProvider.startTracking('precise', NOTIFICATION)],
+  ])('stops polling when %s', async (_, changeTracking) => {
+    await changeTracking();
+    await answerRequest(100_000);
+    expect([pendingRequests, listener.mock.calls]).toEqual([[], []]);
+  });
+
+  it('resumes polling at the next task run after a failed request', async () => {
+    pendingRequests.shift()?.reject(new Error('No fix'));
+    await new Promise(setImmediate);
+    await runTask({ data: { locations: [createLocation(1_000)] }, error: null, executionInfo });
+    expect(pendingRequests).toHaveLength(1);
+  });
+
+  it('rejects if no service is running', async () => {
+    jest.mocked(Location.hasStartedLocationUpdatesAsync).mockResolvedValue(false);
+    jest.mocked(Location.startLocationUpdatesAsync).mockRejectedValueOnce(REFUSAL);
+    await expect(locationProvider.startTracking('precise', NOTIFICATION)).rejects.toThrow('Refused');
+  });
+});
