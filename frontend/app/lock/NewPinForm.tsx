@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Hero } from '../../src/components/Hero';
 import { PinPad } from '../../src/components/PinPad';
+import { useScrollToTop } from '../../src/components/scroll-to-top';
 import { useVaultErrorMessage } from '../../src/vault/hooks';
 
 interface NewPinFormProps {
@@ -19,6 +20,7 @@ interface NewPinFormProps {
 export function NewPinForm({ title, message, onSubmit }: NewPinFormProps): ReactElement {
   const { t } = useTranslation('vault');
   const getErrorMessage = useVaultErrorMessage();
+  const scrollToTop = useScrollToTop();
   const [value, setValue] = useState('');
   const [firstPin, setFirstPin] = useState<string | null>(null);
   const [error, setError] = useState<string>();
@@ -38,6 +40,8 @@ export function NewPinForm({ title, message, onSubmit }: NewPinFormProps): React
       setFirstPin(pin);
       setValue('');
       setError(undefined);
+      // Large text can push the heading out of view, and only the heading asks for the repeat.
+      scrollToTop();
     } else if (pin === firstPin) {
       submission.mutate(pin);
     } else {

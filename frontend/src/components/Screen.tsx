@@ -1,11 +1,21 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext, type ComponentRef, type ReactElement, type ReactNode, type Ref } from 'react';
+import {
+  useCallback,
+  useContext,
+  useEffect,
+  useRef,
+  type ComponentRef,
+  type ReactElement,
+  type ReactNode,
+  type RefObject,
+} from 'react';
 import { KeyboardAvoidingView, StyleSheet, View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, spacing } from '../theme';
 import { DividedScrollView } from './DividedScrollView';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+import { ScrollToTopContext } from './scroll-to-top';
 import { useScreenSize } from './use-screen-size';
 
 interface ScreenProps extends ScreenHeaderProps {
@@ -16,7 +26,7 @@ interface ScreenProps extends ScreenHeaderProps {
   /** False for a screen that renders its own virtualised list. */
   isScrollable?: boolean;
   isPadded?: boolean;
-  scrollRef?: Ref<ComponentRef<typeof ScrollView>>;
+  scrollRef?: RefObject<ComponentRef<typeof ScrollView> | null>;
 }
 
 export function Screen({
@@ -35,6 +45,13 @@ export function Screen({
   const isFooterScrolled = isScrollable && isShort && hasLargeText;
   const hasFixedFooter = Boolean(footer) && !isFooterScrolled;
   const contentStyle = [styles.content, isPadded && styles.padded];
+  const ownScrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  const activeScrollRef = scrollRef ?? ownScrollRef;
+  const scrollToTop = useCallback(() => {
+    activeScrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [activeScrollRef]);
+  // React reuses one scroll view for consecutive steps of a flow, and each step starts at its top.
+  useEffect(scrollToTop, [scrollToTop, testID]);
 
   return (
     <View
@@ -45,12 +62,12 @@ export function Screen({
         <ScreenHeader {...headerProps} />
         {isScrollable ? (
           <DividedScrollView
-            ref={scrollRef}
+            ref={activeScrollRef}
             hasFooter={hasFixedFooter}
             style={styles.fill}
             contentContainerStyle={[contentStyle, styles.scrollContent]}
           >
-            {children}
+            <ScrollToTopContext value={scrollToTop}>{children}</ScrollToTopContext>
             {isFooterScrolled && footer ? <View style={styles.scrolledFooter}>{footer}</View> : null}
           </DividedScrollView>
         ) : (
