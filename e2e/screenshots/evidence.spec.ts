@@ -14,16 +14,11 @@ import {
 } from '../support/evidence';
 import { expect, test } from '../support/fixtures';
 import { completeOnboarding, enterPin, getVisible } from '../support/onboarding';
-import { captureScreen } from '../support/screenshots';
+import { captureScreen, captureScreenAt } from '../support/screenshots';
 import { backUpPanicRecording, lockVault } from '../support/vault';
 
 const LETTER = { name: 'clinic-letter.pdf', mimeType: 'application/pdf', buffer: Buffer.alloc(184_000, 1) };
 const NOTE = 'The lock was forced at about ten. Mrs Dlamini next door heard it.';
-
-async function captureAt(phone: Page, testId: string, name: string) {
-  await getVisible(phone, testId).evaluate((element) => element.scrollIntoView({ block: 'center' }));
-  await captureScreen(phone, name);
-}
 
 async function confirmRecoveryCode(phone: Page, recoveryCode: string) {
   await phone.getByTestId('notice-save-code').click();
@@ -39,7 +34,7 @@ test('adding evidence', async ({ phone, inbox, language }) => {
   await confirmRecoveryCode(phone, recoveryCode);
   await captureScreen(phone, 'vault-empty');
   await lockVault(phone);
-  await captureAt(phone, 'add-evidence-locked', 'vault-locked');
+  await captureScreenAt(phone, 'add-evidence-locked', 'vault-locked');
 
   await phone.getByTestId('add-evidence-locked').click();
   await captureScreen(phone, 'evidence-add');
@@ -50,7 +45,7 @@ test('adding evidence', async ({ phone, inbox, language }) => {
   await expect(phone.getByTestId('evidence-details-step')).toBeVisible();
   await captureScreen(phone, 'evidence-details');
   await phone.getByTestId('incident-add').click();
-  await captureAt(phone, 'incident', 'evidence-details-date');
+  await captureScreenAt(phone, 'incident', 'evidence-details-date');
   await submitDetails(phone, {});
 
   await phone.getByTestId('source-audio').click();
@@ -65,7 +60,7 @@ test('adding evidence', async ({ phone, inbox, language }) => {
 
   await phone.evaluate(() => window.nawePreview.setPermission('camera', 'blocked'));
   await phone.getByTestId('source-photo').click();
-  await captureAt(phone, 'permission-refused', 'evidence-camera-refused');
+  await captureScreenAt(phone, 'permission-refused', 'evidence-camera-refused');
   await phone.getByTestId('source-entry').click();
   await captureScreen(phone, 'evidence-entry');
 });
@@ -89,8 +84,8 @@ test('the list and an item', async ({ phone, inbox, language }) => {
   await captureScreen(phone, 'evidence-zoom');
   await phone.getByTestId('viewer-close').click();
   await phone.getByTestId('check-integrity').click();
-  await captureAt(phone, 'evidence-hash', 'evidence-proof');
-  await captureAt(phone, 'evidence-history', 'evidence-history');
+  await captureScreenAt(phone, 'evidence-hash', 'evidence-proof');
+  await captureScreenAt(phone, 'evidence-history', 'evidence-history');
   await phone.getByTestId('evidence-edit').click();
   await captureScreen(phone, 'evidence-edit');
   await phone.getByTestId('edit-sheet-close').click();
@@ -98,19 +93,27 @@ test('the list and an item', async ({ phone, inbox, language }) => {
   await captureScreen(phone, 'evidence-delete');
   await phone.getByTestId('delete-dialog-cancel').click();
   await getVisible(phone, 'header-back').click();
+  await openItem(phone, 'Friday night');
+  await phone.getByTestId('preview-cover').click();
+  await captureScreen(phone, 'evidence-text');
+  await getVisible(phone, 'header-back').click();
+  await openItem(phone, 'Clinic letter');
+  await phone.getByTestId('preview-cover').click();
+  await captureScreen(phone, 'evidence-document');
+  await getVisible(phone, 'header-back').click();
 
   await setOnline(phone, false);
   await importFiles(phone, [await createGpsPhoto(phone)], { title: 'Outside the gate' });
-  await captureAt(phone, 'backup-local', 'vault-offline');
+  await captureScreenAt(phone, 'backup-local', 'vault-offline');
   await phone.getByTestId('export-items').click();
   await captureScreen(phone, 'evidence-picker');
   await phone.getByTestId('evidence-picker-confirm').click();
   await captureScreen(phone, 'evidence-export');
   await phone.getByTestId('export-create').click();
-  await captureAt(phone, 'export-gps-warning', 'evidence-export-gps');
+  await captureScreenAt(phone, 'export-gps-warning', 'evidence-export-gps');
   await phone.getByTestId('export-sheet-close').click();
   await phone.getByTestId('evidence-search').fill('passport');
-  await captureAt(phone, 'filter-clear', 'vault-no-matches');
+  await captureScreenAt(phone, 'filter-clear', 'vault-no-matches');
 });
 
 test('a panic recording', async ({ phone, inbox, language }) => {
@@ -123,5 +126,5 @@ test('a panic recording', async ({ phone, inbox, language }) => {
   await phone.getByTestId('preview-cover').click();
   await expect(phone.getByTestId('audio-duration')).toContainText(':');
   await captureScreen(phone, 'evidence-panic');
-  await captureAt(phone, 'alert-timeline', 'evidence-panic-timeline');
+  await captureScreenAt(phone, 'alert-timeline', 'evidence-panic-timeline');
 });

@@ -2,14 +2,12 @@ import { signInToConsole } from '../support/console';
 import { getServiceCards, searchFromPlace } from '../support/find-help';
 import { expect, test } from '../support/fixtures';
 import { completeOnboarding, getVisible } from '../support/onboarding';
-import { captureScreen } from '../support/screenshots';
+import { captureScreen, captureScreenAt } from '../support/screenshots';
 
 test('find help', async ({ phone, inbox, language }) => {
   const press = (testId: string) => getVisible(phone, testId).click();
-  const capture = async (testId: string, name: string) => {
-    await getVisible(phone, testId).scrollIntoViewIfNeeded();
-    await captureScreen(phone, `find-help-${name}`);
-  };
+  const capture = (testId: string, name: string) =>
+    captureScreenAt(phone, testId, `find-help-${name}`, 'nearest');
   await completeOnboarding(phone, { inbox, language, grantsPermissions: false });
   await press('tab-find-help');
   await capture('location-not-allowed', 'location');
@@ -61,6 +59,25 @@ test('find help offline on first launch', async ({ phone, language }) => {
   await phone.getByTestId('onboarding-find-help').click();
   await expect(phone.getByTestId('offline-state')).toBeVisible();
   await captureScreen(phone, 'find-help-offline');
+});
+
+test('a failed search and a retired service', async ({ phone, language }) => {
+  await phone.getByTestId(`language-${language}`).click();
+  await phone.evaluate(() => window.nawePreview.setPermission('location', 'granted'));
+  const searchUrl = /\/services\?/;
+  await phone.route(searchUrl, async (route) =>
+    route.fulfill({ response: await route.fetch(), status: 503, json: { code: 'service_unavailable' } }),
+  );
+  await phone.getByTestId('onboarding-find-help').click();
+  await captureScreenAt(phone, 'error-state', 'find-help-error');
+
+  await phone.unroute(searchUrl);
+  await phone.route(/\/services\/by-id/, async (route) =>
+    route.fulfill({ response: await route.fetch(), json: [] }),
+  );
+  await phone.getByTestId('retry').click();
+  await phone.getByTestId('service-open-sp_demo_1').click();
+  await captureScreenAt(phone, 'service-retired', 'find-help-retired');
 });
 
 test('console directory', async ({ page, servers, language }) => {

@@ -1,7 +1,17 @@
 import { expect, test } from '../support/fixtures';
-import { completeOnboarding, enterPin, getVisible, signIn, TEST_PIN } from '../support/onboarding';
-import { captureScreen } from '../support/screenshots';
-import { backUpPanicRecording, openLockScreen } from '../support/vault';
+import { createPhoneNumber } from '../support/inbox';
+import {
+  completeOnboarding,
+  enterPin,
+  getVisible,
+  signIn,
+  TEST_PIN,
+  verifyPhoneNumber,
+} from '../support/onboarding';
+import { captureScreen, captureScreenAt } from '../support/screenshots';
+import { backUpPanicRecording, lockVault, openLockScreen } from '../support/vault';
+
+const NEW_PIN = '205817';
 
 test('vault set-up', async ({ phone, inbox, language }) => {
   await signIn(phone, { inbox, language });
@@ -40,6 +50,20 @@ test('lock', async ({ phone, inbox, language }) => {
   await captureScreen(phone, 'lock-new-vault');
 });
 
+test('an earlier vault', async ({ phone, inbox, language }) => {
+  await completeOnboarding(phone, { inbox, language });
+  await openLockScreen(phone);
+  await getVisible(phone, 'forgot-pin').click();
+  await getVisible(phone, 'start-new-vault').click();
+  await verifyPhoneNumber(phone, inbox, createPhoneNumber());
+  await enterPin(phone, NEW_PIN + NEW_PIN);
+  await phone.getByTestId('recovery-code-postpone').click();
+  await lockVault(phone);
+  await phone.getByTestId('tab-vault').click();
+  await enterPin(phone);
+  await captureScreenAt(phone, 'notice-earlier-vault', 'lock-earlier-vault', 'start');
+});
+
 test('restore', async ({ phone, openPhone, inbox, language }) => {
   const { recoveryCode } = await completeOnboarding(phone, { inbox, language });
   await backUpPanicRecording(phone);
@@ -72,4 +96,13 @@ test('restore', async ({ phone, openPhone, inbox, language }) => {
   await newPhone.getByTestId('restore-undelete').click();
   await expect(newPhone.getByTestId('restored-count')).toContainText('1');
   await captureScreen(newPhone, 'lock-restore-done');
+  await newPhone.getByTestId('restore-replace-code').click();
+  await captureScreen(newPhone, 'lock-restore-replace-code');
+
+  await phone.reload();
+  await phone.getByTestId('tab-vault').click();
+  await enterPin(phone);
+  await captureScreenAt(phone, 'notice-replaced', 'lock-vault-replaced', 'start');
+  await getVisible(phone, 'notice-reconnect').click();
+  await captureScreen(phone, 'lock-reconnect');
 });

@@ -28,6 +28,7 @@ test('onboarding', async ({ phone, inbox, language }) => {
   await captureScreen(phone, 'onboarding-06-code-wrong');
   await phone.getByTestId('code-input').fill(code);
   await enterPin(phone);
+  await expect(phone.getByRole('heading')).toBeInViewport();
   await captureScreen(phone, 'onboarding-07-pin');
   await enterPin(phone);
   await phone.getByTestId('recovery-code-postpone').click();

@@ -14,7 +14,7 @@ import {
 import { expect, test } from '../support/fixtures';
 import { completeOnboarding, getVisible } from '../support/onboarding';
 import { attachAllEvidence, fillReport, waitForReference } from '../support/reports';
-import { captureScreen } from '../support/screenshots';
+import { captureScreen, captureScreenAt } from '../support/screenshots';
 
 const DESCRIPTION =
   'I went to open a case at about 21:00. The officer at the desk said it was a family matter and told me to go home.\nHe would not give his name.';
@@ -27,10 +27,8 @@ const OTHER_REPORTS = [
 test('reports', async ({ phone, page, servers, inbox, language }) => {
   test.slow();
   const press = (testId: string) => getVisible(phone, testId).click();
-  const capture = async (testId: string, name: string) => {
-    await getVisible(phone, testId).scrollIntoViewIfNeeded();
-    await captureScreen(phone, `reports-${name}`);
-  };
+  const capture = (testId: string, name: string) =>
+    captureScreenAt(phone, testId, `reports-${name}`, 'nearest');
   const captureConsole = async (testId: string, name: string) => {
     await expect(page.getByTestId(testId).first()).toBeVisible();
     if (language === 'en') await captureScreen(page, `console-reports-${name}`);
@@ -81,6 +79,7 @@ test('reports', async ({ phone, page, servers, inbox, language }) => {
       data: { ...fields, id: randomUUID(), incidentAt: '2024-03-01T00:00:00+02:00' },
     });
   }
+  await servers.runCommand('backdate-reports');
   await signInToConsole(page, servers.apiUrl, 'reviewer');
   await page.getByRole('link', { name: reference }).click();
   await page.getByTestId('attachment-show-button').first().click();
@@ -90,6 +89,9 @@ test('reports', async ({ phone, page, servers, inbox, language }) => {
   await expect(page.getByTestId('report-receive-button')).toBeHidden();
   await press('report-check-status');
   await capture('report-received-screen', 'received');
+  await press('report-delete');
+  await capture('report-delete-dialog', 'delete');
+  await press('report-delete-dialog-cancel');
   await press('header-back');
   await capture('report-row', 'list');
 

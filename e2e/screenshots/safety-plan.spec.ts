@@ -18,4 +18,6 @@ test('the safety plan', async ({ phone, inbox, language }) => {
   await captureScreen(phone, 'safety-plan-bag');
   await clickInOrder(phone, 'plan-done');
   await captureScreen(phone, 'safety-plan-overview');
+  await clickInOrder(phone, 'plan-delete');
+  await captureScreen(phone, 'safety-plan-delete');
 });

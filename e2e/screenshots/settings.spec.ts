@@ -1,16 +1,9 @@
-import type { Page } from '@playwright/test';
-
 import { holdUntilVisible, setOnline } from '../support/alerts';
 import { downloadShare } from '../support/evidence';
 import { expect, test } from '../support/fixtures';
 import { completeOnboarding, enterCalculatorPin, enterPin, TEST_PIN } from '../support/onboarding';
-import { captureScreen } from '../support/screenshots';
+import { captureScreen, captureScreenAt } from '../support/screenshots';
 import { DURESS_PIN, goBack, openSettings, openWithPin } from '../support/settings';
-
-async function captureAt(page: Page, testId: string, name: string) {
-  await page.getByTestId(testId).evaluate((element) => element.scrollIntoView());
-  await captureScreen(page, name);
-}
 
 test.beforeEach(async ({ phone, inbox, language }) => {
   await completeOnboarding(phone, { inbox, language });
@@ -19,8 +12,8 @@ test.beforeEach(async ({ phone, inbox, language }) => {
 
 test('list and profile', async ({ phone }) => {
   await captureScreen(phone, 'settings-list-1');
-  await captureAt(phone, 'settings-change-pin', 'settings-list-2');
-  await captureAt(phone, 'settings-delete-account', 'settings-list-3');
+  await captureScreenAt(phone, 'settings-change-pin', 'settings-list-2', 'start');
+  await captureScreenAt(phone, 'settings-delete-account', 'settings-list-3', 'start');
   for (const name of ['name', 'language']) {
     await phone.getByTestId(`settings-${name}`).click();
     await captureScreen(phone, `settings-${name}`);
@@ -33,7 +26,7 @@ test('list and profile', async ({ phone }) => {
   await phone.getByTestId('profile-child-count').fill('44');
   await phone.getByTestId('profile-landmarks').fill('Blue gate, behind the spaza shop');
   await phone.getByTestId('profile-save').click();
-  await captureAt(phone, 'profile-child-count', 'settings-profile-error');
+  await captureScreenAt(phone, 'profile-child-count', 'settings-profile-error', 'start');
   await phone.getByTestId('profile-child-count').fill('2');
   await phone.getByTestId('profile-save').click();
   await phone.getByTestId('settings-sign-out').click();
@@ -53,12 +46,19 @@ test('PINs and recovery code', async ({ phone }) => {
   await enterPin(phone, DURESS_PIN + DURESS_PIN);
   await phone.getByTestId('duress-active-screen').waitFor();
   await captureScreen(phone, 'settings-duress-active');
+  await phone.getByTestId('duress-remove').click();
+  await captureScreen(phone, 'settings-duress-remove');
+  await phone.getByTestId('duress-remove-dialog-cancel').click();
   await goBack(phone);
   await openWithPin(phone, 'settings-recovery-code');
   await captureScreen(phone, 'settings-recovery-code');
+  await phone.getByTestId('recovery-code-replace').click();
+  await captureScreen(phone, 'settings-recovery-code-replace');
+  await phone.getByTestId('replace-code-dialog-cancel').click();
   await goBack(phone);
   await setOnline(phone, false);
   await openWithPin(phone, 'settings-change-pin');
+  await captureScreen(phone, 'settings-change-pin');
   await enterPin(phone, '205817205817');
   await phone.getByTestId('pin-changed-screen').waitFor();
   await captureScreen(phone, 'settings-pin-changed-offline');
@@ -69,6 +69,7 @@ test('hiding the app', async ({ phone }) => {
   await captureScreen(phone, 'settings-disguise');
   await goBack(phone);
   await phone.getByTestId('settings-quick-exit').click();
+  await captureScreen(phone, 'settings-practice-intro');
   await phone.getByTestId('practice-start').click();
   await captureScreen(phone, 'settings-practice-leave');
   await phone.getByTestId('practice-leave').click();
@@ -90,7 +91,7 @@ test('data and deletion', async ({ phone }) => {
   await captureScreen(phone, 'settings-export');
   await setOnline(phone, false);
   await downloadShare(phone, () => phone.getByTestId('data-export-create').click());
-  await captureAt(phone, 'export-done', 'settings-export-offline-done');
+  await captureScreenAt(phone, 'export-done', 'settings-export-offline-done', 'start');
   await goBack(phone);
   await openWithPin(phone, 'settings-delete-account');
   await captureScreen(phone, 'settings-delete-offline');

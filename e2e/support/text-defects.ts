@@ -1,0 +1,28 @@
+/** Runs in the page. Returns a description of each defect in rendered text, also below the fold. */
+export function findTextDefects(): string[] {
+  const defects: string[] = [];
+  const getCharacterBox = (node: Node, index: number) => {
+    const range = document.createRange();
+    range.setStart(node, index);
+    range.setEnd(node, index + 1);
+    // After a soft hyphen, the first rectangle is the hyphen on the previous line.
+    return [...range.getClientRects()].at(-1);
+  };
+  const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+  for (let node = walker.nextNode(); node; node = walker.nextNode()) {
+    if (!node.parentElement?.checkVisibility()) continue;
+    const text = node.textContent ?? '';
+    if (/\{\{|^[a-z]+(_[a-z]+)+$|^[a-z]+\.[a-z]+[A-Z_.][\w.]*$|\bundefined\b|\bNaN\b/.test(text)) {
+      defects.push(`Raw key or value in text=${text}`);
+    }
+    // Parts of URLs and e-mail addresses may break anywhere.
+    for (const { 0: word, index } of text.matchAll(/(?<![\w/.])\p{L}{2,}(?![\w/@]|\.\w)/gu)) {
+      const firstBox = getCharacterBox(node, index);
+      const lastBox = getCharacterBox(node, index + word.length - 1);
+      if (firstBox && lastBox && lastBox.top - firstBox.top > firstBox.height / 2) {
+        defects.push(`Line break without a hyphen in word=${word}`);
+      }
+    }
+  }
+  return defects;
+}
