@@ -1,15 +1,16 @@
 import { useFocusEffect } from '@react-navigation/native';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
-import { useCallback, useRef, type ComponentRef, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type ScrollView } from 'react-native';
+import { View } from 'react-native';
 
 import { EmergencyCall } from '../../src/components/EmergencyCall';
 import { ListCard } from '../../src/components/ListCard';
 import { ListRow } from '../../src/components/ListRow';
 import { OfflineBanner } from '../../src/components/OfflineBanner';
 import { Screen } from '../../src/components/Screen';
+import { useScrollToTop } from '../../src/components/scroll-to-top';
 import { Text } from '../../src/components/Text';
 import { usePreferences } from '../../src/settings/hooks';
 import { CheckInCard } from '../check-in/CheckInCard';
@@ -47,18 +48,23 @@ function Greeting(): ReactElement {
   );
 }
 
+function PanicSection(): ReactElement {
+  // The panic button is in view on every return to Home.
+  useFocusEffect(useScrollToTop());
+  return (
+    <View>
+      <PanicButton />
+      <Readiness />
+    </View>
+  );
+}
+
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation('home');
   const navigation = useAppNavigation();
-  const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
-  // The panic button is in view on every return to Home.
-  useFocusEffect(useCallback(() => scrollRef.current?.scrollTo({ y: 0, animated: false }), []));
   return (
-    <Screen testID="home-screen" scrollRef={scrollRef} headerLeft={<Greeting />}>
-      <View>
-        <PanicButton />
-        <Readiness />
-      </View>
+    <Screen testID="home-screen" headerLeft={<Greeting />}>
+      <PanicSection />
       <OfflineBanner message={t('offline')} />
       <StorageWarning />
       <EarlierVaultNotice />

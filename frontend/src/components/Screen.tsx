@@ -7,7 +7,6 @@ import {
   type ComponentRef,
   type ReactElement,
   type ReactNode,
-  type RefObject,
 } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -26,7 +25,6 @@ interface ScreenProps extends ScreenHeaderProps {
   /** False for a screen that renders its own virtualised list. */
   isScrollable?: boolean;
   isPadded?: boolean;
-  scrollRef?: RefObject<ComponentRef<typeof ScrollView> | null>;
 }
 
 export function Screen({
@@ -35,7 +33,6 @@ export function Screen({
   footer,
   isScrollable = true,
   isPadded = true,
-  scrollRef,
   ...headerProps
 }: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
@@ -45,11 +42,10 @@ export function Screen({
   const isFooterScrolled = isScrollable && isShort && hasLargeText;
   const hasFixedFooter = Boolean(footer) && !isFooterScrolled;
   const contentStyle = [styles.content, isPadded && styles.padded];
-  const ownScrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
-  const activeScrollRef = scrollRef ?? ownScrollRef;
+  const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const scrollToTop = useCallback(() => {
-    activeScrollRef.current?.scrollTo({ y: 0, animated: false });
-  }, [activeScrollRef]);
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, []);
   // React reuses one scroll view for consecutive steps of a flow, and each step starts at its top.
   useEffect(scrollToTop, [scrollToTop, testID]);
 
@@ -62,7 +58,7 @@ export function Screen({
         <ScreenHeader {...headerProps} />
         {isScrollable ? (
           <DividedScrollView
-            ref={activeScrollRef}
+            ref={scrollRef}
             hasFooter={hasFixedFooter}
             style={styles.fill}
             contentContainerStyle={[contentStyle, styles.scrollContent]}
