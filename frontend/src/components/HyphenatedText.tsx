@@ -38,8 +38,9 @@ export function HyphenatedText({ fontScale, children, ...textProps }: Hyphenated
     lineWidthEm: lineWidth / (scaledFontSize * widthRatio),
     isUppercase: textTransform === 'uppercase',
   };
+  const hasWrapped = lineWidth !== Infinity;
   const hyphenateChild = (child: ReactNode): ReactNode =>
-    typeof child === 'string' ? joinPrefixes(hyphenateLongWords(child, options)) : child;
+    typeof child === 'string' && hasWrapped ? joinPrefixes(hyphenateLongWords(child, options)) : child;
   const content = Array.isArray(children) ? Children.map(children, hyphenateChild) : hyphenateChild(children);
   const isHyphenated = Children.toArray(content).some(
     (part) => typeof part === 'string' && hasSoftHyphen(part),
