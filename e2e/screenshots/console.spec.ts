@@ -25,7 +25,11 @@ test('console', async ({ page, servers }) => {
     isLocationSecret: false,
     emergencyProfile: { landmarks: 'Blue gate behind the spaza shop', childCount: 2, hasFirearm: true },
   });
-  const nomsa = await raiseAlert(servers, { name: 'Nomsa' }, { location: createLocation(UMLAZI) });
+  const nomsa = await raiseAlert(
+    servers,
+    { name: 'Nomsa' },
+    { location: createLocation(UMLAZI), earlierAccounts: [{ contacts: [] }] },
+  );
   const anele = await raiseAlert(servers, { name: 'Anele' }, { location: createLocation(KHAYELITSHA) });
   await anele.cancelAlert();
   await callStaffApi(apiUrl, 'dispatcher1', `/alerts/${nomsa.alertId}/response`, {

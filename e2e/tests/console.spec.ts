@@ -178,6 +178,15 @@ test('a duress ending keeps the alert open and forbids a call', async ({ page, s
   await expect(page.getByTestId('caller-card')).toContainText('Do not call');
 });
 
+test('a contact added without her earlier PIN is marked', async ({ page, servers }) => {
+  const earlierAccounts = [{ contacts: [] }];
+  await raiseAlert(servers, { name: 'Thandi' }, { earlierAccounts });
+
+  await signInToConsole(page, servers.apiUrl);
+
+  await expect(page.getByTestId('alert-contact')).toContainText('possibly by the abuser');
+});
+
 test('markup in a name or note stays text', async ({ page, servers }) => {
   await raiseAlert(servers, { name: '<b>Thandi</b>' });
   await signInToConsole(page, servers.apiUrl);

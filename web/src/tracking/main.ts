@@ -76,10 +76,6 @@ showMapButton.addEventListener('click', () => {
   loadStreetMap(getElement('street-map'), setStreetMap, () => setStreetMap(undefined, 'mapFailed'));
 });
 
-const browserLanguage = navigator.language.slice(0, 2);
-setLanguage(isPageLanguage(browserLanguage) ? browserLanguage : 'en');
-setInterval(refreshPage, RENDER_INTERVAL_MS);
-
 followAlert(token, {
   onUpdate(update): void {
     syncServerClock(update.serverTime);
@@ -92,6 +88,10 @@ followAlert(token, {
   onLoss: () => setState({ ...state, connection: 'lost' }),
   onRefusal: () => setState({ ...INITIAL_STATE, connection: 'refused' }),
 });
+
+const browserLanguage = navigator.language.slice(0, 2);
+setLanguage(isPageLanguage(browserLanguage) ? browserLanguage : 'en');
+setInterval(refreshPage, RENDER_INTERVAL_MS);
 
 // Last, so that an engine that fails on any line above still offers the basic page.
 getElement('basic-links').hidden = true;

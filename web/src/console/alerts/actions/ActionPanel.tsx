@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 
 import { acknowledgeAlert, takeOverAlert, type AlertSummary } from '../../../api/generated';
 import { getErrorCode, getErrorMessage } from '../../api-errors';
@@ -66,11 +66,16 @@ interface ActionPanelProps {
 
 export function ActionPanel({ alert, onClosed }: ActionPanelProps): ReactElement {
   const staff = useStaff();
+  const statusRef = useRef<HTMLParagraphElement>(null);
   const ownership = useAlertMutation();
   const [dialogAction, setDialogAction] = useState<DialogAction | null>(null);
   const isConflict = getErrorCode(ownership.error) === 'alert_owned_by_other';
 
   function startAction(action: AlertAction): void {
+    // The action removes its button. From the status line, Tab reaches the next action.
+    if (statusRef.current?.parentElement?.contains(document.activeElement)) {
+      statusRef.current.focus();
+    }
     const path = { alert_id: alert.id };
     if (action === 'acknowledge') {
       ownership.mutate(() => acknowledgeAlert({ path }));
@@ -83,7 +88,7 @@ export function ActionPanel({ alert, onClosed }: ActionPanelProps): ReactElement
 
   return (
     <section className="card stack action-panel" aria-label="Actions" aria-busy={ownership.isPending}>
-      <p role="status" data-testid="alert-owner">
+      <p ref={statusRef} tabIndex={-1} role="status" data-testid="alert-owner">
         <strong>{ownership.isPending ? 'Sending…' : describeOwner(alert, staff.id)}</strong>
       </p>
       {ownership.error && (
