@@ -10,18 +10,33 @@ import time
 from collections.abc import Callable, Mapping
 from contextlib import suppress
 from datetime import UTC, datetime
-from typing import Any, NamedTuple, Self
+from typing import NamedTuple, Self, TypedDict
 from uuid import UUID, uuid4
 
 from websockets.asyncio.client import ClientConnection, connect
 from websockets.exceptions import ConnectionClosed
 
-# Parsed JSON, not the server's schemas, so that these clients stay independent of it.
-Frame = dict[str, Any]
+JsonObject = Mapping[str, object]
 
 DEFAULT_TIMEOUT_SECONDS = 20
 HEARTBEAT_INTERVAL_SECONDS = 10
 ONE_SECOND_OF_AUDIO = bytes(range(250)) * 32
+
+
+class Frame(TypedDict, total=False):
+    """The fields of received frames, and of the alerts in them, that typed code reads."""
+
+    type: str
+    event: str
+    id: str
+    alertId: str
+    at: str
+    sequence: int
+    isRetryable: bool
+    alert: "Frame"
+    alerts: list["Frame"]
+    removedAlertIds: list[str]
+    trail: list[JsonObject]
 
 
 class EventKey(NamedTuple):
@@ -34,7 +49,9 @@ def get_event_key(reply: Frame) -> EventKey:
     return EventKey(reply.get("event"), reply.get("alertId"), reply.get("at") or reply.get("sequence"))
 
 
-def build_location(lat: float = -26.2312, lng: float = 27.9231, at: datetime | None = None) -> Frame:
+def build_location(
+    lat: float = -26.2312, lng: float = 27.9231, at: datetime | None = None
+) -> dict[str, object]:
     return {"lat": lat, "lng": lng, "accuracyM": 12, "at": (at or datetime.now(UTC)).isoformat()}
 
 
@@ -86,7 +103,7 @@ class SocketClient:
         for task in self._tasks:
             task.cancel()
 
-    async def send_frame(self, frame: Frame) -> None:
+    async def send_frame(self, frame: JsonObject) -> None:
         await self.connection.send(json.dumps(frame))
 
     async def wait_for_frame(
@@ -160,7 +177,7 @@ class PhoneClient(SocketClient):
         defaults = {"startedAt": datetime.now(UTC).isoformat(), "ageMs": 0}
         return await self.send_event("alert.start", **defaults | fields)
 
-    async def send_ping(self, location: Frame | None = None) -> EventKey:
+    async def send_ping(self, location: JsonObject | None = None) -> EventKey:
         return await self.send_event("ping", **(location or build_location()))
 
     async def send_audio(self, sequence: int, samples: bytes = ONE_SECOND_OF_AUDIO) -> EventKey:
@@ -168,9 +185,9 @@ class PhoneClient(SocketClient):
         return await self.send_message(key, build_audio_frame(self.alert_id, sequence, samples))
 
     async def send_event(self, event: str, **fields: object) -> EventKey:
-        frame: Frame = {"type": event, "alertId": self.alert_id, **fields}
-        key = EventKey(event, frame["alertId"], frame.get("at"))
-        return await self.send_message(key, json.dumps(frame))
+        message = json.dumps({"type": event, "alertId": self.alert_id, **fields})
+        frame: Frame = json.loads(message)
+        return await self.send_message(EventKey(event, frame["alertId"], frame.get("at")), message)
 
     async def wait_for_reply(self, key: EventKey) -> Frame:
         return await self._wait_for_match(
