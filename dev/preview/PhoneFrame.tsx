@@ -1,5 +1,6 @@
 import { useState, type CSSProperties, type ReactElement } from 'react';
 
+import { colors } from '../../frontend/src/theme';
 import { ControlPanel } from './ControlPanel';
 
 const PHONE_SIZES = { regular: { width: 390, height: 800 }, small: { width: 320, height: 568 } };
@@ -33,7 +34,7 @@ const styles = {
     maxHeight: 'calc(100vh - 48px)',
     border: '10px solid #16201A',
     borderRadius: 32,
-    background: '#F9F5F0',
+    background: colors.background,
     boxShadow: '0 24px 60px rgba(0, 0, 0, 0.25)',
   },
 } satisfies Record<string, CSSProperties>;

@@ -1,10 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useCodeRequest } from '../../src/account/use-code-request';
+import { useClockReading } from '../../src/alerts/use-clock-reading';
 import { useErrorMessage } from '../../src/api/errors';
 import { createSession } from '../../src/api/generated';
 import { Banner } from '../../src/components/Banner';
@@ -14,7 +15,6 @@ import { Field } from '../../src/components/Field';
 import { Hero } from '../../src/components/Hero';
 import { formatPhoneNumber } from '../../src/contacts/phone-number';
 import type { CodeRequest } from '../../src/onboarding/slice';
-import { useAdapters } from '../../src/runtime/hooks';
 import { fonts } from '../../src/theme';
 import { StepScreen } from './StepScreen';
 
@@ -29,12 +29,7 @@ interface CodeFormProps {
 }
 
 function useResendDelaySeconds(requestedAtMs: number): number {
-  const { clock } = useAdapters().platform;
-  const [nowMs, setNowMs] = useState(() => clock.getWallTimeMs());
-  useEffect(() => {
-    const intervalId = setInterval(() => setNowMs(clock.getWallTimeMs()), 1000);
-    return () => clearInterval(intervalId);
-  }, [clock]);
+  const nowMs = useClockReading().wallTimeMs;
   // The absolute value keeps a clock that was set back from prolonging the delay.
   return Math.max(0, Math.ceil((RESEND_DELAY_MS - Math.abs(nowMs - requestedAtMs)) / 1000));
 }
