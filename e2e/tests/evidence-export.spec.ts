@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
-import { execFileSync, spawnSync } from 'node:child_process';
-import { copyFileSync, mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { execFileSync } from 'node:child_process';
+import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import {
@@ -12,6 +12,7 @@ import {
   waitForBackup,
   writeEntry,
 } from '../support/evidence';
+import { readPdfText, runGuide } from '../support/evidence-package';
 import { expect, test } from '../support/fixtures';
 import { completeOnboarding, enterPin } from '../support/onboarding';
 import { backUpPanicRecording } from '../support/vault';
@@ -26,21 +27,6 @@ async function openExportSheet(phone: Page) {
 
 function shareExport(phone: Page) {
   return downloadShare(phone, () => phone.getByTestId('export-share').click());
-}
-
-/** Runs the commands of the package's own guide, and returns their output and the unpacked directory. */
-function runGuide(zipPath: string, directory: string, afterUnzip = '') {
-  mkdirSync(directory, { recursive: true });
-  copyFileSync(zipPath, join(directory, 'nawe-package.zip'));
-  const guide = execFileSync('unzip', ['-p', zipPath, 'HOW-TO-VERIFY.txt'], { encoding: 'utf8' });
-  const [unzipCommand, ...commands] = guide.match(/^ {4}.*/gm)!;
-  const script = [unzipCommand, afterUnzip, ...commands].join('\n');
-  const { stdout } = spawnSync('sh', ['-c', script], { cwd: directory, encoding: 'utf8' });
-  return { output: stdout, packageDirectory: join(directory, 'package') };
-}
-
-function readPdfText(path: string) {
-  return execFileSync('pdftotext', ['-layout', path, '-'], { encoding: 'utf8' });
 }
 
 test('a package verifies by the commands in its guide, and fails after one changed byte', async ({

@@ -15,5 +15,7 @@ export function createPreviewEvidenceAdapters(): EvidenceAdapters {
     printer: previewPrinter,
     sharing: downloadSharing,
     imageEncoder: canvasImageEncoder,
+    // The preview has no screen timeout.
+    WakeLock: () => null,
   };
 }

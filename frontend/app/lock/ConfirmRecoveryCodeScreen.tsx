@@ -38,7 +38,7 @@ export function ConfirmRecoveryCodeScreen({
     mutationFn: () => vault.credentials.confirmRecoveryCode(),
     onSuccess: () => onConfirmed(),
   });
-  const submit = (): void => void handleSubmit(() => confirmation.mutate())();
+  const submitEnding = (): void => void handleSubmit(() => confirmation.mutate())();
 
   return (
     <StepScreen
@@ -50,7 +50,7 @@ export function ConfirmRecoveryCodeScreen({
             testID="recovery-code-confirm"
             label={t('recoveryCode.confirm')}
             isLoading={confirmation.isPending}
-            onPress={submit}
+            onPress={submitEnding}
           />
           <Button
             testID="recovery-code-show"
@@ -73,7 +73,7 @@ export function ConfirmRecoveryCodeScreen({
         label={t('recoveryCode.endingLabel')}
         placeholder="XXXX XXXX"
         autoCapitalize="characters"
-        onSubmitEditing={submit}
+        onSubmitEditing={submitEnding}
       />
       {confirmation.isError && <Banner tone="danger" message={getErrorMessage(confirmation.error)} />}
     </StepScreen>

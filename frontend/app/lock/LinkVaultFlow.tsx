@@ -43,7 +43,7 @@ export function LinkVaultFlow({
   const [method, setMethod] = useState(initialMethod);
   const [step, setStep] = useState<{ name: 'records' | 'code'; result: AccountLink['result'] } | null>(null);
 
-  const link = async (linkVault: () => Promise<AccountLink>): Promise<void> => {
+  const runLinkStep = async (linkVault: () => Promise<AccountLink>): Promise<void> => {
     const { result } = await switchAccount(runtime, linkVault, phone);
     const { isRestorePending, isRecoveryCodeConfirmed } = vault.state.get();
     if (isRestorePending) setStep({ name: 'records', result });
@@ -73,7 +73,9 @@ export function LinkVaultFlow({
       <RestoreCredentialsFlow
         onBack={onBack}
         secondaryAction={createButton}
-        onSubmit={(credentials) => link(() => vault.account.restoreVault({ ...credentials, sessionToken }))}
+        onSubmit={(credentials) =>
+          runLinkStep(() => vault.account.restoreVault({ ...credentials, sessionToken }))
+        }
       />
     );
   }
@@ -84,7 +86,7 @@ export function LinkVaultFlow({
           mode="unlock"
           title={t('reopen.title')}
           subtitle={t('reopen.message')}
-          onAccepted={() => link(() => vault.account.linkOpenVault(sessionToken))}
+          onAccepted={() => runLinkStep(() => vault.account.linkOpenVault(sessionToken))}
         />
         <Button
           testID="choose-restore"
@@ -99,7 +101,7 @@ export function LinkVaultFlow({
   }
   return (
     <StepScreen testID="create-pin-screen" onBack={onBack}>
-      <NewPinForm onSubmit={(pin) => link(() => vault.account.createVault({ pin, sessionToken }))} />
+      <NewPinForm onSubmit={(pin) => runLinkStep(() => vault.account.createVault({ pin, sessionToken }))} />
       <Button
         testID="choose-restore"
         variant="text"

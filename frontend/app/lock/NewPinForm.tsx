@@ -25,14 +25,14 @@ export function NewPinForm({ title, message, onSubmit }: NewPinFormProps): React
   const [firstPin, setFirstPin] = useState<string | null>(null);
   const [error, setError] = useState<string>();
 
-  const restart = (reason: string): void => {
+  const restartForm = (reason: string): void => {
     setValue('');
     setFirstPin(null);
     setError(reason);
   };
   const submission = useMutation({
     mutationFn: onSubmit,
-    onError: (cause) => restart(getErrorMessage(cause)),
+    onError: (cause) => restartForm(getErrorMessage(cause)),
   });
 
   const handleComplete = (pin: string): void => {
@@ -45,7 +45,7 @@ export function NewPinForm({ title, message, onSubmit }: NewPinFormProps): React
     } else if (pin === firstPin) {
       submission.mutate(pin);
     } else {
-      restart(t('newPin.mismatch'));
+      restartForm(t('newPin.mismatch'));
     }
   };
 

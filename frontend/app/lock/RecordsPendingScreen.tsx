@@ -7,7 +7,7 @@ import { Screen } from '../../src/components/Screen';
 import { useVault } from '../../src/vault/hooks';
 import type { RecordsStatus } from '../../src/vault/records/record-store';
 
-/** Stands in for a screen until the vault's records are ready. */
+/** Replaces a screen until the vault's records are ready. */
 export function RecordsPendingScreen({
   title,
   status,

@@ -12,8 +12,7 @@ import { Hero } from '../../src/components/Hero';
 import { ListCard } from '../../src/components/ListCard';
 import { ListRow } from '../../src/components/ListRow';
 import { Screen } from '../../src/components/Screen';
-import { EVIDENCE_RECORD } from '../../src/vault/evidence/types';
-import { useVault, useVaultRecords, useVaultState } from '../../src/vault/hooks';
+import { useEvidenceItems, useVault, useVaultState } from '../../src/vault/hooks';
 import { RestoredRemindersNotice } from '../cases/RestoredRemindersNotice';
 import { PinPrompt, type AcceptedPin } from './PinPrompt';
 import { RecoveryCodeFlow } from './RecoveryCodeFlow';
@@ -23,13 +22,16 @@ interface RestoreDoneFlowProps {
   onDone: () => void;
 }
 
-/** Sums up a restore and offers a new recovery code. */
+/** Summarises a restore and offers a new recovery code. */
 export function RestoreDoneFlow({ unreadableCount, onDone }: RestoreDoneFlowProps): ReactElement {
   const { t } = useTranslation('vault');
   const { t: tCommon } = useTranslation();
   const vault = useVault();
   const { duressSettings } = useVaultState();
-  const evidenceCount = useVaultRecords(EVIDENCE_RECORD).records.length;
+  const { items } = useEvidenceItems();
+  const missingFileCount = items.filter(
+    ({ id }) => vault.backup.getState(id)?.failure === 'file_unavailable',
+  ).length;
   const [step, setStep] = useState<'summary' | 'pin' | 'new-code'>('summary');
 
   const replaceCode = async ({ pin }: AcceptedPin): Promise<void> => {
@@ -66,12 +68,19 @@ export function RestoreDoneFlow({ unreadableCount, onDone }: RestoreDoneFlowProp
       }
     >
       <Hero icon={Check} tone="success" title={t('restored.title')} />
+      {missingFileCount > 0 && (
+        <Banner
+          testID="restored-files-missing"
+          tone="warning"
+          message={t('restored.filesMissing', { count: missingFileCount })}
+        />
+      )}
       <RestoredRemindersNotice />
       <ListCard>
         <ListRow
           testID="restored-count"
           icon={FolderLock}
-          title={t('restored.evidenceCount', { count: evidenceCount })}
+          title={t('restored.evidenceCount', { count: items.length })}
           subtitle={t('restored.records')}
         />
         <ListRow

@@ -9,9 +9,24 @@ import { ErrorState } from '../../src/components/ErrorState';
 import { Hero } from '../../src/components/Hero';
 import { LoadingState } from '../../src/components/LoadingState';
 import { Screen } from '../../src/components/Screen';
+import { useAdapters } from '../../src/runtime/hooks';
 import { countVisibleRecords, type RestoreSummary } from '../../src/vault/account/vault-restore';
-import { useVault, useVaultErrorMessage } from '../../src/vault/hooks';
+import { EVIDENCE_RECORD } from '../../src/vault/evidence/types';
+import { useVault, useVaultErrorMessage, useVaultRecords } from '../../src/vault/hooks';
 import { RestoreDoneFlow } from './RestoreDoneFlow';
+
+function RestoreProgressScreen(): ReactElement {
+  const { t } = useTranslation('vault');
+  const { WakeLock } = useAdapters().evidence;
+  const count = useVaultRecords(EVIDENCE_RECORD).records.length;
+  const lines = [t('restore.downloading'), ...(count > 0 ? [t('restored.evidenceCount', { count })] : [])];
+  return (
+    <Screen testID="restore-progress-screen">
+      <WakeLock />
+      <LoadingState message={lines.join('\n')} />
+    </Screen>
+  );
+}
 
 /** Downloads the open vault's records and offers recently deleted ones back. */
 export function RestoreRecordsFlow({ onDone }: { onDone: () => void }): ReactElement {
@@ -45,13 +60,7 @@ export function RestoreRecordsFlow({ onDone }: { onDone: () => void }): ReactEle
       </Screen>
     );
   }
-  if (!summary) {
-    return (
-      <Screen testID="restore-progress-screen">
-        <LoadingState message={t('restore.downloading')} />
-      </Screen>
-    );
-  }
+  if (!summary) return <RestoreProgressScreen />;
   if (finish.isSuccess) return <RestoreDoneFlow unreadableCount={summary.unreadableCount} onDone={onDone} />;
   return (
     <Screen

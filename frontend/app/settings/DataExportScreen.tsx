@@ -41,6 +41,7 @@ function ExportResult({ hasServerData, missingItemCount }: ExportSummary): React
 function DataExport(): ReactElement {
   const { t } = useTranslation('settings');
   const runtime = useRuntime();
+  const { WakeLock } = runtime.adapters.evidence;
   const isOnline = useIsOnline();
   const [progress, setProgress] = useState(0);
   const controllerRef = useRef<AbortController>(null);
@@ -65,11 +66,14 @@ function DataExport(): ReactElement {
         <>
           <MutationError error={error} />
           {isPending && (
-            <Text variant="caption" color="textMuted" align="center">
-              {t('export.working')}
-            </Text>
+            <>
+              <WakeLock />
+              <Text variant="caption" color="textMuted" align="center">
+                {t('export.working')}
+              </Text>
+              <ProgressBar progress={progress} label={t('export.working')} />
+            </>
           )}
-          {isPending && <ProgressBar progress={progress} label={t('export.working')} />}
           <Button
             testID="data-export-create"
             icon={Download}

@@ -9,10 +9,8 @@ import { Button } from '../../src/components/Button';
 import { Chip } from '../../src/components/Chip';
 import { ChipRow } from '../../src/components/ChipRow';
 import { DiscardGuard } from '../../src/components/DiscardGuard';
-import { ErrorState } from '../../src/components/ErrorState';
 import { FormField } from '../../src/components/FormField';
 import { ListCard } from '../../src/components/ListCard';
-import { LoadingState } from '../../src/components/LoadingState';
 import { Screen } from '../../src/components/Screen';
 import { Text } from '../../src/components/Text';
 import { useRuntime } from '../../src/runtime/hooks';
@@ -28,7 +26,8 @@ import {
   saveEmergencyProfile,
 } from '../../src/settings/records';
 import { spacing } from '../../src/theme';
-import { useVault, useVaultRecords } from '../../src/vault/hooks';
+import { useVaultRecords } from '../../src/vault/hooks';
+import { RecordsPendingScreen } from '../lock/RecordsPendingScreen';
 import { useAppNavigation } from '../navigation/hooks';
 import { MutationError } from './MutationError';
 
@@ -135,20 +134,9 @@ function ProfileForm({ defaultValues }: { defaultValues: EmergencyProfileForm })
 
 export function EmergencyProfileScreen(): ReactElement {
   const { t } = useTranslation('settings');
-  const { t: tCommon } = useTranslation();
-  const vault = useVault();
   const { status, records } = useVaultRecords(EMERGENCY_PROFILE_RECORD);
-  if (status === 'ready')
-    return <ProfileForm defaultValues={convertToForm(records[0]?.profile ?? EMPTY_EMERGENCY_PROFILE)} />;
-  return (
-    <Screen testID="emergency-profile-loading" title={t('profile.title')}>
-      {status === 'error' ? (
-        <ErrorState message={tCommon('failure.message')} onRetry={() => vault.records.reload()} />
-      ) : (
-        <LoadingState />
-      )}
-    </Screen>
-  );
+  if (status !== 'ready') return <RecordsPendingScreen title={t('profile.title')} status={status} />;
+  return <ProfileForm defaultValues={convertToForm(records[0]?.profile ?? EMPTY_EMERGENCY_PROFILE)} />;
 }
 
 const styles = StyleSheet.create({ question: { gap: spacing.sm, paddingVertical: spacing.md } });

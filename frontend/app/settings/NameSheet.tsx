@@ -1,5 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -9,6 +9,7 @@ import { DiscardDialog } from '../../src/components/DiscardDialog';
 import { FormField } from '../../src/components/FormField';
 import { Sheet } from '../../src/components/Sheet';
 import { Text } from '../../src/components/Text';
+import { useDiscardConfirmation } from '../../src/components/use-discard-confirmation';
 import { usePreferences, usePreferencesUpdate } from '../../src/settings/hooks';
 import { MutationError } from './MutationError';
 
@@ -18,7 +19,6 @@ export function NameSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t: tCommon } = useTranslation();
   const { displayName } = usePreferences();
   const update = usePreferencesUpdate();
-  const [isDiscarding, setIsDiscarding] = useState(false);
   const {
     control,
     handleSubmit,
@@ -27,6 +27,7 @@ export function NameSheet({ onClose }: { onClose: () => void }): ReactElement {
     resolver: yupResolver(createDisplayNameSchema(tOnboarding)),
     defaultValues: { displayName },
   });
+  const { requestClose, dialogProps } = useDiscardConfirmation(isDirty, onClose);
   const saveName = handleSubmit((changes) => update.mutate(changes, { onSuccess: onClose }));
 
   return (
@@ -34,7 +35,7 @@ export function NameSheet({ onClose }: { onClose: () => void }): ReactElement {
       isVisible
       testID="name-sheet"
       title={t('name.title')}
-      onClose={isDirty ? () => setIsDiscarding(true) : onClose}
+      onClose={requestClose}
       footer={
         <Button
           testID="name-save"
@@ -58,7 +59,7 @@ export function NameSheet({ onClose }: { onClose: () => void }): ReactElement {
         {tOnboarding('name.message')}
       </Text>
       <MutationError error={update.error} />
-      <DiscardDialog isVisible={isDiscarding} onConfirm={onClose} onCancel={() => setIsDiscarding(false)} />
+      <DiscardDialog {...dialogProps} />
     </Sheet>
   );
 }

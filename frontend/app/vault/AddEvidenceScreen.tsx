@@ -12,6 +12,7 @@ import type { Capture } from '../../src/evidence/use-recording';
 import { useRuntime } from '../../src/runtime/hooks';
 import { logError } from '../../src/runtime/log-error';
 import { spacing } from '../../src/theme';
+import { getCurrentTimestamp } from '../../src/vault/environment';
 import { useVault, useVaultErrorMessage, useVaultState } from '../../src/vault/hooks';
 import { useAppNavigation, useRouteParams } from '../navigation/hooks';
 import { AudioStep } from './AudioStep';
@@ -51,11 +52,11 @@ export function AddEvidenceScreen(): ReactElement {
   }
 
   function importFiles(files: LocalFile[]): void {
-    const capturedAt = new Date(runtime.adapters.platform.clock.getWallTimeMs()).toISOString();
+    const capturedAt = getCurrentTimestamp(runtime.adapters.platform);
     storeFiles(files.map((file) => ({ ...file, origin: 'imported', capturedAt, caseId, vaultId })));
   }
 
-  function finish(): void {
+  function handleSaved(): void {
     // The lock screen behind this one would not confirm the save.
     if (vault.state.get().status !== 'unlocked') showSources({ isSaved: true });
     else if (navigation.isFocused()) navigation.goBack();
@@ -88,7 +89,7 @@ export function AddEvidenceScreen(): ReactElement {
     case 'audio':
       return <AudioStep limitBytes={step.limitBytes} {...captureProps} />;
     case 'entry':
-      return <EntryStep caseId={caseId} onBack={() => showSources()} onSaved={finish} />;
+      return <EntryStep caseId={caseId} onBack={() => showSources()} onSaved={handleSaved} />;
     case 'details':
       return (
         <DetailsStep
@@ -96,7 +97,7 @@ export function AddEvidenceScreen(): ReactElement {
           vaultId={step.vaultId}
           hasReachedLimit={step.hasReachedLimit}
           caseId={caseId}
-          onSaved={finish}
+          onSaved={handleSaved}
         />
       );
     case 'saving':

@@ -26,7 +26,7 @@ const INITIAL_STATUS: PlaybackStatus = {
   hasFailed: false,
 };
 
-/** Makes no sound until she presses play. */
+/** Makes no sound until the user presses play. */
 export function AudioPreview({ uri, label, onError }: MediaViewProps): ReactElement {
   const { t } = useTranslation('evidence');
   const { formatDuration } = useFormatters();

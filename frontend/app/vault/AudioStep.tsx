@@ -25,7 +25,7 @@ export function AudioStep({ limitBytes, onCapture, onError, onBack }: AudioStepP
   const { t } = useTranslation('evidence');
   const { formatDuration } = useFormatters();
   const { audioRecorder } = useAdapters().evidence;
-  const { elapsedMs, toggle } = useRecording({
+  const { elapsedMs, toggleRecording } = useRecording({
     maxDurationMs: limitBytes / MAX_BYTES_PER_MS,
     onCapture,
     onError,
@@ -40,7 +40,7 @@ export function AudioStep({ limitBytes, onCapture, onError, onBack }: AudioStepP
   const label = t(isRecording ? 'capture.stop' : 'capture.start');
 
   return (
-    <Screen testID="audio-screen" title={t('types.audio')} onBack={isRecording ? toggle : onBack}>
+    <Screen testID="audio-screen" title={t('types.audio')} onBack={isRecording ? toggleRecording : onBack}>
       <EmptyState
         testID="recording-time"
         icon={isRecording ? AudioLines : Mic}
@@ -49,7 +49,7 @@ export function AudioStep({ limitBytes, onCapture, onError, onBack }: AudioStepP
           isRecording ? t('capture.recording', { duration: formatDuration(elapsedMs) }) : t('capture.ready')
         }
       />
-      <ShutterButton label={label} isRecording={isRecording} onPress={toggle} />
+      <ShutterButton label={label} isRecording={isRecording} onPress={toggleRecording} />
       <Text variant="captionStrong" color="textMuted" align="center" aria-hidden>
         {label}
       </Text>

@@ -14,6 +14,7 @@ import { useFormatters } from '../../src/formatting/use-formatters';
 import { usePermission } from '../../src/permissions/use-permission';
 import { useAdapters } from '../../src/runtime/hooks';
 import { colors, radii, sizes, spacing } from '../../src/theme';
+import { getCurrentTimestamp } from '../../src/vault/environment';
 import { ShutterButton } from './ShutterButton';
 
 interface CameraStepProps extends CaptureCallbacks {
@@ -36,7 +37,7 @@ export function CameraStep({ mode, limitBytes, onCapture, onError, onBack }: Cam
   const [isTakingPhoto, setIsTakingPhoto] = useState(false);
   const isMuted = microphoneStatus !== 'granted';
 
-  const { elapsedMs, toggle } = useRecording({
+  const { elapsedMs, toggleRecording } = useRecording({
     onCapture,
     onError,
     record(onStop) {
@@ -49,7 +50,7 @@ export function CameraStep({ mode, limitBytes, onCapture, onError, onBack }: Cam
   const isRecording = elapsedMs !== null;
 
   function takePhoto(): void {
-    const capturedAt = new Date(platform.clock.getWallTimeMs()).toISOString();
+    const capturedAt = getCurrentTimestamp(platform);
     setIsTakingPhoto(true);
     cameraRef.current
       ?.takePhoto()
@@ -62,7 +63,7 @@ export function CameraStep({ mode, limitBytes, onCapture, onError, onBack }: Cam
       testID="camera-screen"
       title={t(`types.${mode}`)}
       isScrollable={false}
-      onBack={isRecording ? toggle : onBack}
+      onBack={isRecording ? toggleRecording : onBack}
       footer={
         <View style={styles.controls}>
           <View style={styles.spacer} />
@@ -70,7 +71,7 @@ export function CameraStep({ mode, limitBytes, onCapture, onError, onBack }: Cam
             label={mode === 'photo' ? t('capture.takePhoto') : recordingLabel}
             isRecording={isRecording}
             isDisabled={!isReady || isTakingPhoto}
-            onPress={mode === 'photo' ? takePhoto : toggle}
+            onPress={mode === 'photo' ? takePhoto : toggleRecording}
           />
           <IconButton
             testID="camera-switch"

@@ -9,7 +9,7 @@ import { Dialog } from '../../src/components/Dialog';
 import { useVault, useVaultErrorMessage } from '../../src/vault/hooks';
 import { useAppNavigation } from '../navigation/hooks';
 
-/** The dialog does not say that a restore can undo this, because someone may be forcing her. */
+/** The dialog does not say that a restore can undo this, because someone may be forcing the user. */
 export function DeleteAction({ evidenceId }: { evidenceId: string }): ReactElement {
   const { t } = useTranslation('evidence');
   const { t: tCommon } = useTranslation();

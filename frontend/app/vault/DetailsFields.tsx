@@ -11,6 +11,7 @@ import { FormField } from '../../src/components/FormField';
 import { SectionLabel } from '../../src/components/SectionLabel';
 import type { DetailsForm } from '../../src/evidence/use-details-form';
 import { useAdapters } from '../../src/runtime/hooks';
+import { getCurrentTimestamp } from '../../src/vault/environment';
 import { useVaultErrorMessage, useVaultRecords } from '../../src/vault/hooks';
 import { CaseChoices } from './CaseChoices';
 
@@ -33,14 +34,14 @@ export function DetailsFields({ form: { control, error } }: { form: DetailsForm 
         label={t('form.note')}
         hint={t('form.noteHint')}
       />
-      {/* There is no default date, because a wrong one in an export could harm her case. */}
+      {/* There is no default date, because a wrong one in an export could harm the user's case. */}
       {incidentField.value === null ? (
         <Button
           testID="incident-add"
           variant="secondary"
           icon={CalendarPlus}
           label={t('form.addIncident')}
-          onPress={() => incidentField.onChange(new Date(clock.getWallTimeMs()).toISOString())}
+          onPress={() => incidentField.onChange(getCurrentTimestamp({ clock }))}
         />
       ) : (
         <>

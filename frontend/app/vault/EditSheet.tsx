@@ -1,9 +1,10 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../src/components/Button';
 import { DiscardDialog } from '../../src/components/DiscardDialog';
 import { Sheet } from '../../src/components/Sheet';
+import { useDiscardConfirmation } from '../../src/components/use-discard-confirmation';
 import { saveDetails } from '../../src/evidence/details';
 import { useDetailsForm } from '../../src/evidence/use-details-form';
 import { useRuntime } from '../../src/runtime/hooks';
@@ -14,11 +15,14 @@ export function EditSheet({ item, onClose }: { item: EvidenceItem; onClose: () =
   const { t } = useTranslation('evidence');
   const { t: tCommon } = useTranslation();
   const runtime = useRuntime();
-  const [isDiscarding, setIsDiscarding] = useState(false);
   const form = useDetailsForm({
     initialValues: item,
     save: (details, _text, vaultId) => saveDetails(runtime, [item.id], details, vaultId),
     onSaved: onClose,
+  });
+  const { requestClose, dialogProps } = useDiscardConfirmation(form.hasChanges, () => {
+    form.discard();
+    onClose();
   });
 
   return (
@@ -26,7 +30,7 @@ export function EditSheet({ item, onClose }: { item: EvidenceItem; onClose: () =
       testID="edit-sheet"
       isVisible
       title={t('detail.edit')}
-      onClose={form.hasChanges ? () => setIsDiscarding(true) : onClose}
+      onClose={requestClose}
       footer={
         <Button
           testID="details-save"
@@ -37,14 +41,7 @@ export function EditSheet({ item, onClose }: { item: EvidenceItem; onClose: () =
       }
     >
       <DetailsFields form={form} />
-      <DiscardDialog
-        isVisible={isDiscarding}
-        onCancel={() => setIsDiscarding(false)}
-        onConfirm={() => {
-          form.discard();
-          onClose();
-        }}
-      />
+      <DiscardDialog {...dialogProps} />
     </Sheet>
   );
 }

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -6,6 +6,7 @@ import { Button } from '../../src/components/Button';
 import { DiscardDialog } from '../../src/components/DiscardDialog';
 import { FormField } from '../../src/components/FormField';
 import { Screen } from '../../src/components/Screen';
+import { useDiscardConfirmation } from '../../src/components/use-discard-confirmation';
 import { useDetailsForm } from '../../src/evidence/use-details-form';
 import { useVault } from '../../src/vault/hooks';
 import { DetailsFields } from './DetailsFields';
@@ -30,7 +31,6 @@ export function EntryStep({ caseId, onBack, onSaved }: EntryStepProps): ReactEle
   const { t } = useTranslation('evidence');
   const { t: tCommon } = useTranslation();
   const vault = useVault();
-  const [isDiscarding, setIsDiscarding] = useState(false);
   const form = useDetailsForm({
     initialValues: { caseId },
     isEntry: true,
@@ -43,12 +43,16 @@ export function EntryStep({ caseId, onBack, onSaved }: EntryStepProps): ReactEle
       }),
     onSaved,
   });
+  const { requestClose, dialogProps } = useDiscardConfirmation(form.hasChanges, () => {
+    form.discard();
+    onBack();
+  });
 
   return (
     <Screen
       testID="entry-screen"
       title={t('types.text')}
-      onBack={form.hasChanges ? () => setIsDiscarding(true) : onBack}
+      onBack={requestClose}
       footer={
         <Button
           testID="details-save"
@@ -68,14 +72,7 @@ export function EntryStep({ caseId, onBack, onSaved }: EntryStepProps): ReactEle
         style={styles.entry}
       />
       <DetailsFields form={form} />
-      <DiscardDialog
-        isVisible={isDiscarding}
-        onCancel={() => setIsDiscarding(false)}
-        onConfirm={() => {
-          form.discard();
-          onBack();
-        }}
-      />
+      <DiscardDialog {...dialogProps} />
     </Screen>
   );
 }

@@ -79,7 +79,7 @@ function RevealedPreview({ item, onRetry }: { item: EvidenceItem; onRetry: () =>
   return <Preview uri={file.uri} label={t(`types.${item.type}`)} onError={() => setIsUndecodable(true)} />;
 }
 
-/** Nothing is decrypted until she taps the cover. */
+/** Nothing is decrypted until the user taps the cover. */
 export function EvidencePreview({ item }: { item: EvidenceItem }): ReactElement {
   const { t } = useTranslation('evidence');
   const isFocused = useIsFocused();

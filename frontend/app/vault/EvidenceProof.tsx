@@ -14,6 +14,7 @@ import { ProgressBar } from '../../src/components/ProgressBar';
 import { SectionLabel } from '../../src/components/SectionLabel';
 import { Text } from '../../src/components/Text';
 import { useBackupStatus } from '../../src/evidence/components/use-backup-status';
+import { getReceiptTime } from '../../src/evidence/presentation';
 import { useFormatters } from '../../src/formatting/use-formatters';
 import { colors, radii, spacing } from '../../src/theme';
 import type { EvidenceItem } from '../../src/vault/evidence/types';
@@ -28,8 +29,7 @@ export function EvidenceProof({ item }: { item: EvidenceItem }): ReactElement {
   const { isWifiOnly } = useVaultState();
   const getErrorMessage = useVaultErrorMessage();
   const { syncState, failure, progress, label, icon, tone } = useBackupStatus(item.id);
-  // A decoy's item has a backup time but no receipt, and must look the same.
-  const receivedAt = item.receipt?.receivedAt ?? item.backedUpAt;
+  const receivedAt = getReceiptTime(item);
   const check = useMutation({
     mutationFn: () => vault.evidence.verifyIntegrity(item.id, () => vault.autoLock.recordActivity()),
   });

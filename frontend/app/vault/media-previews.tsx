@@ -12,6 +12,7 @@ import { QuickExitButton } from '../../src/components/QuickExitButton';
 import { Text } from '../../src/components/Text';
 import { decodeUtf8 } from '../../src/crypto/bytes';
 import { useAdapters } from '../../src/runtime/hooks';
+import { logError } from '../../src/runtime/log-error';
 import { colors, radii, spacing } from '../../src/theme';
 import { useVault } from '../../src/vault/hooks';
 import { readFile } from '../../src/vault/storage/file-io';
@@ -65,7 +66,10 @@ export function TextPreview({ uri, onError }: MediaViewProps): ReactElement {
   useEffect(() => {
     readFile(files, uri).then(
       (bytes) => setText(decodeUtf8(bytes)),
-      () => handleError(),
+      (error: unknown) => {
+        logError('readEntry', error);
+        handleError();
+      },
     );
   }, [files, uri]);
   return (

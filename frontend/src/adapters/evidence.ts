@@ -100,4 +100,6 @@ export interface EvidenceAdapters {
   printer: Printer;
   sharing: Sharing;
   imageEncoder: ImageEncoder;
+  /** Keeps the screen on while mounted, because a screen timeout locks the vault. */
+  WakeLock: ComponentType;
 }

@@ -1,7 +1,7 @@
 import { Zip, ZipDeflate } from 'fflate';
 
 import { encodeUtf8 } from '../crypto/bytes';
-import type { Chunks } from '../vault/storage/file-io';
+import { findSafeExtension, type Chunks } from '../vault/storage/file-io';
 
 /** fflate writes no ZIP64 records, so an archive must stay under 4 GiB. */
 export const MAX_ZIP_CONTENT_BYTES = 3 * 1024 ** 3;
@@ -19,7 +19,7 @@ export function createTextEntry(path: string, text: string): ZipEntry {
 
 /** Returns lower-case ASCII that is safe in a ZIP, a shell and any file system. */
 export function createSafeFileName(title: string, originalFileName: string): string {
-  const extension = /\.[a-z0-9]{1,8}$/i.exec(originalFileName)?.[0] ?? '.bin';
+  const extension = findSafeExtension(originalFileName) ?? '.bin';
   const words = title
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')

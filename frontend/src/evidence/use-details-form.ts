@@ -28,7 +28,7 @@ export interface DetailsForm {
   discard: () => void;
 }
 
-/** An interruption saves what she has typed, without validation, so that none of it is lost. */
+/** An interruption saves what the user has typed, without validation, so that none of it is lost. */
 export function useDetailsForm({
   initialValues,
   isEntry = false,

@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import type { LocalFile } from '../adapters/evidence';
 import { useAdapters } from '../runtime/hooks';
+import { getCurrentTimestamp } from '../vault/environment';
 import { useVault } from '../vault/hooks';
 import { useInterruption } from './use-interruption';
 
@@ -28,7 +29,7 @@ interface RecordingOptions extends CaptureCallbacks {
 interface Recording {
   /** Null while nothing is being recorded. */
   elapsedMs: number | null;
-  toggle: () => void;
+  toggleRecording: () => void;
 }
 
 export function useRecording({
@@ -44,7 +45,7 @@ export function useRecording({
   const isRecording = elapsedMs !== null;
 
   async function runRecording(): Promise<void> {
-    const capturedAt = new Date(clock.getWallTimeMs()).toISOString();
+    const capturedAt = getCurrentTimestamp({ clock });
     // A recorder that stops without being asked has reached its size limit.
     let hasReachedLimit = true;
     setElapsedMs(0);
@@ -78,5 +79,8 @@ export function useRecording({
   }, [isRecording, clock]);
   useInterruption(() => stopRef.current?.(false));
 
-  return { elapsedMs, toggle: () => (stopRef.current ? stopRef.current(false) : void runRecording()) };
+  return {
+    elapsedMs,
+    toggleRecording: () => (stopRef.current ? stopRef.current(false) : void runRecording()),
+  };
 }

@@ -8,7 +8,7 @@ import { getVault } from '../vault/get-vault';
 import { listLeftoverPaths, removeLeftoverPaths } from '../vault/storage/plaintext-files';
 import { isAccountVaultOpen } from './preferences';
 
-/** Removes every value but the store's slices, such as ciphertext that was set aside as unreadable. */
+/** Removes every value but the store's slices, such as ciphertext that was moved to an `unreadable:` key. */
 async function clearKeyValueStorage({ adapters }: Runtime): Promise<void> {
   const { keyValueStorage } = adapters.platform;
   const keys = (await keyValueStorage.getAllKeys()).filter((key) => !key.startsWith(KEY_PREFIX));
@@ -26,10 +26,14 @@ function cancelReminders({ adapters }: Runtime): Promise<void> {
 
 type Operation = (runtime: Runtime) => Promise<void>;
 
-/** Onboarding is on screen once `leave` resolves, so a failed clean-up is logged and stops no other. */
-async function leaveAndCleanUp(runtime: Runtime, leave: Operation, cleanUps: Operation[]): Promise<void> {
+/** Onboarding is on screen once `leaveAccount` resolves, so a failed clean-up is logged and stops no other. */
+async function leaveAndCleanUp(
+  runtime: Runtime,
+  leaveAccount: Operation,
+  cleanUps: Operation[],
+): Promise<void> {
   const isAccountVault = isAccountVaultOpen(getVault(runtime));
-  await leave(runtime);
+  await leaveAccount(runtime);
   if (!isAccountVault) return;
   await Promise.all(
     cleanUps.map((cleanUp) => cleanUp(runtime).catch((error: unknown) => logError(cleanUp.name, error))),

@@ -8,6 +8,6 @@ export interface VaultEnvironment
   server: VaultServer;
 }
 
-export function getCurrentTimestamp({ clock }: VaultEnvironment): string {
+export function getCurrentTimestamp({ clock }: Pick<VaultEnvironment, 'clock'>): string {
   return new Date(clock.getWallTimeMs()).toISOString();
 }

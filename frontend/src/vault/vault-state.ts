@@ -16,7 +16,7 @@ export interface VaultState {
   /** True while a restore would still need the earlier PIN or recovery code. */
   hasPendingKeyChange: boolean;
   isRestorePending: boolean;
-  /** True for a vault that was set aside by starting a new one. */
+  /** True for a vault that a newer vault has replaced as the primary one. */
   isEarlierVault: boolean;
   isWifiOnly: boolean;
   duressSettings: DuressSettings | null;

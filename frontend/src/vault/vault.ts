@@ -86,7 +86,7 @@ export class Vault {
       unsubscribeFromStatus();
       stopFunctions.push(this.backup.start());
     });
-    this.runMaintenance('startVault', () => this.recover());
+    this.runMaintenance('startVault', () => this.recoverFiles());
     return () => [unsubscribeFromStatus, ...stopFunctions].forEach((stop) => stop());
   }
 
@@ -124,7 +124,7 @@ export class Vault {
     return this.vaultLock.session.get()?.isDecoy ?? false;
   }
 
-  /** `listener` runs when the duress PIN unlocks and she chose a silent alert for that. */
+  /** `listener` runs when the duress PIN unlocks and the user chose a silent alert for that. */
   subscribeToSilentAlerts(listener: () => void): Unsubscribe {
     return this.vaultLock.silentAlerts.subscribe(listener);
   }
@@ -153,7 +153,7 @@ export class Vault {
     this.maintenanceMutex.runExclusive(operation).catch((error: unknown) => logError(name, error));
   }
 
-  private async recover(): Promise<void> {
+  private async recoverFiles(): Promise<void> {
     const [leftoverPaths] = await Promise.all([
       listLeftoverPaths(this.environment.files),
       this.storages.waitUntilLoaded(),

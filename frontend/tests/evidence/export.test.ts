@@ -127,7 +127,7 @@ it('names a damaged item instead of exporting it', async () => {
   const [, ciphertext] = [...files.contents].find(([uri]) => uri.includes(`/files/${item!.id}`))!;
   ciphertext[ciphertext.length - 1]! ^= 1;
   await expect(runExport()).rejects.toMatchObject({
-    item: { title: 'Earlier' },
+    items: [{ title: 'Earlier' }],
     reason: { code: 'data_damaged' },
   });
 });
@@ -167,4 +167,58 @@ it('leaves only the re-encoded image when it removes metadata', async () => {
   const uri = await createMetadataFreeCopy(runtime, await savePhoto(runtime, {}, encodeUtf8('EXIF-MARKER')));
   expect(decodeUtf8(files.getContents(uri))).toBe(REENCODED_CONTENT);
   expect(findPlaintext(files)).toEqual([uri]);
+});
+
+describe('after a restore', () => {
+  async function createExporterWithoutFiles() {
+    const exporter = await createExporter();
+    const { contents } = exporter.files;
+    [...contents.keys()].filter((uri) => uri.includes('/files/')).forEach((uri) => contents.delete(uri));
+    return exporter;
+  }
+
+  it('names every file that the backup lacks in one error', async () => {
+    const { runExport } = await createExporterWithoutFiles();
+
+    await expect(runExport()).rejects.toMatchObject({
+      items: [{ title: 'Earlier' }, { title: 'Later' }],
+      reason: { code: 'file_unavailable' },
+    });
+  });
+
+  it('names no item after a lost connection', async () => {
+    const { runExport, adapters } = await createExporterWithoutFiles();
+    adapters.platform.network.setOnline(false);
+
+    await expect(runExport()).rejects.toMatchObject({ code: 'ERR_NETWORK' });
+  });
+});
+
+it('halves the edge of thumbnails for four times the photos', async () => {
+  const { runExport, vault, adapters } = await createExporter();
+  const [item] = await vault.evidence.list();
+  const encodeJpeg = jest.spyOn(adapters.evidence.imageEncoder, 'encodeJpeg');
+
+  await runExport({
+    format: 'summary',
+    includesContents: true,
+    items: Array.from({ length: 96 }, () => item!),
+  });
+
+  expect(encodeJpeg).toHaveBeenLastCalledWith(
+    expect.any(String),
+    expect.objectContaining({ maxEdgePx: 400 }),
+  );
+});
+
+it('shows a written entry after the thumbnails have reached their limit', async () => {
+  const { runExport, getReport, runtime, adapters, files } = await createExporter();
+  await savePhoto(runtime, { type: 'text' }, encodeUtf8('He came at ten'));
+  jest
+    .spyOn(adapters.evidence.imageEncoder, 'encodeJpeg')
+    .mockImplementation(async () => files.addPickedFile('thumbnail.jpg', new Uint8Array(4 * 1024 * 1024)));
+
+  await runExport({ format: 'summary', includesContents: true });
+
+  expect(getReport().match(/<img|He came at ten/g)).toEqual(['<img', 'He came at ten']);
 });

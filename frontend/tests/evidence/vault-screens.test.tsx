@@ -143,6 +143,21 @@ describe('an item', () => {
     await waitFor(() => expect(screen.getByTestId('evidence-move')).toHaveTextContent(/Protection order/));
   });
 
+  it('keeps the screen on only while its export is prepared', async () => {
+    const { press, adapters } = await openItem('Door');
+    const { printer } = adapters.evidence;
+    const { printToFile } = printer;
+    const { promise: printDelay, resolve: resumePrint } = Promise.withResolvers<void>();
+    printer.printToFile = (html) => printDelay.then(() => printToFile(html));
+    for (const testId of ['export-item', 'export-create']) await press(testId);
+    expect(screen.getByTestId('fake-wake-lock')).toBeOnTheScreen();
+
+    await act(() => resumePrint());
+    await screen.findByTestId('export-share');
+
+    expect(screen.queryByTestId('fake-wake-lock')).toBeNull();
+  });
+
   it('records an export and leaves no plaintext but the shared file', async () => {
     const { press, files, adapters } = await openItem('Door');
     for (const testId of ['export-item', 'export-create', 'export-share']) await press(testId);

@@ -91,8 +91,9 @@ export function createFakeEvidenceAdapters(files: FakeFiles) {
       shareFile: async (file: LocalFile) => void sharedFiles.push(readFile(file)),
       viewFile: async (file: LocalFile) => void viewedFiles.push(readFile(file)),
     },
+    WakeLock: () => createElement(View, { testID: 'fake-wake-lock' }),
     imageEncoder: {
-      encodeJpeg: (_uri: string) =>
+      encodeJpeg: (_uri: string, _options: { maxEdgePx: number }) =>
         Promise.resolve(createFile('ImageManipulator', 'image.jpg', 'image/jpeg', REENCODED_CONTENT).uri),
     },
   };

@@ -171,7 +171,11 @@ describe('duress PIN', () => {
   });
 
   it('does not warn at sign-out about an item that the decoy shows as backed up', async () => {
-    const { runtime, vault } = await renderSettings(openDecoy);
+    // The backup starts when the keys load, which `prepare` would precede.
+    const { runtime, navigate } = await renderApp();
+    const vault = getVault(runtime);
+    await act(() => createOpenVault(runtime).then(() => openDecoy(runtime)));
+    await navigate('Settings');
     const id = await act(() => saveEntry(runtime, 'Shopping list'));
     await waitFor(() => expect(vault.backup.getState(id)?.syncState).toBe('synced'));
 

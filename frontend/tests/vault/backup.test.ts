@@ -93,7 +93,20 @@ it('holds files for Wi-Fi, but not receipts or panic audio', async () => {
   await phone.waitUntilSynced(id);
 });
 
-it('uploads only panic audio during an alert', async () => {
+it('holds panic audio on mobile data until the alert ends', async () => {
+  const phone = await createPhone();
+  phone.platform.network.setWifi(false);
+  phone.vault.backup.setThrottled(true);
+  const alertId = await saveRecording(phone);
+  await phone.vault.backup.sendPendingData();
+  expect(phone.server.uploadedParts).toEqual([]);
+
+  phone.vault.backup.setThrottled(false);
+
+  await phone.waitUntilSynced(alertId);
+});
+
+it('uploads only panic audio on Wi-Fi during an alert', async () => {
   const phone = await createPhone();
   phone.vault.backup.setThrottled(true);
   await phone.saveFile(createBytes(10));

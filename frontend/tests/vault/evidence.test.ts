@@ -105,6 +105,38 @@ it('stops a read when the vault locks', async () => {
   await expect(segments.next()).rejects.toMatchObject({ code: 'vault_locked' });
 });
 
+describe('the history of an export', () => {
+  async function createPhoneWithItems() {
+    const phone = await createPhone();
+    phone.platform.network.setOnline(false);
+    return { phone, ids: [await phone.saveFile(createBytes(10)), await phone.saveFile(createBytes(10))] };
+  }
+
+  it('notifies listeners once for all items', async () => {
+    const { phone, ids } = await createPhoneWithItems();
+    const listener = jest.fn();
+    phone.vault.records.changes.subscribe(listener);
+
+    await phone.vault.evidence.recordExports(ids);
+
+    expect(listener).toHaveBeenCalledTimes(1);
+  });
+
+  it('is complete if the vault locks after the first item', async () => {
+    const { phone, ids } = await createPhoneWithItems();
+    const unsubscribe = phone.vault.backup.changes.subscribe(() => {
+      unsubscribe();
+      phone.vault.lock();
+    });
+
+    await phone.vault.evidence.recordExports(ids);
+    await phone.unlock();
+
+    const items = await phone.vault.evidence.list();
+    expect(items.map(({ history }) => history.at(-1)?.type)).toEqual(['exported', 'exported']);
+  });
+});
+
 describe('limits', () => {
   it.each([
     ['file_empty', 0, Infinity],

@@ -63,7 +63,7 @@ it('does not count an error other than a wrong PIN as an attempt', async () => {
   expect(await phone.unlock(WRONG_PIN)).toEqual({ outcome: 'wrong', remainingAttemptCount: 4 });
 });
 
-it('does not let the duress PIN buy more guesses at the real PIN', async () => {
+it('allows no extra guesses after the duress PIN', async () => {
   const phone = await createPhone();
   await phone.vault.credentials.setDuressPin(DURESS_PIN, { raisesSilentAlert: false });
   await enterWrongPins(phone, 4);

@@ -1,6 +1,7 @@
 import type { EvidenceAdapters } from '../../adapters/evidence';
 import { audioRecorder, createDeviceAudioPlayer } from './audio';
 import { DeviceCamera } from './DeviceCamera';
+import { DeviceWakeLock } from './DeviceWakeLock';
 import { imageEncoder, printer, sharing } from './documents';
 import { DeviceImageViewer, DevicePhoto, DeviceVideoPlayer } from './media-views';
 import { pickers } from './pickers';
@@ -17,5 +18,6 @@ export function createDeviceEvidenceAdapters(): EvidenceAdapters {
     printer,
     sharing,
     imageEncoder,
+    WakeLock: DeviceWakeLock,
   };
 }

@@ -10,8 +10,10 @@ import { Button } from '../../components/Button';
 import { Hero } from '../../components/Hero';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Text } from '../../components/Text';
+import { useAdapters } from '../../runtime/hooks';
+import type { EvidenceItem } from '../../vault/evidence/types';
 import { useVaultErrorMessage } from '../../vault/hooks';
-import { ExhibitError } from '../export/create-export';
+import { ExhibitError } from '../export/exhibit-error';
 import type { ExportRequest } from '../export/types';
 import { useExport, useShareExport } from '../export/use-export';
 import { getEvidenceTitle } from '../presentation';
@@ -27,12 +29,19 @@ export function ExportResult({ request, onWithhold, onRestart, onShared }: Expor
   const { t } = useTranslation('evidence');
   const { t: tCommon } = useTranslation();
   const getErrorMessage = useVaultErrorMessage();
+  const { WakeLock } = useAdapters().evidence;
   const state = useExport(request);
   const sharing = useMutation({ mutationFn: useShareExport(request), onSuccess: onShared });
+
+  const joinTitles = (items: readonly EvidenceItem[]): string =>
+    items.map((item) => getEvidenceTitle(item, t)).join(', ');
+  const withholdItems = (items: readonly EvidenceItem[]): void =>
+    onWithhold([...request.withheldIds, ...items.map(({ id }) => id)]);
 
   if (state.status === 'working') {
     return (
       <>
+        <WakeLock />
         <Text testID="export-working">{t('export.working')}</Text>
         <ProgressBar progress={state.progress} label={t('export.working')} />
       </>
@@ -41,22 +50,26 @@ export function ExportResult({ request, onWithhold, onRestart, onShared }: Expor
 
   if (state.status === 'failed') {
     const { error } = state;
-    const item = error instanceof ExhibitError ? error.item : null;
+    const { items, reason } = error instanceof ExhibitError ? error : { items: [], reason: error };
     return (
       <>
         <Banner
           testID="export-error"
           tone="danger"
-          title={item ? getEvidenceTitle(item, t) : undefined}
-          message={getErrorMessage(error instanceof ExhibitError ? error.reason : error)}
+          title={items.length === 1 ? joinTitles(items) : undefined}
+          message={
+            items.length > 1
+              ? t('export.unavailable', { titles: joinTitles(items) })
+              : getErrorMessage(reason)
+          }
         />
         <Button testID="export-retry" label={tCommon('actions.retry')} onPress={onRestart} />
-        {item && (
+        {items.length > 0 && (
           <Button
             testID="export-withhold"
             variant="secondary"
-            label={t('export.withholdFile')}
-            onPress={() => onWithhold([...request.withheldIds, item.id])}
+            label={t(items.length > 1 ? 'export.withholdFiles' : 'export.withholdFile')}
+            onPress={() => withholdItems(items)}
           />
         )}
       </>
@@ -76,13 +89,13 @@ export function ExportResult({ request, onWithhold, onRestart, onShared }: Expor
             icon={MapPin}
             title={t('export.gpsTitle')}
             message={t('export.gpsMessage', {
-              titles: gpsItems.map((item) => getEvidenceTitle(item, t)).join(', '),
+              titles: joinTitles(gpsItems),
             })}
           />
           <Button
             testID="export-withhold"
-            label={t('export.withholdGps')}
-            onPress={() => onWithhold([...request.withheldIds, ...gpsItems.map(({ id }) => id)])}
+            label={t('export.withholdFiles')}
+            onPress={() => withholdItems(gpsItems)}
           />
         </>
       )}

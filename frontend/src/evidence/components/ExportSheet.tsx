@@ -10,10 +10,12 @@ import { ListCard } from '../../components/ListCard';
 import { Sheet } from '../../components/Sheet';
 import { SwitchRow } from '../../components/SwitchRow';
 import { useAdapters } from '../../runtime/hooks';
+import { getCurrentTimestamp } from '../../vault/environment';
 import type { EvidenceItem } from '../../vault/evidence/types';
 import { useVaultState } from '../../vault/hooks';
 import { isExportTooLarge, MAX_EXPORT_ITEM_COUNT } from '../export/create-export';
 import type { CaseChronology, ExportOptions, ExportRequest } from '../export/types';
+import { getReceiptTime } from '../presentation';
 import { ExportResult } from './ExportResult';
 
 const FORMATS = [
@@ -40,7 +42,8 @@ function OpenExportSheet({ items, chronology, onClose }: ExportSheetProps): Reac
   const [options, setOptions] = useState(DEFAULT_OPTIONS);
   const [request, setRequest] = useState<ExportRequest | null>(null);
   const isTooLarge = isExportTooLarge(items, options.format);
-  const isReceiptMissing = options.format === 'package' && items.some(({ receipt }) => receipt === null);
+  const isReceiptMissing =
+    options.format === 'package' && items.some((item) => getReceiptTime(item) === null);
 
   const startExport = (withheldIds: readonly string[]): void =>
     setRequest({
@@ -48,7 +51,7 @@ function OpenExportSheet({ items, chronology, onClose }: ExportSheetProps): Reac
       withheldIds,
       items,
       chronology,
-      exportedAt: new Date(clock.getWallTimeMs()).toISOString(),
+      exportedAt: getCurrentTimestamp({ clock }),
     });
 
   return (

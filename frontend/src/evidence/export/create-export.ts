@@ -7,31 +7,25 @@ import { MAX_ZIP_CONTENT_BYTES } from '../../documents/zip';
 import { logError } from '../../runtime/log-error';
 import type { Runtime } from '../../runtime/runtime';
 import { isVaultError } from '../../vault/errors';
+import { getTotalSize } from '../../vault/evidence/evidence-items';
 import type { EvidenceItem, ProgressListener } from '../../vault/evidence/types';
 import { getVault } from '../../vault/get-vault';
 import { assertFreeSpace, RESERVED_DISK_BYTES } from '../../vault/storage/file-io';
 import { generateMetadataFreeJpeg } from '../metadata-free-copy';
+import { downloadOriginals, listRemoteItems } from './download-originals';
 import { generatePackage } from './evidence-package';
+import { ExhibitError } from './exhibit-error';
 import { buildExhibits } from './exhibits';
 import { renderReport } from './report';
 import type { ExportEnvironment, ExportRequest } from './types';
 import { PACKAGE_FILE_NAME } from './verification-guide';
 
-const THUMBNAIL_OPTIONS = { maxEdgePx: 800, quality: 0.6 };
+const MAX_THUMBNAIL_EDGE_PX = 800;
+const THUMBNAIL_QUALITY = 0.6;
+/** About this many thumbnails of the maximum size fit in the PDF. */
+const FULL_SIZE_THUMBNAIL_COUNT = 24;
 /** The print engine lays the whole PDF out in memory. */
 export const MAX_EXPORT_ITEM_COUNT = 500;
-
-/** Names the item that stopped an export, so that she can leave it out. */
-export class ExhibitError extends Error {
-  override name = 'ExhibitError';
-
-  constructor(
-    readonly item: EvidenceItem,
-    readonly reason: unknown,
-  ) {
-    super(`the original of id=${item.id} could not be read`);
-  }
-}
 
 export interface PreparedExport {
   file: TemporaryFile;
@@ -39,13 +33,9 @@ export interface PreparedExport {
   gpsItems: EvidenceItem[];
 }
 
-interface ExportControls {
+export interface ExportControls {
   signal: AbortSignal;
   onProgress: ProgressListener;
-}
-
-function getTotalSize(items: readonly EvidenceItem[]): number {
-  return items.reduce((total, { sizeBytes }) => total + sizeBytes, 0);
 }
 
 export function isExportTooLarge(items: readonly EvidenceItem[], format: ExportRequest['format']): boolean {
@@ -55,17 +45,22 @@ export function isExportTooLarge(items: readonly EvidenceItem[], format: ExportR
   );
 }
 
+/** Shrinks the thumbnails of a large export, so that the last photos fit in the PDF too. */
+function getThumbnailEdgePx(items: readonly EvidenceItem[]): number {
+  const photoCount = items.filter(({ type }) => type === 'photo').length;
+  const scale = Math.sqrt(FULL_SIZE_THUMBNAIL_COUNT / Math.max(FULL_SIZE_THUMBNAIL_COUNT, photoCount));
+  return Math.round(MAX_THUMBNAIL_EDGE_PX * scale);
+}
+
+/** `reportBytes` gets the bytes of originals read so far, and throws once the export is aborted. */
 function createEnvironment(
   runtime: Runtime,
-  totalBytes: number,
-  { signal, onProgress }: ExportControls,
+  { items }: ExportRequest,
+  reportBytes: (byteCount: number) => void,
 ): ExportEnvironment {
   const vault = getVault(runtime);
+  const thumbnailOptions = { maxEdgePx: getThumbnailEdgePx(items), quality: THUMBNAIL_QUALITY };
   let readBytes = 0;
-  function reportActivity(): void {
-    if (signal.aborted) throw new Error('the export was cancelled');
-    vault.autoLock.recordActivity();
-  }
 
   return {
     crypto: runtime.adapters.vault.crypto,
@@ -75,22 +70,21 @@ function createEnvironment(
 
     async *readOriginal(item) {
       try {
-        for await (const segment of vault.evidence.readSegments(item.id, reportActivity)) {
-          reportActivity();
+        for await (const segment of vault.evidence.readSegments(item.id)) {
           readBytes += segment.length;
-          onProgress(readBytes / totalBytes);
+          reportBytes(readBytes);
           yield segment;
         }
       } catch (error) {
-        throw new ExhibitError(item, error);
+        throw new ExhibitError([item], error);
       }
     },
 
     async readContent({ id, type }) {
-      reportActivity();
+      reportBytes(readBytes);
       try {
         if (type === 'text') return { text: decodeUtf8(await collectBytes(vault.evidence.readSegments(id))) };
-        const jpeg = await collectBytes(generateMetadataFreeJpeg(runtime, id, THUMBNAIL_OPTIONS));
+        const jpeg = await collectBytes(generateMetadataFreeJpeg(runtime, id, thumbnailOptions));
         return { imageDataUri: `data:image/jpeg;base64,${base64.encode(jpeg)}` };
       } catch (error) {
         if (isVaultError(error, 'vault_locked')) throw error;
@@ -105,12 +99,26 @@ function createEnvironment(
 export async function createExport(
   runtime: Runtime,
   request: ExportRequest,
-  controls: ExportControls,
+  { signal, onProgress }: ExportControls,
 ): Promise<PreparedExport> {
   const exhibits = buildExhibits(runtime.i18n, request);
-  const totalBytes = getTotalSize(exhibits.filter(({ path }) => path !== null).map(({ item }) => item));
+  const { evidence, autoLock } = getVault(runtime);
+  const originals = exhibits.filter(({ path }) => path !== null).map(({ item }) => item);
+  const remoteItems = await listRemoteItems(evidence, originals);
+  const originalBytes = getTotalSize(originals);
+  const downloadBytes = getTotalSize(remoteItems);
+  const totalBytes = downloadBytes + originalBytes;
   await assertFreeSpace(runtime.adapters.vault.files, totalBytes + 2 * RESERVED_DISK_BYTES);
-  const environment = createEnvironment(runtime, totalBytes, controls);
+  function reportBytes(byteCount: number): void {
+    if (signal.aborted) throw new Error('the export was aborted');
+    autoLock.recordActivity();
+    onProgress(byteCount / Math.max(1, totalBytes));
+  }
+
+  await downloadOriginals(evidence, remoteItems, reportBytes);
+  const environment = createEnvironment(runtime, request, (readBytes) =>
+    reportBytes(downloadBytes + readBytes),
+  );
   const gpsItemIds = new Set<string>();
 
   const stream =

@@ -4,18 +4,22 @@ import { formatBilingual } from '../../documents/bilingual';
 import { html, type Html } from '../../documents/html';
 import { renderFacts, renderPdfDocument, type Fact } from '../../documents/pdf-template';
 import { createFormatters, type Formatters } from '../../formatting/formatters';
+import type { EvidenceType } from '../../vault/evidence/types';
 import { parseAlertTimeline } from '../alert-timeline';
 import { compareByTime } from './exhibits';
 import type { Exhibit, ExhibitContent, ExportEnvironment, ExportRequest } from './types';
 import { buildGuideSteps, type GuideStep } from './verification-guide';
 
-/** The print engine takes the document as one string, so what it embeds is limited. */
-const MAX_EMBEDDED_LENGTH = 3 * 1024 * 1024;
+/** The print engine takes the document as one string, so what it embeds is limited, by type. */
+const MAX_EMBEDDED_LENGTHS: Partial<Record<EvidenceType, number>> = {
+  photo: 4 * 1024 * 1024,
+  text: 2 * 1024 * 1024,
+};
 
 interface ReportContext {
   request: ExportRequest;
   gpsItemIds: ReadonlySet<string>;
-  /** Returns the English text beside her language's. */
+  /** Returns the English text beside its translation. */
   translate: (key: ParseKeys<'evidence'>) => string;
   formatters: Formatters;
 }
@@ -149,12 +153,14 @@ export async function renderReport(
   const isPackage = format === 'package';
 
   const cards: Html[] = [];
-  let embeddedLength = 0;
+  const remainingLengths = { ...MAX_EMBEDDED_LENGTHS };
   for (const exhibit of exhibits) {
-    const isShown = (isPackage || request.includesContents) && ['photo', 'text'].includes(exhibit.item.type);
-    const content = isShown && embeddedLength < MAX_EMBEDDED_LENGTH ? await readContent(exhibit.item) : null;
+    const { type } = exhibit.item;
+    const remainingLength = remainingLengths[type];
+    const isShown = (isPackage || request.includesContents) && remainingLength !== undefined;
+    const content = isShown && remainingLength > 0 ? await readContent(exhibit.item) : null;
     const markup = content && renderContent(content);
-    embeddedLength += markup?.markup.length ?? 0;
+    if (isShown && markup) remainingLengths[type] = remainingLength - markup.markup.length;
     const placeholder = isShown ? html`<p class="muted">${translate('pdf.notShown')}</p>` : null;
     cards.push(renderExhibit(context, exhibit, markup ?? placeholder));
   }

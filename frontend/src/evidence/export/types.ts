@@ -7,7 +7,7 @@ export interface ChronologyEvent {
   at: string;
   title: string;
   detail?: string;
-  /** Exported only together with her other notes. */
+  /** Exported only together with the user's other notes. */
   privateNote?: string;
 }
 
@@ -36,7 +36,7 @@ export interface Exhibit {
   number: number;
   item: EvidenceItem;
   title: string;
-  /** The incident's time if she gave one, otherwise the capture's. */
+  /** The incident's time if the user gave one, otherwise the capture's. */
   at: string;
   /** The original's path in the package, or null if the export has no original. */
   path: string | null;

@@ -38,11 +38,10 @@ export function useExport(request: ExportRequest): ExportState {
   return state;
 }
 
-/** The history is written first, because the vault may lock while the share sheet is open. */
+/** The share sheet does not wait for the history, which takes seconds for hundreds of items. */
 export function useShareExport({ items }: ExportRequest): (prepared: PreparedExport) => Promise<void> {
   const runtime = useRuntime();
   return async ({ file }) => {
-    for (const { id } of items) await getVault(runtime).evidence.recordExport(id);
-    await file.share();
+    await Promise.all([getVault(runtime).evidence.recordExports(items.map(({ id }) => id)), file.share()]);
   };
 }

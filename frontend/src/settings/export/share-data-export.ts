@@ -6,10 +6,12 @@ import {
   MAX_ZIP_CONTENT_BYTES,
   type ZipEntry,
 } from '../../documents/zip';
+import type { ExportControls } from '../../evidence/export/create-export';
 import { logError } from '../../runtime/log-error';
 import type { Runtime } from '../../runtime/runtime';
 import { isVaultError, VaultError } from '../../vault/errors';
-import type { EvidenceItem, ProgressListener } from '../../vault/evidence/types';
+import { getTotalSize } from '../../vault/evidence/evidence-items';
+import type { EvidenceItem } from '../../vault/evidence/types';
 import { getVault } from '../../vault/get-vault';
 import { assertFreeSpace, RESERVED_DISK_BYTES } from '../../vault/storage/file-io';
 import { renderIndexPage, type ExportContents } from './index-page';
@@ -18,18 +20,9 @@ import { collectServerData } from './server-data';
 
 const FILE_NAME = 'nawe-data.zip';
 
-interface ExportControls {
-  signal: AbortSignal;
-  onProgress: ProgressListener;
-}
-
 export interface ExportSummary {
   hasServerData: boolean;
   missingItemCount: number;
-}
-
-function sumSizes(items: readonly EvidenceItem[]): number {
-  return items.reduce((total, { sizeBytes }) => total + sizeBytes, 0);
 }
 
 /** A ZIP entry cannot be withdrawn once it is started, so each file is downloaded and checked first. */
@@ -89,7 +82,7 @@ export async function shareDataExport(
   const vault = getVault(runtime);
   const vaultId = vault.state.get().openVaultId;
   const phoneData = await collectPhoneData(runtime);
-  const totalBytes = sumSizes(phoneData.evidence);
+  const totalBytes = getTotalSize(phoneData.evidence);
   let readBytes = 0;
   const reportBytes = (byteCount: number): void => {
     if (signal.aborted || vault.state.get().openVaultId !== vaultId) {
@@ -103,7 +96,7 @@ export async function shareDataExport(
 
   const serverData = await collectServerData(runtime, phoneData, signal);
   const items = await selectReadableItems(runtime, phoneData.evidence, reportBytes);
-  await assertFreeSpace(runtime.adapters.vault.files, sumSizes(items) + RESERVED_DISK_BYTES);
+  await assertFreeSpace(runtime.adapters.vault.files, getTotalSize(items) + RESERVED_DISK_BYTES);
   const contents: ExportContents = {
     exportedAtMs: runtime.adapters.platform.clock.getWallTimeMs(),
     phoneData,

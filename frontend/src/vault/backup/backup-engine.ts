@@ -85,7 +85,7 @@ export class BackupEngine {
     await Promise.all(this.getRealBackups().map((backup) => backup.waitUntilIdle()));
   }
 
-  /** Leaves the connection to an open alert: only panic evidence uploads. */
+  /** Leaves the connection to an open alert: no file uploads but panic evidence on Wi-Fi. */
   setThrottled(isThrottled: boolean): void {
     this.isThrottled = isThrottled;
     this.backups.forEach((backup) => backup.retryNow());

@@ -93,7 +93,7 @@ function buildFormData(fields: Record<string, string | number>, part: Blob): For
 }
 
 export function createHttpVaultServer(http: AxiosInstance, files: FilesAdapter): VaultServer {
-  const authorize = (
+  const buildRequestOptions = (
     token: string,
     headers = {},
   ): { axios: AxiosInstance; headers: Record<string, string> } => ({
@@ -111,7 +111,7 @@ export function createHttpVaultServer(http: AxiosInstance, files: FilesAdapter):
       ciphertext: base64.encode(ciphertext),
     }));
     const stored = await runTransfer((options) =>
-      api.saveVaultRecords({ ...authorize(token), ...options, body }),
+      api.saveVaultRecords({ ...buildRequestOptions(token), ...options, body }),
     );
     // Only this phone writes, so a greater stored revision means that a clock was ahead.
     const stale = stored.filter((record) => record.revision > revision);
@@ -126,23 +126,23 @@ export function createHttpVaultServer(http: AxiosInstance, files: FilesAdapter):
   return {
     putRecords,
     async putKey(token, body) {
-      await getData(api.saveVaultKey({ ...authorize(token), body }));
+      await getData(api.saveVaultKey({ ...buildRequestOptions(token), body }));
     },
-    restoreAccount: (token, body) => getData(api.restoreAccount({ ...authorize(token), body })),
+    restoreAccount: (token, body) => getData(api.restoreAccount({ ...buildRequestOptions(token), body })),
     async signOut(token) {
-      await getData(api.deleteSession(authorize(token)));
+      await getData(api.deleteSession(buildRequestOptions(token)));
     },
     async deleteAccount(token, pinProof) {
-      await getData(api.deleteAccount({ ...authorize(token), body: { pinProof } }));
+      await getData(api.deleteAccount({ ...buildRequestOptions(token), body: { pinProof } }));
     },
-    getUsage: (token) => getData(api.getVaultUsage(authorize(token))),
+    getUsage: (token) => getData(api.getVaultUsage(buildRequestOptions(token))),
     async deleteRecord(token, id) {
-      await getData(api.deleteVaultRecord({ ...authorize(token), path: { record_id: id } }));
+      await getData(api.deleteVaultRecord({ ...buildRequestOptions(token), path: { record_id: id } }));
     },
     async listRecords(token, afterId) {
       const query = { after: afterId ?? undefined, limit: RECORD_PAGE_SIZE };
       const { records } = await runTransfer((options) =>
-        api.listVaultRecords({ ...authorize(token), ...options, query }),
+        api.listVaultRecords({ ...buildRequestOptions(token), ...options, query }),
       );
       return records.map(({ id, ciphertext, deletedAt }) => ({
         id,
@@ -152,13 +152,17 @@ export function createHttpVaultServer(http: AxiosInstance, files: FilesAdapter):
     },
     async createReceipt(token, commitment) {
       const { text, signature, publicKeyPem, receivedAt } = await getData(
-        api.createReceipt({ ...authorize(token), body: { commitment } }),
+        api.createReceipt({ ...buildRequestOptions(token), body: { commitment } }),
       );
       return { commitment, receivedAt, text, signature, publicKeyPem };
     },
     getUploadState: (token, { id, sizeBytes }) =>
       getData(
-        api.getEvidenceUpload({ ...authorize(token), path: { evidence_id: id }, query: { sizeBytes } }),
+        api.getEvidenceUpload({
+          ...buildRequestOptions(token),
+          path: { evidence_id: id },
+          query: { sizeBytes },
+        }),
       ),
     async uploadFilePart(token, { job: { id, sizeBytes, sha256, encIv }, offset, uri, onProgress }) {
       const fields = { offset, sizeBytes, sha256, encIv };
@@ -167,7 +171,7 @@ export function createHttpVaultServer(http: AxiosInstance, files: FilesAdapter):
         (options) =>
           api.uploadEvidencePart({
             // The networking layer adds the boundary. Android needs the media type to be set.
-            ...authorize(token, { 'Content-Type': 'multipart/form-data' }),
+            ...buildRequestOptions(token, { 'Content-Type': 'multipart/form-data' }),
             ...options,
             path: { evidence_id: id },
             body: { ...fields, part },
@@ -179,19 +183,19 @@ export function createHttpVaultServer(http: AxiosInstance, files: FilesAdapter):
     downloadFileRange: (token, id, offset, length) =>
       downloadBytes((options) =>
         api.downloadEvidence({
-          ...authorize(token, { Range: `bytes=${offset}-${offset + length - 1}` }),
+          ...buildRequestOptions(token, { Range: `bytes=${offset}-${offset + length - 1}` }),
           ...options,
           path: { evidence_id: id },
         }),
       ),
     async deleteFile(token, id) {
-      await getData(api.deleteEvidence({ ...authorize(token), path: { evidence_id: id } }));
+      await getData(api.deleteEvidence({ ...buildRequestOptions(token), path: { evidence_id: id } }));
     },
     async undeleteFile(token, id) {
-      await getData(api.undeleteEvidence({ ...authorize(token), path: { evidence_id: id } }));
+      await getData(api.undeleteEvidence({ ...buildRequestOptions(token), path: { evidence_id: id } }));
     },
     async listAlertHandovers(token) {
-      const handovers = await getData(api.listAlertHandovers(authorize(token)));
+      const handovers = await getData(api.listAlertHandovers(buildRequestOptions(token)));
       return handovers.map(({ alertId, startedAt, audioDurationMs, timeline }) => ({
         alertId,
         startedAt: new Date(startedAt).toISOString(),
@@ -205,11 +209,13 @@ export function createHttpVaultServer(http: AxiosInstance, files: FilesAdapter):
     },
     downloadAlertAudio: (token, alertId) =>
       downloadBytes((options) =>
-        api.downloadAlertAudio({ ...authorize(token), ...options, path: { alert_id: alertId } }),
+        api.downloadAlertAudio({ ...buildRequestOptions(token), ...options, path: { alert_id: alertId } }),
       ),
     async confirmAlertHandover(token, alertId) {
       try {
-        await getData(api.confirmAlertHandover({ ...authorize(token), path: { alert_id: alertId } }));
+        await getData(
+          api.confirmAlertHandover({ ...buildRequestOptions(token), path: { alert_id: alertId } }),
+        );
       } catch (error) {
         // An alert that never reached this account has nothing to hand over.
         if (!isAxiosError(error) || error.response?.status !== 404) throw error;

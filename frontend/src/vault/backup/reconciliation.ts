@@ -1,10 +1,10 @@
 import { hex } from '@scure/base';
 
-import { computeSha256Hex, concatBytes } from '../../crypto/bytes';
 import { getEnvelopeSize, HEADER_SIZE_BYTES, NONCE_PREFIX_OFFSET } from '../../crypto/envelope';
 import type { VaultEnvironment } from '../environment';
 import { isVaultError } from '../errors';
 import { getBackupRecordId, saveBackupRecord } from '../evidence/backup-record';
+import { computeCommitment } from '../evidence/commitment';
 import { buildEvidenceItems } from '../evidence/evidence-items';
 import { EVIDENCE_BACKUP_RECORD, EVIDENCE_RECORD, type EvidenceItem } from '../evidence/types';
 import type { Keyring } from '../keys/keyring';
@@ -113,10 +113,7 @@ function buildUploadJob(
       sizeBytes,
       sha256: hex.encode(hash.digest()),
       encIv: hex.encode(header.subarray(NONCE_PREFIX_OFFSET)),
-      commitment: computeSha256Hex(
-        crypto,
-        concatBytes([hex.decode(item.commitmentSalt), hex.decode(item.sha256)]),
-      ),
+      commitment: computeCommitment(crypto, item),
       receipt: item.receipt,
       isUrgent: item.source === 'panic',
     };

@@ -35,7 +35,7 @@ export interface VaultBackupOptions {
   environment: VaultEnvironment;
   keyring: Keyring;
   storage: VaultStorage;
-  /** While true, only panic evidence uploads. */
+  /** While true, no file uploads but panic evidence on Wi-Fi. */
   isThrottled: () => boolean;
   onChange: () => void;
 }
@@ -182,8 +182,10 @@ export class VaultBackup {
   private canUpload(token: string, job: UploadFileJob): boolean {
     const { environment, storage, isThrottled } = this.options;
     if (!this.isConnected(token) || !storage.queue.isCurrent(job)) return false;
-    const isNetworkAllowed = environment.network.getState().isWifi || !this.findEntry()?.isWifiOnly;
-    return job.isUrgent || (isNetworkAllowed && !isThrottled());
+    const { isWifi } = environment.network.getState();
+    // On a slow link even a recording would starve the alert's socket, which streams the same audio.
+    if (isThrottled()) return job.isUrgent && isWifi;
+    return job.isUrgent || isWifi || !this.findEntry()?.isWifiOnly;
   }
 
   private uploadFiles(token: string, priority: UploadPriority): Promise<void> {

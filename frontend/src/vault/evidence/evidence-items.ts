@@ -26,3 +26,7 @@ export function buildEvidenceItems(
     .map((record) => buildEvidenceItem(record, backupsByEvidenceId.get(record.id)))
     .sort((first, second) => compareText(second.capturedAt, first.capturedAt));
 }
+
+export function getTotalSize(items: readonly EvidenceItem[]): number {
+  return items.reduce((total, { sizeBytes }) => total + sizeBytes, 0);
+}

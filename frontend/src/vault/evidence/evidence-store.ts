@@ -5,7 +5,13 @@ import { getCurrentTimestamp, type VaultEnvironment } from '../environment';
 import { isVaultError, VaultError } from '../errors';
 import type { VaultLock } from '../lock/vault-lock';
 import type { RecordStore } from '../records/record-store';
-import { assertFreeSpace, RESERVED_DISK_BYTES, withReader, writeFile } from '../storage/file-io';
+import {
+  assertFreeSpace,
+  findSafeExtension,
+  RESERVED_DISK_BYTES,
+  withReader,
+  writeFile,
+} from '../storage/file-io';
 import { getCachePath, getTemporaryDirectory } from '../storage/plaintext-files';
 import { getBackupRecordId } from './backup-record';
 import { buildEvidenceItem, buildEvidenceItems } from './evidence-items';
@@ -120,8 +126,21 @@ export class EvidenceStore {
     });
   }
 
-  recordExport(id: string): Promise<void> {
-    return this.editRecord(id, (record) => this.appendEvents(record, ['exported']));
+  /** Reads every record first, so that a lock during the writes does not stop them. */
+  recordExports(ids: readonly string[]): Promise<void> {
+    const { lock, records } = this.dependencies;
+    return this.editMutex.runExclusive(async () => {
+      const exportedRecords = await Promise.all(ids.map((id) => this.getRecord(id)));
+      const { storage } = lock.getSession();
+      await records.runBatch(async () => {
+        for (const record of exportedRecords) {
+          await storage.saveRecord({
+            kind: EVIDENCE_RECORD.name,
+            value: this.appendEvents(record, ['exported']),
+          });
+        }
+      });
+    });
   }
 
   attachAlertTimeline(id: string, alertTimeline: SignedText): Promise<void> {
@@ -153,7 +172,7 @@ export class EvidenceStore {
     const { fileName, sizeBytes } = await this.getRecord(id);
     await assertFreeSpace(files, sizeBytes);
     // Viewers choose a decoder by extension. The rest of the name stays private.
-    const extension = /\.[a-z0-9]{1,8}$/i.exec(fileName)?.[0] ?? '';
+    const extension = findSafeExtension(fileName) ?? '';
     const uri = `${getTemporaryDirectory(files)}/${createUuid(crypto)}${extension}`;
     await writeFile(files, uri, this.readSegments(id, onDownloadProgress));
     return uri;

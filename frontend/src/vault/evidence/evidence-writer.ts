@@ -1,7 +1,6 @@
 import { hex } from '@scure/base';
 
 import { KEY_SIZE_BYTES } from '../../crypto/aes-gcm';
-import { computeSha256Hex, concatBytes } from '../../crypto/bytes';
 import {
   encryptEnvelope,
   getEnvelopeSize,
@@ -13,6 +12,7 @@ import type { VaultEnvironment } from '../environment';
 import { withReader, writeFileAtomically } from '../storage/file-io';
 import type { EncryptedFile, SaveEvidenceJob } from '../storage/jobs';
 import type { VaultStorage } from '../storage/vault-storage';
+import { computeCommitment } from './commitment';
 import { EVIDENCE_RECORD, type EvidenceDetails, type EvidenceRecord, type ProgressListener } from './types';
 
 export interface NewEvidence {
@@ -52,17 +52,20 @@ async function encryptFile(
   }
   await writeFileAtomically(files, storage.getFileUri(id), generateCiphertext());
 
-  const sha256 = plaintextHash.digest();
-  const salt = crypto.getRandomBytes(KEY_SIZE_BYTES);
+  const file = {
+    sha256: hex.encode(plaintextHash.digest()),
+    sizeBytes: source.sizeBytes,
+    commitmentSalt: hex.encode(crypto.getRandomBytes(KEY_SIZE_BYTES)),
+  };
   return {
-    file: { sha256: hex.encode(sha256), sizeBytes: source.sizeBytes, commitmentSalt: hex.encode(salt) },
+    file,
     upload: {
       type: 'upload-file',
       id,
       sizeBytes: getEnvelopeSize(source.sizeBytes),
       sha256: hex.encode(ciphertextHash.digest()),
       encIv,
-      commitment: computeSha256Hex(crypto, concatBytes([salt, sha256])),
+      commitment: computeCommitment(crypto, file),
       receipt: null,
       isUrgent: details.source === 'panic',
     },

@@ -39,7 +39,7 @@ function countDown(counters: Counters, elapsedMs: number): Counters {
 /**
  * Counts wrong PINs. The prompt's counter is the one that screens show. Each real vault also has a
  * hidden counter that only its own PIN resets; otherwise the duress PIN, or the PIN of a new vault,
- * would buy unlimited guesses.
+ * would allow unlimited guesses.
  *
  * A lockout runs down on the monotonic clock, which the user cannot set.
  */

@@ -31,6 +31,7 @@ export class RecordStore {
   readonly changes = new Emitter();
   private cache = createCache('locked');
   private loading = Promise.resolve();
+  private batchCount = 0;
   private unsubscribeFromStorage: Unsubscribe | undefined;
 
   constructor(private readonly lock: VaultLock) {
@@ -121,6 +122,17 @@ export class RecordStore {
     await storage.deleteRecord(id);
   }
 
+  /** Notifies listeners once after `operation`, so that a long list renders once and not per record. */
+  async runBatch(operation: () => Promise<void>): Promise<void> {
+    this.batchCount += 1;
+    try {
+      await operation();
+    } finally {
+      this.batchCount -= 1;
+      this.changes.emit();
+    }
+  }
+
   private setStatus(cache: RecordCache, status: RecordsStatus): void {
     cache.status = status;
     cache.lists.clear();
@@ -136,7 +148,7 @@ export class RecordStore {
       if (record) cache.records.set(id, record);
       else cache.records.delete(id);
       if (kindName !== undefined) cache.lists.delete(kindName);
-      this.changes.emit();
+      if (this.batchCount === 0) this.changes.emit();
     });
     await storage.waitUntilLoaded();
 

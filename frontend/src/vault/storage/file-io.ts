@@ -104,3 +104,8 @@ export async function assertFreeSpace(files: FilesAdapter, requiredBytes: number
     );
   }
 }
+
+/** Returns the extension with its dot, or undefined unless it is up to 8 ASCII letters and digits. */
+export function findSafeExtension(fileName: string): string | undefined {
+  return /\.[a-z0-9]{1,8}$/i.exec(fileName)?.[0];
+}

@@ -14,16 +14,16 @@ export class TemporaryFiles {
 
   /** Keeps `uri` during `share` and, if that succeeds, for `SHARED_FILE_RETENTION_MS` afterwards. */
   async retainWhileShared(uri: string, share: () => Promise<void>): Promise<void> {
-    this.release(uri);
+    this.releaseUri(uri);
     this.timersByRetainedUri.set(uri, null);
     try {
       await share();
     } catch (error) {
-      this.release(uri);
+      this.releaseUri(uri);
       throw error;
     }
     const timer = setTimeout(() => {
-      this.release(uri);
+      this.releaseUri(uri);
       this.remove(uri).catch((error: unknown) => logError('removeSharedFile', error));
     }, SHARED_FILE_RETENTION_MS);
     this.timersByRetainedUri.set(uri, timer);
@@ -40,10 +40,10 @@ export class TemporaryFiles {
   }
 
   releaseAll(): void {
-    [...this.timersByRetainedUri.keys()].forEach((uri) => this.release(uri));
+    [...this.timersByRetainedUri.keys()].forEach((uri) => this.releaseUri(uri));
   }
 
-  private release(uri: string): void {
+  private releaseUri(uri: string): void {
     const timer = this.timersByRetainedUri.get(uri);
     if (timer) clearTimeout(timer);
     this.timersByRetainedUri.delete(uri);
