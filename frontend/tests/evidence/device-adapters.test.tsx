@@ -1,10 +1,11 @@
-import { render, screen } from '@testing-library/react-native';
-import { createAudioPlayer } from 'expo-audio';
+import { render, screen, waitFor } from '@testing-library/react-native';
+import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 import { getDocumentAsync } from 'expo-document-picker';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { startActivityAsync } from 'expo-intent-launcher';
 import { deactivateKeepAwake } from 'expo-keep-awake';
 import { printToFileAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
 import { createRef } from 'react';
 import { AppState, Platform } from 'react-native';
 
@@ -162,6 +163,17 @@ it('reports playback in milliseconds', () => {
   });
 });
 
+it('sets an audio mode that allows playback before it plays on iOS', async () => {
+  const play = jest.fn();
+  jest.mocked(createAudioPlayer).mockReturnValue({ addListener: jest.fn(), play } as never);
+
+  adapters.createAudioPlayer('file:///1.wav', jest.fn()).play();
+
+  expect(setAudioModeAsync).toHaveBeenCalledWith(expect.objectContaining({ playsInSilentMode: true }));
+  expect(play).not.toHaveBeenCalled();
+  await waitFor(() => expect(play).toHaveBeenCalled());
+});
+
 it('asks the gallery for the original bytes of several files', async () => {
   jest.mocked(launchImageLibraryAsync).mockResolvedValue({
     canceled: false,
@@ -212,6 +224,11 @@ it('finishes sharing only when the app is active again', async () => {
   addEventListener.mock.calls[0]![1]('active');
   await sharing;
   expect(onFinished).toHaveBeenCalled();
+});
+
+it('declares no media type on iOS, so that no staged copy outlives the file', async () => {
+  await adapters.sharing.shareFile(LETTER);
+  expect(shareAsync).toHaveBeenCalledWith(LETTER.uri, {});
 });
 
 it('opens a document on Android with a read-only content URI', async () => {

@@ -43,6 +43,9 @@ jest.mock('expo-secure-store', () => ({ setItemAsync: jest.fn(), AFTER_FIRST_UNL
 const platform = createDevicePlatformAdapters();
 const emitNetworkState = jest.mocked(NetInfo.addEventListener).mock.calls[0][0] as (state: object) => void;
 
+beforeEach(() => {
+  Object.assign(AppState, { currentState: 'active' });
+});
 afterEach(() => jest.restoreAllMocks());
 
 it('stores secrets for this device only, readable with the screen locked', async () => {
@@ -123,6 +126,23 @@ it('blocks screenshots and blurs the iOS app switcher', async () => {
   await platform.screenProtection.enable();
   expect(ScreenCapture.preventScreenCaptureAsync).toHaveBeenCalled();
   expect(ScreenCapture.enableAppSwitcherProtectionAsync).toHaveBeenCalledWith(1);
+});
+
+it('blocks screenshots on iOS once an app that was launched in the background is active', async () => {
+  Object.assign(AppState, { currentState: 'background' });
+  const addEventListener = jest
+    .spyOn(AppState, 'addEventListener')
+    .mockClear()
+    .mockReturnValue({ remove: jest.fn() });
+  jest.mocked(ScreenCapture.preventScreenCaptureAsync).mockClear();
+  const enabling = platform.screenProtection.enable();
+  await new Promise((resolve) => setTimeout(resolve));
+  expect(ScreenCapture.preventScreenCaptureAsync).not.toHaveBeenCalled();
+
+  addEventListener.mock.calls[0][1]('active');
+  await enabling;
+
+  expect(ScreenCapture.preventScreenCaptureAsync).toHaveBeenCalled();
 });
 
 it('protects a recreated activity with a key that the library has not seen', async () => {

@@ -14,6 +14,7 @@ import {
   type AudioRecorder,
   type PlaybackStatus,
 } from '../../adapters/evidence';
+import { logError } from '../../runtime/log-error';
 
 const KEEP_AWAKE_TAG = 'evidence-audio';
 const STATUS_INTERVAL_MS = 250;
@@ -28,9 +29,12 @@ const RECORDING_OPTIONS: RecordingOptions = {
   bitRate: AUDIO_BITS_PER_SECOND,
 };
 
+/** On iOS this mode both plays and records, so playback leaves the microphone to an alert. */
+const AUDIO_MODE = { allowsRecording: true, playsInSilentMode: true };
+
 export const audioRecorder: AudioRecorder = {
   async startRecording() {
-    await setAudioModeAsync({ allowsRecording: true, playsInSilentMode: true });
+    await setAudioModeAsync(AUDIO_MODE);
     const recorder = new AudioModule.AudioRecorder(RECORDING_OPTIONS);
     try {
       // Only this call, not the constructor, applies the options under `ios` and `android`.
@@ -76,8 +80,13 @@ export function createDeviceAudioPlayer(
       hasFailed: Boolean(status.error),
     }),
   );
+  async function startPlayback(): Promise<void> {
+    // An alert leaves iOS's session in a category that only records.
+    if (Platform.OS === 'ios') await setAudioModeAsync(AUDIO_MODE);
+    player.play();
+  }
   return {
-    play: () => player.play(),
+    play: () => void startPlayback().catch((error: unknown) => logError('startPlayback', error)),
     pause: () => player.pause(),
     seek: (positionMs) => player.seekTo(positionMs / 1000),
     release() {

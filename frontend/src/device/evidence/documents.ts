@@ -3,9 +3,10 @@ import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { startActivityAsync } from 'expo-intent-launcher';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
-import { AppState, Platform } from 'react-native';
+import { Platform } from 'react-native';
 
 import type { ImageEncoder, LocalFile, Printer, Sharing } from '../../adapters/evidence';
+import { waitUntilActive } from '../platform/app-state';
 
 const A4_POINTS = { width: 595, height: 842 };
 /** iOS ignores the style sheet's page margins, and Android ignores these. */
@@ -16,20 +17,10 @@ export const printer: Printer = {
   printToFile: async (html) => (await printToFileAsync({ html, ...A4_POINTS, margins: MARGIN_POINTS })).uri,
 };
 
-/** Android can report a result while the other app is still reading the file. */
-function waitUntilActive(): Promise<void> {
-  if (AppState.currentState === 'active') return Promise.resolve();
-  return new Promise((resolve) => {
-    const subscription = AppState.addEventListener('change', (status) => {
-      if (status !== 'active') return;
-      subscription.remove();
-      resolve();
-    });
-  });
-}
-
 async function shareFile({ uri, mimeType }: LocalFile): Promise<void> {
-  await shareAsync(uri, { mimeType });
+  // Given a type that differs from the extension, iOS stages a hard link, which outlives our deletion.
+  await shareAsync(uri, Platform.OS === 'ios' ? {} : { mimeType });
+  // Android can report a result while the other app is still reading the file.
   await waitUntilActive();
 }
 

@@ -13,3 +13,14 @@ export const appState: AppStateMonitor = {
     return () => subscription.remove();
   },
 };
+
+export function waitUntilActive(): Promise<void> {
+  if (appState.getStatus() === 'active') return Promise.resolve();
+  return new Promise((resolve) => {
+    const unsubscribe = appState.subscribe((status) => {
+      if (status !== 'active') return;
+      unsubscribe();
+      resolve();
+    });
+  });
+}
