@@ -18,7 +18,7 @@ async function unlockFromCalculator(phone: Page, pin?: string) {
   await expect(phone.getByTestId('panic-button')).toBeVisible();
 }
 
-test("the duress PIN at I'm safe hides the alert across a restart, with no all-clear", async ({
+test("the duress PIN at I'm safe hides the alert across a restart, with no ending SMS", async ({
   phone,
   page,
   servers,

@@ -12,26 +12,30 @@ import { useContacts } from '../../src/contacts/use-contacts';
 import { useAppSelector } from '../../src/store/hooks';
 import { ContactList } from './ContactList';
 
+function Introduction({ hasContacts }: { hasContacts: boolean }): ReactElement {
+  const { t } = useTranslation('contacts');
+  const hasEarlierVault = useAppSelector(selectVaultSwitchTimeMs) !== null;
+  if (hasEarlierVault) {
+    return (
+      <Banner
+        testID="contacts-earlier-vault"
+        tone="warning"
+        title={t('earlierVault.title')}
+        message={t('earlierVault.message')}
+      />
+    );
+  }
+  if (!hasContacts) return <EmptyState icon={Users} title={t('empty')} message={t('introduction')} />;
+  return <Text color="textMuted">{t('introduction')}</Text>;
+}
+
 export function ContactsScreen(): ReactElement {
   const { t } = useTranslation('contacts');
   const { contacts, hasUnsyncedChanges } = useContacts();
-  const hasEarlierVault = useAppSelector(selectVaultSwitchTimeMs) !== null;
   return (
     <Screen testID="contacts-screen" title={t('title')}>
-      {contacts.length === 0 ? (
-        <EmptyState icon={Users} title={t('empty')} message={t('introduction')} />
-      ) : (
-        <Text color="textMuted">{t('introduction')}</Text>
-      )}
+      <Introduction hasContacts={contacts.length > 0} />
       <ContactList />
-      {hasEarlierVault && (
-        <Banner
-          testID="contacts-earlier-vault"
-          tone="warning"
-          title={t('earlierVault.title')}
-          message={t('earlierVault.message')}
-        />
-      )}
       {hasUnsyncedChanges && (
         <Banner testID="contacts-unsynced" tone="neutral" icon={CloudUpload} message={t('unsynced')} />
       )}

@@ -10,7 +10,7 @@ import { useAppSelector } from '../../src/store/hooks';
 import { useAppNavigation } from '../navigation/hooks';
 import { HiddenAlertNotice } from './HiddenAlertNotice';
 
-/** Shows what could stop the next alert. It renders nothing when all is well. */
+/** Shows what could stop the next alert. It renders nothing if there is no problem. */
 export function AlertReadiness(): ReactElement {
   const { t } = useTranslation('alerts');
   const navigation = useAppNavigation();

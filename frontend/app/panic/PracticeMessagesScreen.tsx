@@ -35,7 +35,7 @@ function ContactRow({ contact, index }: { contact: TrustedContact; index: number
   );
   const { mutate, isPending, isSuccess, error } = useMutation({
     async mutationFn() {
-      // The server does not know the decoy's contacts, and its refusal would give the decoy away.
+      // The server does not know the decoy's contacts, and its refusal would disclose the decoy.
       if (!vault.isDecoyOpen()) await sendPracticeMessage({ body: { contactId: contact.id } });
       await refreshContactStatuses(runtime);
     },

@@ -40,7 +40,7 @@ describe('activation', () => {
     ]);
   });
 
-  it('goes at once without a location fix', async () => {
+  it('sends the start at once without a location fix', async () => {
     const { holdAndRaise, server, location } = await startEngine();
     location.setFix(null);
     await holdAndRaise();
@@ -63,7 +63,7 @@ describe('activation', () => {
     expect(server.getReceivedEvents('alert.start')[0]?.location?.at).toBe('2027-01-08T18:00:00.000Z');
   });
 
-  it('goes without a prompt when both permissions are missing', async () => {
+  it('sends the start without a prompt when both permissions are missing', async () => {
     const { holdAndRaise, adapters, location, microphone, getAlert, getState } = await startEngine();
     location.isPermitted = false;
     microphone.isPermitted = false;

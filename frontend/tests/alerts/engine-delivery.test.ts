@@ -211,7 +211,7 @@ describe('without a link', () => {
     expect(smsComposer.drafts).toHaveLength(1);
   });
 
-  it('holds the composer back until she leaves the calculator', async () => {
+  it('defers the composer until she leaves the calculator', async () => {
     const { holdAndRaise, adapters, runtime, smsComposer } = await startEngine();
     setOnline(adapters, false);
     runtime.store.dispatch(calculatorShown());

@@ -36,7 +36,7 @@ it('says that nobody is coming, and shows no real name', async () => {
   expect(screen.getByTestId('alert-contacts')).toHaveTextContent(/Contact 1, Contact 2/);
 });
 
-it("rehearses I'm safe with the PIN", async () => {
+it("simulates I'm safe with the PIN", async () => {
   await renderPracticeAlert();
   await pressControl('declare-safe');
   await enterPin(PIN);

@@ -22,13 +22,13 @@ async function renderUnlockedApp() {
     ...context,
     vault,
     enterPin,
-    exitQuickly: () => context.user.press(screen.getByTestId('quick-exit')),
+    pressQuickExit: () => context.user.press(screen.getByTestId('quick-exit')),
   };
 }
 
 it('replaces the screen with the calculator and locks', async () => {
-  const { exitQuickly, vault } = await renderUnlockedApp();
-  await exitQuickly();
+  const { pressQuickExit, vault } = await renderUnlockedApp();
+  await pressQuickExit();
   expect(screen.queryByTestId('home-screen', { includeHiddenElements: true })).toBeNull();
   expect(vault.state.get().status).toBe('locked');
 });
@@ -42,24 +42,24 @@ it('removes an open sheet', async () => {
 });
 
 it('survives a restart', async () => {
-  const { exitQuickly, runtime } = await renderUnlockedApp();
-  await exitQuickly();
+  const { pressQuickExit, runtime } = await renderUnlockedApp();
+  await pressQuickExit();
   await restartApp(runtime);
   expect(screen.getByTestId('calculator')).toBeOnTheScreen();
 });
 
 it('returns to Home unlocked after the PIN and =', async () => {
-  const { navigate, exitQuickly, enterPin, vault } = await renderUnlockedApp();
+  const { navigate, pressQuickExit, enterPin, vault } = await renderUnlockedApp();
   await navigate('Contacts');
-  await exitQuickly();
+  await pressQuickExit();
   await enterPin(PIN);
   expect(await screen.findByTestId('home-screen')).toBeOnTheScreen();
   expect(vault.state.get().status).toBe('unlocked');
 });
 
 it('counts wrong PINs toward the lockout and shows only the number', async () => {
-  const { exitQuickly, enterPin, vault } = await renderUnlockedApp();
-  await exitQuickly();
+  const { pressQuickExit, enterPin, vault } = await renderUnlockedApp();
+  await pressQuickExit();
   for (let attempt = 0; attempt < 5; attempt += 1) await enterPin('111111');
   await enterPin(PIN);
   expect(screen.getByTestId('calculator-value')).toHaveTextContent('48213');
@@ -67,23 +67,23 @@ it('counts wrong PINs toward the lockout and shows only the number', async () =>
 });
 
 it('returns locked after a 5 s hold on the display', async () => {
-  const { user, exitQuickly, navigate } = await renderUnlockedApp();
-  await exitQuickly();
+  const { user, pressQuickExit, navigate } = await renderUnlockedApp();
+  await pressQuickExit();
   await user.longPress(screen.getByTestId('calculator-display'), { duration: 5100 });
   await navigate('Contacts');
   expect(await screen.findByTestId('lock-screen')).toBeOnTheScreen();
 });
 
 it('stays after a 1 s hold on the display', async () => {
-  const { user, exitQuickly } = await renderUnlockedApp();
-  await exitQuickly();
+  const { user, pressQuickExit } = await renderUnlockedApp();
+  await pressQuickExit();
   await user.longPress(screen.getByTestId('calculator-display'), { duration: 1000 });
   expect(screen.getByTestId('calculator')).toBeOnTheScreen();
 });
 
 it('raises an alert silently after a 5 s hold on =, and shows it on return', async () => {
-  const { user, exitQuickly, enterPin, adapters } = await renderUnlockedApp();
-  await exitQuickly();
+  const { user, pressQuickExit, enterPin, adapters } = await renderUnlockedApp();
+  await pressQuickExit();
   await user.longPress(screen.getByTestId('calculator-key-equals'), { duration: 5500 });
   expect(screen.getByTestId('calculator')).toBeOnTheScreen();
   expect(adapters.platform.haptics.playedEffects).toEqual([]);
@@ -92,8 +92,8 @@ it('raises an alert silently after a 5 s hold on =, and shows it on return', asy
 });
 
 it('requests no location for a tap on =, because the system would show its indicator', async () => {
-  const { exitQuickly, adapters } = await renderUnlockedApp();
-  await exitQuickly();
+  const { pressQuickExit, adapters } = await renderUnlockedApp();
+  await pressQuickExit();
   await fireEvent(screen.getByTestId('calculator-key-equals'), 'pressIn');
   expect(adapters.alerts.location.requestCount).toBe(0);
 });
@@ -107,13 +107,13 @@ it('raises no alert before sign-in', async () => {
 });
 
 it('neither shows nor changes the real contacts after the duress PIN', async () => {
-  const { user, exitQuickly, enterPin, navigate, vault, runtime } = await renderUnlockedApp();
+  const { user, pressQuickExit, enterPin, navigate, vault, runtime } = await renderUnlockedApp();
   const contact = { id: 'contact-1', name: 'Lerato', phone: '+27835550192', notifyOnPanic: true };
   await act(async () => {
     runtime.store.dispatch(contactSaved(contact));
     await vault.credentials.setDuressPin(DURESS_PIN, { raisesSilentAlert: false });
   });
-  await exitQuickly();
+  await pressQuickExit();
   await enterPin(DURESS_PIN);
   await navigate('Contacts');
   await user.press(await screen.findByTestId('contact-add'));
