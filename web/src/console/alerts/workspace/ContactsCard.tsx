@@ -20,19 +20,21 @@ function ContactRow({ contact }: { contact: ConsoleContact }): ReactElement {
     ? { text: 'Retrying', tone: 'warning' }
     : STATUS_LABELS[contact.status];
   return (
-    <li className="row-between" data-testid="alert-contact">
-      <div className="user-text">
-        <strong>{contact.name}</strong>
-        <p className="muted">
-          <PhoneLink phone={contact.phone} />
-        </p>
-        {contact.isUnconfirmed && (
-          <p className="notice tone-warning">
-            Added without the caller’s earlier PIN, possibly by the abuser. Do not share the location.
+    <li className="stack" data-testid="alert-contact">
+      <div className="row-between">
+        <div className="user-text">
+          <strong>{contact.name}</strong>
+          <p className="muted">
+            <PhoneLink phone={contact.phone} />
           </p>
-        )}
+        </div>
+        <Badge tone={tone}>{text}</Badge>
       </div>
-      <Badge tone={tone}>{text}</Badge>
+      {contact.isUnconfirmed && (
+        <Notice tone="warning">
+          Added without the caller’s earlier PIN, possibly by the abuser. Do not share the location.
+        </Notice>
+      )}
     </li>
   );
 }
