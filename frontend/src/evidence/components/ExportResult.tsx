@@ -63,15 +63,19 @@ export function ExportResult({ request, onWithhold, onRestart, onShared }: Expor
               : getErrorMessage(reason)
           }
         />
-        <Button testID="export-retry" label={tCommon('actions.retry')} onPress={onRestart} />
         {items.length > 0 && (
           <Button
             testID="export-withhold"
-            variant="secondary"
             label={t(items.length > 1 ? 'export.withholdFiles' : 'export.withholdFile')}
             onPress={() => withholdItems(items)}
           />
         )}
+        <Button
+          testID="export-retry"
+          variant={items.length > 0 ? 'secondary' : 'primary'}
+          label={tCommon('actions.retry')}
+          onPress={onRestart}
+        />
       </>
     );
   }
