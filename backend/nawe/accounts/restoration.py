@@ -23,7 +23,7 @@ from nawe.rate_limits import RateLimit, create_rate_limit_error
 from nawe.retention import get_purge_cutoff
 from nawe.runtime import Runtime
 
-FREE_ATTEMPT_COUNT = 5
+LOCKOUT_FAILURE_COUNT = 5
 FIRST_LOCKOUT = timedelta(minutes=5)
 MAX_LOCKOUT = timedelta(days=1)
 
@@ -33,10 +33,10 @@ _CALLER_LIMIT = RateLimit("restore-caller", "30/hour")
 
 
 def get_lockout_duration(failure_count: int) -> timedelta:
-    if failure_count < FREE_ATTEMPT_COUNT:
+    if failure_count < LOCKOUT_FAILURE_COUNT:
         return timedelta()
     return min(
-        FIRST_LOCKOUT * (1 << min(failure_count - FREE_ATTEMPT_COUNT, _MAX_DOUBLING_COUNT)), MAX_LOCKOUT
+        FIRST_LOCKOUT * (1 << min(failure_count - LOCKOUT_FAILURE_COUNT, _MAX_DOUBLING_COUNT)), MAX_LOCKOUT
     )
 
 

@@ -25,7 +25,7 @@ MAX_CODE_ATTEMPT_COUNT = 5
 _CODE_LENGTH = 6
 _ADDRESS_LIMIT = RateLimit("sign-in-address", "600/minute")
 _PHONE_LIMITS = (RateLimit("sign-in-phone-hourly", "5/hour"), RateLimit("sign-in-phone-daily", "15/day"))
-# The text names neither the app nor its purpose, because someone else may read her messages.
+# The text names neither the app nor its purpose, because someone else may read the user's messages.
 _CODE_TEXTS = {
     Language.ENGLISH: "Your code is {code}. It expires in 10 minutes.",
     Language.ZULU: "Ikhodi yakho ithi {code}. Iphelelwa yisikhathi emizuzwini engu-10.",
@@ -53,7 +53,9 @@ async def _enforce_sms_limits(runtime: Runtime, phone: str, client_address: str)
     if not await runtime.rate_limiter.try_acquire(budget, "all"):
         logger.error("sign_in_sms_budget_exhausted")
         raise ApiError(
-            HTTPStatus.TOO_MANY_REQUESTS, "sign_in_unavailable", "the daily budget of sign-in SMS is used up"
+            HTTPStatus.TOO_MANY_REQUESTS,
+            "sign_in_unavailable",
+            "the daily budget of sign-in SMS is exhausted",
         )
 
 

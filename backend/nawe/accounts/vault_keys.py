@@ -45,7 +45,7 @@ async def save_vault_key(runtime: Runtime, db: AsyncSession, user: User, request
     if key is None:
         key = VaultKey(user_id=user.id)
         db.add(key)
-        # A restore whose response was lost has scheduled this account's purge, but she kept using it.
+        # A restore whose response was lost has scheduled this account's purge, but the user kept using it.
         user.deletion_requested_at = None
     elif hmac.compare_digest(b"".join(values), key.recovery_id_hash + key.pin_hash + key.wrapped_private_key):
         # A retry carries the proof of the key that its first attempt replaced.

@@ -90,7 +90,7 @@ async def delete_file(db: AsyncSession, user_id: UUID, evidence_id: UUID) -> Non
 
 
 async def undelete_file(db: AsyncSession, user_id: UUID, evidence_id: UUID) -> UploadStatus:
-    """The quota is not checked: it must never stop her from undoing a forced deletion."""
+    """The quota is not checked: it must never stop the user from undoing a forced deletion."""
     file = await lock_file(db, user_id, evidence_id)
     if file is not None:
         file.deleted_at = None

@@ -6,7 +6,7 @@ import pytest
 
 from nawe.accounts.authentication import authenticate_token
 from nawe.accounts.models import RestoreAttempts
-from nawe.accounts.restoration import FIRST_LOCKOUT, FREE_ATTEMPT_COUNT, get_lockout_duration
+from nawe.accounts.restoration import FIRST_LOCKOUT, LOCKOUT_FAILURE_COUNT, get_lockout_duration
 from tests.support.database import move_to_past
 from tests.support.responses import get_error
 from tests.support.vault import (
@@ -60,7 +60,7 @@ async def test_a_retry_returns_the_same_token(client, credentials, new_phone):
     assert (await client.get("/account", headers=get_session_headers(first_response))).status_code == 200
 
 
-async def test_a_wrong_proof_and_an_unknown_id_look_alike(client, credentials, new_phone):
+async def test_a_wrong_proof_and_an_unknown_id_give_the_same_response(client, credentials, new_phone):
     wrong_proof_response = await post_restoration(
         client, new_phone, replace(credentials, pin_proof=WRONG_PROOF)
     )
@@ -72,13 +72,13 @@ async def test_a_wrong_proof_and_an_unknown_id_look_alike(client, credentials, n
 async def test_concurrent_guesses_cannot_exceed_the_attempt_limit(client, credentials, new_phone):
     guess = replace(credentials, pin_proof=WRONG_PROOF)
     responses = await asyncio.gather(*(post_restoration(client, new_phone, guess) for _ in range(12)))
-    assert [response.status_code for response in responses].count(403) == FREE_ATTEMPT_COUNT
+    assert [response.status_code for response in responses].count(403) == LOCKOUT_FAILURE_COUNT
 
 
 async def test_a_lockout_holds_for_any_caller_until_it_ends(
     client, runtime, credentials, new_phone, create_user
 ):
-    for _ in range(FREE_ATTEMPT_COUNT):
+    for _ in range(LOCKOUT_FAILURE_COUNT):
         await post_restoration(client, new_phone, replace(credentials, pin_proof=WRONG_PROOF))
     other_phone = await create_user(phone="+27835550112")
     assert get_error(await post_restoration(client, other_phone, credentials)) == (429, "rate_limited")
