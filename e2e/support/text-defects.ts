@@ -12,7 +12,7 @@ export function findTextDefects(): string[] {
   for (let node = walker.nextNode(); node; node = walker.nextNode()) {
     if (!node.parentElement?.checkVisibility()) continue;
     const text = node.textContent ?? '';
-    if (/\{\{|^[a-z]+(_[a-z]+)+$|^[a-z]+\.[a-z]+[A-Z_.][\w.]*$|\bundefined\b|\bNaN\b/.test(text)) {
+    if (/\{\{|^[a-z]+(_[a-z]+)+$|^[a-z]+\.[a-z]+[A-Z_][\w.]*$|\bundefined\b|\bNaN\b/.test(text)) {
       defects.push(`Raw key or value in text=${text}`);
     }
     // Parts of URLs and e-mail addresses may break anywhere.

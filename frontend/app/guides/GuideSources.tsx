@@ -12,6 +12,7 @@ import type { Guide } from '../../src/guides/guides';
 /** Sources are text, not links: opening one would use data and leave a trace in the browser's history. */
 export function GuideSources({ guide }: { guide: Guide }): ReactElement {
   const { t } = useTranslation('guides');
+  const { t: tCommon } = useTranslation();
   const { formatDate } = useFormatters();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   return (
@@ -41,6 +42,13 @@ export function GuideSources({ guide }: { guide: Guide }): ReactElement {
             </ListRow>
           ))}
         </ListCard>
+        {/* Gives a hardware keyboard a focus target at the end of the scrolling list. */}
+        <Button
+          testID="guide-sources-done"
+          variant="secondary"
+          label={tCommon('actions.close')}
+          onPress={() => setIsSheetVisible(false)}
+        />
       </Sheet>
     </>
   );
