@@ -1,4 +1,3 @@
-import { millisecondsInDay } from 'date-fns/constants';
 import { createHash, randomBytes, randomUUID } from 'node:crypto';
 import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
@@ -15,7 +14,7 @@ const ITEM_COUNT = 300;
 /** The newest items, whose files were still waiting when the phone was lost. */
 const UNSENT_ITEM_COUNT = 2;
 const ITEMS_PER_CASE_ITEM = 5;
-const COLLECTION_PERIOD_MS = 365 * millisecondsInDay;
+const COLLECTION_PERIOD_MS = 365 * 24 * 60 * 60 * 1000;
 const PREPARATION_TIMEOUT_MS = 120_000;
 const ITEM_KINDS = [
   { type: 'photo', origin: 'captured', fileName: 'photo.jpg', mimeType: 'image/jpeg' },
