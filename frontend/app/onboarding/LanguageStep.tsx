@@ -69,7 +69,7 @@ export function LanguageStep({ onContinue }: StepProps): ReactElement {
 
 const styles = StyleSheet.create({
   hint: { fontSize: 12, lineHeight: 16 },
-  brand: { alignItems: 'center', gap: spacing.xs },
+  brand: { alignItems: 'center', gap: spacing.sm },
   // A short screen needs its height for the languages.
   inlineBrand: { flexDirection: 'row', justifyContent: 'center', gap: spacing.md },
   languages: { gap: spacing.sm },

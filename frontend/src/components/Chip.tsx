@@ -28,7 +28,12 @@ export function Chip({ testID, label, onPress, isSelected, icon: Icon }: ChipPro
       {Icon && !hasLargeText && (
         <Icon size={sizes.smallIcon} color={isSelected ? colors.textInverse : colors.primary} />
       )}
-      <Text variant="captionStrong" color={isSelected ? 'textInverse' : 'text'} style={styles.label}>
+      <Text
+        variant="captionStrong"
+        color={isSelected ? 'textInverse' : 'text'}
+        align={isSelected === undefined ? 'left' : 'center'}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Pressable>

@@ -1,8 +1,9 @@
-import type { ReactElement, ReactNode } from 'react';
+import ChevronsDown from 'lucide-react-native/icons/chevrons-down';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, radii, shadows, spacing } from '../theme';
+import { colors, radii, shadows, sizes, spacing } from '../theme';
 import { Button } from './Button';
 import { DividedScrollView } from './DividedScrollView';
 import { Overlay } from './Overlay';
@@ -39,6 +40,7 @@ export function Dialog({
 }: DialogProps): ReactElement | null {
   const { t } = useTranslation();
   const { isShort, isNarrow } = useScreenSize();
+  const [hasContentBelow, setHasContentBelow] = useState(false);
   const padding = isNarrow ? spacing.lg : spacing.xxl;
   if (!isVisible) return null;
   return (
@@ -48,6 +50,7 @@ export function Dialog({
           <DividedScrollView
             persistentScrollbar
             hasFooter
+            onContentBelowChange={setHasContentBelow}
             contentContainerStyle={[styles.content, { paddingHorizontal: padding, paddingTop: padding }]}
           >
             <Text role="heading" variant="heading">
@@ -64,6 +67,11 @@ export function Dialog({
               style={styles.confirm}
             />
           </DividedScrollView>
+          {hasContentBelow && (
+            <View testID={`${testID}-scroll-hint`} aria-hidden style={styles.scrollHint}>
+              <ChevronsDown size={sizes.icon} color={colors.primary} />
+            </View>
+          )}
           <Button
             testID={`${testID}-cancel`}
             variant="secondary"
@@ -95,5 +103,18 @@ const styles = StyleSheet.create({
     ...shadows.raised,
   },
   content: { gap: spacing.sm },
+  // Its margins cancel its height, so that it overlaps the divider and does not resize the scroll view.
+  scrollHint: {
+    alignSelf: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: sizes.touchTarget,
+    height: spacing.xxl,
+    marginTop: -spacing.xl,
+    marginBottom: -spacing.xs,
+    borderRadius: radii.pill,
+    backgroundColor: colors.tint,
+    pointerEvents: 'none',
+  },
   confirm: { marginTop: spacing.md },
 });

@@ -1,4 +1,4 @@
-import { useRef, useState, type ComponentRef, type ReactElement, type Ref } from 'react';
+import { useEffect, useRef, useState, type ComponentRef, type ReactElement, type Ref } from 'react';
 import { ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
 
 import { colors, spacing } from '../theme';
@@ -9,12 +9,14 @@ const MIN_HIDDEN_HEIGHT = { top: spacing.xs, bottom: spacing.xl };
 interface DividedScrollViewProps extends ScrollViewProps {
   /** True when a fixed footer follows. The tab bar has a border of its own. */
   hasFooter?: boolean;
+  onContentBelowChange?: (hasContentBelow: boolean) => void;
   ref?: Ref<ComponentRef<typeof ScrollView>>;
 }
 
 /** Draws a divider at the header and at the footer while content is scrolled behind them. */
 export function DividedScrollView({
   hasFooter = false,
+  onContentBelowChange,
   style,
   onScroll,
   onLayout,
@@ -24,6 +26,7 @@ export function DividedScrollView({
   const metrics = useRef({ offset: 0, viewportHeight: Infinity, contentHeight: 0 });
   const [hasContentAbove, setHasContentAbove] = useState(false);
   const [hasContentBelow, setHasContentBelow] = useState(false);
+  useEffect(() => onContentBelowChange?.(hasContentBelow), [hasContentBelow, onContentBelowChange]);
 
   const updateMetrics = (changes: Partial<typeof metrics.current>): void => {
     const { offset, viewportHeight, contentHeight } = Object.assign(metrics.current, changes);

@@ -44,7 +44,9 @@ export function ScreenHeader({
   return (
     <View style={styles.header}>
       {goBack && (
-        <IconButton testID="header-back" icon={ChevronLeft} label={t('actions.back')} onPress={goBack} />
+        <View style={styles.actions}>
+          <IconButton testID="header-back" icon={ChevronLeft} label={t('actions.back')} onPress={goBack} />
+        </View>
       )}
       <View style={styles.title}>
         {headerLeft ??
