@@ -65,11 +65,11 @@ async def start_alerts(
     return results
 
 
-def _select_display_name(request: StartAlertRequest, user: User) -> str | None:
+def _select_display_name(request: StartAlertRequest, stored_name: str | None) -> str | None:
     """Prefer the name that the earlier contacts know, then a change that the phone has not synced."""
     if request.earlier_accounts and request.earlier_accounts[0].display_name:
         return request.earlier_accounts[0].display_name
-    return user.display_name if request.display_name is None else request.display_name or None
+    return stored_name if request.display_name is None else request.display_name or None
 
 
 class _StartBatch:
@@ -167,7 +167,7 @@ class _StartBatch:
             started_at=start.started_at,
             received_at=start.received_at,
             clock_offset=start.clock_offset,
-            display_name=_select_display_name(request, caller.user),
+            display_name=_select_display_name(request, caller.user.display_name),
             phone=caller.session.phone,
             phone_hash=self._runtime.lookup_hasher.hash_value("alert-phone", caller.session.phone),
             language=request.language or caller.user.language,
@@ -194,6 +194,7 @@ class _StartBatch:
         if is_first_phone_contact:
             alert.clock_offset = start.clock_offset
             alert.battery_level = request.battery_level
+            alert.display_name = _select_display_name(request, alert.display_name)
             record_event(self._runtime, self._db, alert, TimelineKind.PHONE_CONNECTED)
         if request.earlier_accounts:
             alert.has_earlier_account = True

@@ -55,6 +55,12 @@ async def test_sms_uses_the_name_of_the_earlier_account(start_alert, read_sms):
     assert "Naledi needs help" in (await read_sms(EARLIER_PHONE))[0]
 
 
+async def test_invalid_name_does_not_discard_the_earlier_account(start_alert, read_sms):
+    await start_alert(earlierAccounts=[EARLIER_ACCOUNT | {"displayName": "Nale\x00di"}])
+
+    assert len(await read_sms(EARLIER_PHONE)) == 1
+
+
 async def test_new_contact_gets_the_alert_without_the_link(start_alert, read_sms):
     await start_alert()
 

@@ -131,6 +131,15 @@ async def test_unsynced_contacts_wait_for_the_phones_own_list(phone, create_code
     assert len(await read_sms("+27825550148")) == 1
 
 
+async def test_earlier_contact_gets_the_earlier_name(phone, create_code, receive_sms, read_sms):
+    earlier_account = {"displayName": "Naledi", "contacts": [build_contact("0825550148")]}
+    await receive_sms(create_code(phone.alert_id, CONTACTS_UNSYNCED))
+
+    await phone.start_alert(earlierAccounts=[earlier_account])
+
+    assert "Naledi needs help" in (await read_sms("+27825550148"))[0]
+
+
 async def test_flags_mark_duress_and_a_secret_location(create_code, receive_sms, get_detail):
     alert_id = str(uuid4())
 

@@ -38,6 +38,13 @@ async def test_unsynced_name_and_language_replace_those_of_the_account(phone, re
     assert "Naledi het hulp nodig" in (await read_sms())[0]
 
 
+@pytest.mark.parametrize("name", ["Nale\x00di", "N" * 101, 7])
+async def test_invalid_unsynced_name_is_dropped_and_the_alert_starts(client, user, read_sms, name):
+    await post_alert(client, user, displayName=name)
+
+    assert len(await read_sms()) == 1
+
+
 async def test_three_activate_and_end_cycles_each_reach_the_console(phone, console, read_sms):
     for _ in range(3):
         phone.alert_id = str(uuid4())

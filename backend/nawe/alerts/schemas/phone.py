@@ -4,7 +4,14 @@ from datetime import datetime
 from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import Field, RootModel, ValidationError, ValidatorFunctionWrapHandler, WrapValidator
+from pydantic import (
+    AfterValidator,
+    Field,
+    RootModel,
+    ValidationError,
+    ValidatorFunctionWrapHandler,
+    WrapValidator,
+)
 
 from nawe.alerts.lifecycle import AlertOutcome, AlertSource, AlertState, ResponseStage
 from nawe.alerts.schemas.common import (
@@ -19,7 +26,7 @@ from nawe.alerts.schemas.common import (
     LocationFix,
 )
 from nawe.languages import Language
-from nawe.schemas import Schema
+from nawe.schemas import Schema, require_storable_text
 from nawe.signing import SignedDocument
 
 MAX_PINGS_PER_REQUEST = 100
@@ -37,7 +44,9 @@ def _drop_invalid(value: object, handler: ValidatorFunctionWrapHandler) -> objec
 DropInvalid = WrapValidator(_drop_invalid)
 BatteryLevel = Annotated[Annotated[float, Field(ge=0, le=1)] | None, DropInvalid]
 AgeMs = Annotated[Annotated[float, Field(ge=0, le=MAX_AGE_MS)] | None, DropInvalid]
-DisplayName = Annotated[Annotated[str, Field(max_length=100)] | None, DropInvalid]
+DisplayName = Annotated[
+    Annotated[str, Field(max_length=100), AfterValidator(require_storable_text)] | None, DropInvalid
+]
 OptionalFix = Annotated[LocationFix | None, DropInvalid]
 
 
