@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { selectHasEarlierAccount } from '../../src/alerts/earlier-accounts';
 import { Banner } from '../../src/components/Banner';
 import { Button } from '../../src/components/Button';
 import { Dialog } from '../../src/components/Dialog';
@@ -33,6 +34,7 @@ export function ContactEditor({ contact, onClose }: ContactEditorProps): ReactEl
   const { contacts, saveContact, removeContact } = useContacts();
   const { crypto } = useAdapters().vault;
   const ownPhone = useAppSelector((state) => state.account.phone);
+  const hasEarlierAccount = useAppSelector(selectHasEarlierAccount);
   const otherContacts = contacts.filter(({ id }) => id !== contact?.id);
   const [openDialog, setOpenDialog] = useState<'discard' | 'remove' | null>(null);
   const {
@@ -122,7 +124,7 @@ export function ContactEditor({ contact, onClose }: ContactEditorProps): ReactEl
             isVisible={openDialog === 'remove'}
             isDestructive
             title={t('editor.removeTitle', { name: contact.name })}
-            message={t('editor.removeMessage')}
+            message={t(hasEarlierAccount ? 'earlierVault.removeMessage' : 'editor.removeMessage')}
             confirmLabel={tCommon('actions.remove')}
             onConfirm={() => {
               removeContact(contact.id);

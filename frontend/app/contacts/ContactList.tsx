@@ -4,6 +4,8 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { selectHasEarlierAccount } from '../../src/alerts/earlier-accounts';
+import { Banner } from '../../src/components/Banner';
 import { Button } from '../../src/components/Button';
 import { ListCard } from '../../src/components/ListCard';
 import { ListRow } from '../../src/components/ListRow';
@@ -12,15 +14,25 @@ import { Text } from '../../src/components/Text';
 import { formatPhoneNumber } from '../../src/contacts/phone-number';
 import { MAX_CONTACT_COUNT, type TrustedContact } from '../../src/contacts/slice';
 import { useContacts } from '../../src/contacts/use-contacts';
+import { useAppSelector } from '../../src/store/hooks';
 import { ContactEditor } from './ContactEditor';
 
 /** The trusted contacts with their editor. Onboarding and the Contacts screen both render it. */
 export function ContactList(): ReactElement {
   const { t } = useTranslation('contacts');
   const { contacts } = useContacts();
+  const hasEarlierAccount = useAppSelector(selectHasEarlierAccount);
   const [editedContact, setEditedContact] = useState<TrustedContact | 'new' | null>(null);
   return (
     <>
+      {hasEarlierAccount && (
+        <Banner
+          testID="contacts-earlier-vault"
+          tone="warning"
+          title={t('earlierVault.title')}
+          message={t('earlierVault.message')}
+        />
+      )}
       {contacts.length > 0 && (
         <ListCard testID="contact-list">
           {contacts.map((contact, index) => (

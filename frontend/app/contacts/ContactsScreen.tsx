@@ -3,7 +3,7 @@ import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { selectVaultSwitchTimeMs } from '../../src/alerts/earlier-accounts';
+import { selectHasEarlierAccount } from '../../src/alerts/earlier-accounts';
 import { Banner } from '../../src/components/Banner';
 import { EmptyState } from '../../src/components/EmptyState';
 import { Screen } from '../../src/components/Screen';
@@ -12,19 +12,11 @@ import { useContacts } from '../../src/contacts/use-contacts';
 import { useAppSelector } from '../../src/store/hooks';
 import { ContactList } from './ContactList';
 
-function Introduction({ hasContacts }: { hasContacts: boolean }): ReactElement {
+function Introduction({ hasContacts }: { hasContacts: boolean }): ReactElement | null {
   const { t } = useTranslation('contacts');
-  const hasEarlierVault = useAppSelector(selectVaultSwitchTimeMs) !== null;
-  if (hasEarlierVault) {
-    return (
-      <Banner
-        testID="contacts-earlier-vault"
-        tone="warning"
-        title={t('earlierVault.title')}
-        message={t('earlierVault.message')}
-      />
-    );
-  }
+  const hasEarlierAccount = useAppSelector(selectHasEarlierAccount);
+  // `ContactList` then explains who gets what.
+  if (hasEarlierAccount) return null;
   if (!hasContacts) return <EmptyState icon={Users} title={t('empty')} message={t('introduction')} />;
   return <Text color="textMuted">{t('introduction')}</Text>;
 }

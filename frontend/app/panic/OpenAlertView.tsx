@@ -4,7 +4,6 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getAlertPhase, getCancelWindowRemainingMs, type AlertPhase } from '../../src/alerts/alert-phase';
-import { selectVaultSwitchTimeMs } from '../../src/alerts/earlier-accounts';
 import { getAlertAgeMs, type LocalAlert } from '../../src/alerts/state';
 import type { ClockReading } from '../../src/alerts/use-clock-reading';
 import {
@@ -21,7 +20,6 @@ import { Pill } from '../../src/components/Pill';
 import { Screen } from '../../src/components/Screen';
 import { useScreenSize } from '../../src/components/use-screen-size';
 import { useFormatters } from '../../src/formatting/use-formatters';
-import { useAppSelector } from '../../src/store/hooks';
 import { AlertSummary } from './AlertSummary';
 import { ContactsRow } from './ContactsRow';
 import { ControlRoomRow } from './ControlRoomRow';
@@ -55,8 +53,7 @@ export function OpenAlertView({
   const { formatDuration } = useFormatters();
   const { isNarrow, isShort, hasLargeText } = useScreenSize();
   const contacts = useDisplayedContacts(alert);
-  const canShowEarlierVault = useAppSelector(selectVaultSwitchTimeMs) !== null;
-  const earlierRecipients = canShowEarlierVault ? getEarlierRecipients(alert) : [];
+  const earlierRecipients = getEarlierRecipients(alert);
   const isPractice = practice !== undefined;
   const phase = getAlertPhase(alert, isLinkDown);
   const isUnattended = UNATTENDED_PHASES.includes(phase);

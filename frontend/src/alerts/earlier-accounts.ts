@@ -10,8 +10,13 @@ import type { AccountSnapshot } from './state';
 /** The server's limit. It keeps `alert.start` within the frame size however many vaults are created. */
 const MAX_EARLIER_ACCOUNT_COUNT = 2;
 
+/** Omits concealed accounts: a location never goes to contacts that no screen may mention. */
 function selectSnapshots({ alerts }: RootState): AccountSnapshot[] {
-  return alerts.vaultHistory.flatMap(({ snapshot }) => snapshot ?? []);
+  return alerts.vaultHistory.flatMap(({ snapshot }) => (snapshot && !snapshot.isConcealed ? [snapshot] : []));
+}
+
+export function selectHasEarlierAccount(state: RootState): boolean {
+  return selectSnapshots(state).length > 0;
 }
 
 /** A new vault needs no PIN, so alerts also carry the accounts that it superseded. Undefined if none. */
@@ -26,9 +31,9 @@ export function selectEarlierAccounts(state: RootState): EarlierAccount[] | unde
   return accounts.length > 0 ? accounts : undefined;
 }
 
-/** Returns when the phone last moved to a newer vault, or null if no screen may mention an earlier one. */
+/** Returns when the phone last moved to a newer vault, or null if alerts carry no earlier account. */
 export function selectVaultSwitchTimeMs(state: RootState): number | null {
-  return selectSnapshots(state).findLast(({ isConcealed }) => !isConcealed)?.leftAtMs ?? null;
+  return selectSnapshots(state).at(-1)?.leftAtMs ?? null;
 }
 
 function createSnapshot({ store, adapters }: Runtime): AccountSnapshot | null {
@@ -64,8 +69,7 @@ export function applyVaultSwitch(
   vaultId: string,
 ): void {
   const { store } = runtime;
-  const [previousVaultId] = previousVaultIds;
-  if (previousVaultId === undefined) return;
+  const [previousVaultId = vaultId] = previousVaultIds;
   const snapshot = store.getState().alerts.vaultHistory.find((entry) => entry.vaultId === vaultId)?.snapshot;
   store.dispatch(
     alertActions.vaultSwitched({

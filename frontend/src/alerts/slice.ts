@@ -125,6 +125,10 @@ export const alertsSlice = createSlice({
         vaultHistory.splice(isNewOnPhone ? vaultHistory.length : 0, 0, { vaultId, snapshot: null });
       clearSnapshotsFrom(state, vaultId);
     },
+    /** Keeps the entry, because `vaultSwitched` treats an unlisted vault as the oldest. */
+    vaultSignedOut(state, { payload: vaultId }: PayloadAction<string>) {
+      clearSnapshotsFrom(state, vaultId);
+    },
     vaultRemoved(state, { payload: vaultId }: PayloadAction<string>) {
       clearSnapshotsFrom(state, vaultId);
       state.vaultHistory = state.vaultHistory.filter((entry) => entry.vaultId !== vaultId);

@@ -58,7 +58,7 @@ export interface AccountSnapshot {
   hasUnsyncedContacts: boolean;
   isLocationSecret: boolean;
   leftAtMs: number;
-  /** True after a sign-out or deletion in the decoy: no screen may show that this account exists. */
+  /** Left during onboarding, as after a deletion in the decoy. No screen shows it and no alert carries it. */
   isConcealed: boolean;
 }
 

@@ -1,14 +1,14 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { displayNameChanged } from '../../src/account/slice';
-import { selectEarlierAccounts } from '../../src/alerts/earlier-accounts';
+import { applyVaultSwitch, selectEarlierAccounts } from '../../src/alerts/earlier-accounts';
 import { getAlertEngine } from '../../src/alerts/service';
 import { alertActions } from '../../src/alerts/slice';
 import { createFallbackDrafts } from '../../src/alerts/sms-drafts';
 import { getCheckInService } from '../../src/check-in/service';
-import { contactSaved } from '../../src/contacts/slice';
+import { contactSaved, contactsRestored } from '../../src/contacts/slice';
 import { stepChanged } from '../../src/onboarding/slice';
-import { deleteAccount, switchAccount } from '../../src/vault/account/account-actions';
+import { deleteAccount, signOut, switchAccount } from '../../src/vault/account/account-actions';
 import { restartApp } from '../support/render-app';
 import {
   advanceTime,
@@ -142,6 +142,36 @@ describe('the earlier account', () => {
     expect(getEarlierAccounts()).toMatchObject([{ isLocationSecret: true }]);
   });
 
+  it('survives a sign-out and sign-in of a newer vault', async () => {
+    const { runtime, vault, startNewVault, getEarlierAccounts } = await renderNewVault();
+    await startNewVault('614207');
+    await act(() => vault.unlock(NEW_PIN));
+    const { openVaultId } = vault.state.get();
+    await act(() => signOut(runtime));
+    await act(async () => applyVaultSwitch(runtime, vault.getVaultIds(), openVaultId!));
+    expect(getEarlierAccounts()).toMatchObject(EARLIER_ACCOUNTS);
+  });
+
+  it('survives a sign-out in its decoy', async () => {
+    const { runtime, vault, getEarlierAccounts } = await renderNewVault();
+    await act(() => vault.unlock(DURESS_PIN));
+    await act(() => signOut(runtime));
+    expect(getEarlierAccounts()).toMatchObject(EARLIER_ACCOUNTS);
+  });
+
+  it('is removed when its own PIN signs it out', async () => {
+    const { runtime, vault, getEarlierAccounts } = await renderNewVault();
+    await act(() => vault.unlock(PIN));
+    await act(() => signOut(runtime));
+    expect(getEarlierAccounts()).toBeUndefined();
+  });
+
+  it('is removed when it is restored after the keyring was lost', async () => {
+    const { runtime, vault, getEarlierAccounts } = await renderNewVault();
+    await act(async () => applyVaultSwitch(runtime, [], vault.getVaultIds()[1]!));
+    expect(getEarlierAccounts()).toBeUndefined();
+  });
+
   it('is removed when its own PIN deletes it', async () => {
     const { runtime, vault, getEarlierAccounts } = await renderNewVault();
     await act(() => vault.unlock(PIN));
@@ -204,15 +234,50 @@ describe('the notices', () => {
     expect(await screen.findByTestId('contacts-earlier-vault')).toHaveTextContent(/without your location/);
   });
 
-  it('conceal a vault that was deleted only in the decoy', async () => {
-    const { runtime, vault, startNewVault, getEarlierAccounts } = await renderFirstVault();
-    await act(() => vault.unlock(DURESS_PIN));
+  it('say that a removed contact may still get her location', async () => {
+    const { navigate } = await renderNewVault();
+    await navigate('Contacts');
+    await pressControl('contact-row-0');
+    await pressControl('contact-remove');
+    expect(screen.getByText(/also in the earlier vault/)).toBeOnTheScreen();
+  });
+
+  it('explain the rule to a new owner during onboarding', async () => {
+    const { runtime, startNewVault } = await renderNewVault();
     await act(() => deleteAccount(runtime));
-    await startNewVault();
-    await act(() => runtime.store.dispatch(stepChanged('complete')));
+    await startNewVault('614207');
+    await act(() => runtime.store.dispatch(stepChanged('contacts')));
+    expect(await screen.findByTestId('contacts-earlier-vault')).toBeOnTheScreen();
+  });
+});
+
+describe('a vault that no screen may mention', () => {
+  async function renderAfterDecoyDeletion() {
+    const context = await renderFirstVault();
+    await act(() => context.vault.unlock(DURESS_PIN));
+    await act(() => deleteAccount(context.runtime));
+    await context.startNewVault();
+    await act(() => context.runtime.store.dispatch(stepChanged('complete')));
+    return context;
+  }
+
+  it('has no notice on Home', async () => {
+    const { vault } = await renderAfterDecoyDeletion();
     await act(() => vault.lock());
     await advanceTime(0);
     expect(screen.getByTestId('home-screen')).not.toHaveTextContent(/new vault/);
-    expect(getEarlierAccounts()).toMatchObject(EARLIER_ACCOUNTS);
+  });
+
+  it('is not sent with alerts after a deletion in the decoy', async () => {
+    const { getEarlierAccounts } = await renderAfterDecoyDeletion();
+    expect(getEarlierAccounts()).toBeUndefined();
+  });
+
+  it('is not sent with alerts if onboarding replaced it', async () => {
+    const { runtime, startNewVault, getEarlierAccounts } = await renderFirstVault();
+    await act(() => runtime.store.dispatch(contactsRestored([])));
+    await act(() => runtime.store.dispatch(stepChanged('phone')));
+    await startNewVault();
+    expect(getEarlierAccounts()).toBeUndefined();
   });
 });

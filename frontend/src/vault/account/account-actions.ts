@@ -78,7 +78,12 @@ async function leaveAccount(runtime: Runtime, leaveVault: () => Promise<void>): 
 
 /** Needs an open vault, works offline, and returns to onboarding. */
 export function signOut(runtime: Runtime): Promise<void> {
-  return leaveAccount(runtime, () => getVault(runtime).account.signOut());
+  const vault = getVault(runtime);
+  const { openVaultId } = vault.state.get();
+  return leaveAccount(runtime, async () => {
+    await vault.account.signOut();
+    if (openVaultId !== null) runtime.store.dispatch(alertActions.vaultSignedOut(openVaultId));
+  });
 }
 
 /** Erases the open vault at once and asks the server to delete its account, later if offline. */
