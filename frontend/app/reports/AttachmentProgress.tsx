@@ -9,7 +9,7 @@ import { ListCard } from '../../src/components/ListCard';
 import { ListRow } from '../../src/components/ListRow';
 import { ProgressBar } from '../../src/components/ProgressBar';
 import { getEvidenceTitle } from '../../src/evidence/presentation';
-import { useAttachedItems, useSendingProgress } from '../../src/reports/hooks';
+import { useAttachedItems, useUploadProgress } from '../../src/reports/hooks';
 import { hasDataToSend, type SentReport } from '../../src/reports/records';
 
 const STATE_STYLES = {
@@ -22,7 +22,7 @@ export function AttachmentProgress({ report }: { report: SentReport }): ReactEle
   const { t } = useTranslation('reports');
   const { t: tEvidence } = useTranslation('evidence');
   const items = useAttachedItems(report.evidenceIds);
-  const progress = useSendingProgress(report.id);
+  const progress = useUploadProgress(report.id);
   return (
     <>
       {hasDataToSend(report) && <Banner tone="warning" message={t('attachments.waitingMessage')} />}

@@ -12,10 +12,10 @@ import { Screen } from '../../src/components/Screen';
 import { SectionLabel } from '../../src/components/SectionLabel';
 import { Spinner } from '../../src/components/Spinner';
 import { Text } from '../../src/components/Text';
-import { useReportStore, useSendingProgress, useStatusCheck } from '../../src/reports/hooks';
+import { useIsSending, useReportStore, useStatusCheck } from '../../src/reports/hooks';
 import type { QueuedReport, SentReport } from '../../src/reports/records';
 import { getReportSender } from '../../src/reports/report-sender';
-import { useIsOnline, useService } from '../../src/runtime/hooks';
+import { useIsOnline, useRuntime, useService } from '../../src/runtime/hooks';
 import { useVaultErrorMessage } from '../../src/vault/hooks';
 import { AttachmentProgress } from './AttachmentProgress';
 import { DeleteReportButton } from './DeleteReportButton';
@@ -27,16 +27,20 @@ function QueuedStatus({ report }: { report: QueuedReport }): ReactElement {
   const { t } = useTranslation('reports');
   const { t: tCommon } = useTranslation();
   const store = useReportStore();
+  const runtime = useRuntime();
   const sender = useService(getReportSender);
   const isOnline = useIsOnline();
   const getErrorMessage = useVaultErrorMessage();
-  const isSending = useSendingProgress(report.id) !== null;
+  const isSending = useIsSending(report.id);
   const [isDialogVisible, setIsDialogVisible] = useState(false);
   const withdrawal = useMutation({
-    mutationFn: () =>
-      store.updateReport(report.id, (current) =>
+    async mutationFn() {
+      await store.updateReport(report.id, (current) =>
         current.status === 'queued' ? { ...current, status: 'draft', refusalCode: null } : current,
-      ),
+      );
+      // An outbox entry that stays on disk would be sent after a restart.
+      await runtime.flushStore();
+    },
   });
 
   return (
@@ -95,6 +99,7 @@ function SentStatus({ report }: { report: SentReport }): ReactElement {
         title={t(`progress.${status}`)}
         message={t(`progress.${status}Message`)}
       />
+      {status === 'submitted' && report.anonymous && <Banner message={t('progress.anonymousDelay')} />}
       <Card>
         <Text variant="caption" color="textMuted" align="center">
           {t('progress.reference')}

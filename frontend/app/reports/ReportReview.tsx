@@ -19,8 +19,7 @@ import { getEvidenceTitle } from '../../src/evidence/presentation';
 import { isImage } from '../../src/reports/attachment-upload';
 import { useAttachedItems, useReportStore } from '../../src/reports/hooks';
 import type { DraftReport } from '../../src/reports/records';
-import { getReportSender } from '../../src/reports/report-sender';
-import { useIsOnline, useService } from '../../src/runtime/hooks';
+import { useIsOnline } from '../../src/runtime/hooks';
 import type { EvidenceItem } from '../../src/vault/evidence/types';
 import { useVaultErrorMessage } from '../../src/vault/hooks';
 import { useAppNavigation } from '../navigation/hooks';
@@ -54,7 +53,6 @@ export function ReportReview({ report }: { report: DraftReport }): ReactElement 
   const { t: tCommon } = useTranslation();
   const navigation = useAppNavigation();
   const store = useReportStore();
-  const sender = useService(getReportSender);
   const isOnline = useIsOnline();
   const getErrorMessage = useVaultErrorMessage();
   const items = useAttachedItems(report.evidenceIds);
@@ -71,7 +69,6 @@ export function ReportReview({ report }: { report: DraftReport }): ReactElement 
             }
           : current,
       ),
-    onSuccess: () => sender.retryNow(),
   });
   const openForm = (): void => navigation.replace('ReportForm', { reportId: report.id });
 

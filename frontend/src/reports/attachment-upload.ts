@@ -31,7 +31,7 @@ export function isImage({ type, mimeType }: EvidenceItem): boolean {
   return type === 'photo' || mimeType.startsWith('image/');
 }
 
-/** Rejects if an anonymous report's image cannot be re-encoded: the original must not stand in for it. */
+/** Rejects if an anonymous report's image cannot be re-encoded: the original is never a fallback. */
 async function openSource(
   runtime: Runtime,
   evidenceId: string,

@@ -15,35 +15,35 @@ const HANDWRITTEN_FIELDS = ['name', 'idNumber', 'contact', 'signature', 'date'] 
  * would identify an anonymous report.
  */
 export function renderComplaintLetter(i18n: I18n, report: ReportFields, body: ComplaintBody): string {
-  const translate = (key: ParseKeys<'reports'>): string =>
+  const translateKey = (key: ParseKeys<'reports'>): string =>
     formatBilingual(i18n, (language) => i18n.getFixedT(language, 'reports')(key));
   const { officialType, institution, incidentAt, place, description } = report;
   const incidentDate = formatBilingual(i18n, (lng) =>
     createFormatters(i18n.cloneInstance({ lng, initAsync: false })).formatDate(incidentAt),
   );
   const incidentFacts = renderFacts([
-    { label: translate('letter.to'), value: [body.name, body.email].filter(Boolean).join('\n') },
-    { label: translate('fields.institution'), value: institution.trim() },
+    { label: translateKey('letter.to'), value: [body.name, body.email].filter(Boolean).join('\n') },
+    { label: translateKey('fields.institution'), value: institution.trim() },
     {
-      label: translate('fields.officialType'),
-      value: officialType ? translate(`officialTypes.${officialType}`) : '',
+      label: translateKey('fields.officialType'),
+      value: officialType ? translateKey(`officialTypes.${officialType}`) : '',
     },
-    { label: translate('fields.incidentAt'), value: incidentDate },
-    { label: translate('fields.place'), value: place.trim() },
+    { label: translateKey('fields.incidentAt'), value: incidentDate },
+    { label: translateKey('fields.place'), value: place.trim() },
   ]);
   const senderFacts = renderFacts(
-    HANDWRITTEN_FIELDS.map((field) => ({ label: translate(`letter.${field}`), value: `\n${BLANK_LINE}` })),
+    HANDWRITTEN_FIELDS.map((field) => ({ label: translateKey(`letter.${field}`), value: `\n${BLANK_LINE}` })),
   );
   return renderPdfDocument({
-    title: translate('letter.title'),
+    title: translateKey('letter.title'),
     language: i18n.language,
     body: html`${incidentFacts}
-      <h2>${translate('fields.description')}</h2>
+      <h2>${translateKey('fields.description')}</h2>
       <p><span class="text">${description.trim()}</span></p>
-      <h2>${translate('letter.requestTitle')}</h2>
-      <p>${translate('letter.request')}</p>
-      <p>${translate('letter.privacy')}</p>
-      <h2>${translate('letter.from')}</h2>
+      <h2>${translateKey('letter.requestTitle')}</h2>
+      <p>${translateKey('letter.request')}</p>
+      <p>${translateKey('letter.privacy')}</p>
+      <h2>${translateKey('letter.from')}</h2>
       ${senderFacts}`,
   });
 }

@@ -5,6 +5,7 @@ import { getReportStatus } from '../api/generated';
 import { useIsOnline, useService } from '../runtime/hooks';
 import type { EvidenceItem } from '../vault/evidence/types';
 import { useEvidenceItems, useVault } from '../vault/hooks';
+import { getAttachmentSender } from './attachment-sender';
 import { isSent, type Report } from './records';
 import { getReportSender } from './report-sender';
 import { ReportStore } from './report-store';
@@ -14,14 +15,19 @@ export function useReportStore(): ReportStore {
   return useState(() => new ReportStore(vault))[0];
 }
 
-/** Returns a value from 0 to 1 while the report is being sent, and otherwise null. */
-export function useSendingProgress(reportId: string): number | null {
-  const { activity } = useService(getReportSender);
+export function useIsSending(reportId: string): boolean {
+  const { activeReportId } = useService(getReportSender);
+  return useSyncExternalStore(activeReportId.subscribe, activeReportId.get) === reportId;
+}
+
+/** Returns a value from 0 to 1 while the report's attachments are being uploaded, and otherwise null. */
+export function useUploadProgress(reportId: string): number | null {
+  const { activity } = useService(getAttachmentSender);
   const current = useSyncExternalStore(activity.subscribe, activity.get);
   return current?.reportId === reportId ? current.progress : null;
 }
 
-/** Leaves out items that were deleted from the vault. */
+/** Omits items that were deleted from the vault. */
 export function useAttachedItems(evidenceIds: readonly string[]): EvidenceItem[] {
   const { items } = useEvidenceItems();
   return evidenceIds.flatMap((evidenceId) => items.filter(({ id }) => id === evidenceId));
@@ -41,9 +47,9 @@ export function useStatusCheck(report: Report): UseMutationResult<void, Error, v
   });
   const { mutate } = check;
   const [wasSubmitted] = useState(report.status === 'submitted');
-  const isDue = useIsOnline() && wasSubmitted && report.status === 'submitted';
+  const shouldCheckStatus = useIsOnline() && wasSubmitted && report.status === 'submitted';
   useEffect(() => {
-    if (isDue) mutate();
-  }, [isDue, mutate]);
+    if (shouldCheckStatus) mutate();
+  }, [shouldCheckStatus, mutate]);
   return check;
 }

@@ -6,15 +6,16 @@ import { REPORT_RECORD, type Report } from './records';
 const writeMutexes = new WeakMap<Vault, Mutex>();
 
 /**
- * The reports of the vault that is open at construction. A write that finishes after a lock never
+ * The reports of one vault, by default the open one. A write that finishes after a lock never
  * reaches another vault, so nothing crosses between the real vault and the decoy.
  */
 export class ReportStore {
-  private readonly vaultId: string | null;
   private readonly writeMutex: Mutex;
 
-  constructor(private readonly vault: Vault) {
-    this.vaultId = vault.state.get().openVaultId;
+  constructor(
+    private readonly vault: Vault,
+    private readonly vaultId = vault.state.get().openVaultId,
+  ) {
     this.writeMutex = writeMutexes.get(vault) ?? new Mutex();
     writeMutexes.set(vault, this.writeMutex);
   }
@@ -23,7 +24,7 @@ export class ReportStore {
     return this.isOpen() ? this.vault.records.findValue(REPORT_RECORD, id) : undefined;
   }
 
-  /** Also works after a lock, so that a draft's last changes are kept. */
+  /** Also works after a lock, so that a draft's last changes and a receipt are kept. */
   saveReport(report: Report): Promise<void> {
     return this.writeMutex.runExclusive(async () => {
       if (this.vaultId === null) throw new VaultError('vault_locked', 'no vault was open for this report');

@@ -1,9 +1,9 @@
-import { startOfDay } from 'date-fns/startOfDay';
 import type { TFunction } from 'i18next';
 import { array, boolean, mixed, object, string, type ObjectSchema, type StringSchema } from 'yup';
 
 import type { OfficialType } from '../api/generated';
-import { toSastDate } from '../formatting/formatters';
+import { getDayStartMs } from '../cases/calendar';
+import { countCharacters } from '../formatting/count-characters';
 import type { EvidenceItem } from '../vault/evidence/types';
 import type { ReportFields } from './records';
 
@@ -15,12 +15,7 @@ const MAX_NAME_LENGTH = 200;
 
 /** Drops the time of day, which would tell the server when the report was written. */
 export function toIncidentTimestamp(date: Date | number | string): string {
-  return new Date(startOfDay(toSastDate(date)).getTime()).toISOString();
-}
-
-/** Counts code points, as the server does. */
-function countCharacters(text: string): number {
-  return [...text.trim()].length;
+  return new Date(getDayStartMs(new Date(date).getTime())).toISOString();
 }
 
 interface SchemaContext {

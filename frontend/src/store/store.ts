@@ -9,6 +9,7 @@ import { contactsSlice } from '../contacts/slice';
 import { findHelpSlice } from '../find-help/slice';
 import { onboardingSlice } from '../onboarding/slice';
 import { quickExitSlice } from '../quick-exit/slice';
+import { reportsSlice } from '../reports/slice';
 import { settingsSlice } from '../settings/slice';
 import type { EncryptedStorage } from './encrypted-storage';
 import { storageStatusSlice, unreadableDataFound, writeFailed } from './storage-status-slice';
@@ -22,6 +23,7 @@ const persistedReducers = {
   findHelp: findHelpSlice.reducer,
   onboarding: onboardingSlice.reducer,
   quickExit: quickExitSlice.reducer,
+  reports: reportsSlice.reducer,
   settings: settingsSlice.reducer,
 };
 

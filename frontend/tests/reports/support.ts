@@ -4,10 +4,8 @@ import type { Runtime } from '../../src/runtime/runtime';
 import type { EvidenceType } from '../../src/vault/evidence/types';
 import { getVault } from '../../src/vault/get-vault';
 import { FakeHttpApi } from '../fakes/http-api';
-import { TEST_TOKEN, type FakeAdapters } from '../support/runtime';
-import { TEST_PIN } from '../vault/screen-helpers';
+import type { FakeAdapters } from '../support/runtime';
 
-export const DURESS_PIN = '730519';
 export const RECEIPT = { reference: 'K7M2P-9QXRT', statusToken: 'ab'.repeat(32) };
 export const DESCRIPTION = 'The officer refused to open a case.';
 
@@ -16,13 +14,6 @@ export function createReportsApi() {
     .on('POST /reports', () => ({ body: RECEIPT }))
     .on('POST /reports/status', () => ({ body: { status: 'submitted', attachments: [] } }))
     .on('PUT /reports/attachments/:position', () => ({ body: {} }));
-}
-
-export async function createOpenVault(runtime: Runtime) {
-  const vault = getVault(runtime);
-  await vault.account.createVault({ pin: TEST_PIN, sessionToken: TEST_TOKEN });
-  await vault.credentials.setDuressPin(DURESS_PIN, { raisesSilentAlert: false });
-  await vault.records.waitUntilReady();
 }
 
 export async function switchVault(runtime: Runtime, pin: string) {
