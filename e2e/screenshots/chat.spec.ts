@@ -52,16 +52,20 @@ test('crisis', async ({ phone }) => {
   await captureScreen(phone, 'chat-crisis-help');
 });
 
-test('sending and failure', async ({ phone }) => {
+test('sending and failure', async ({ phone, language }) => {
   const heldRequest = new Promise<() => Promise<void>>((resolve) => {
     void phone.route('**/chat', (route) => resolve(() => route.abort()));
   });
-  await sendMessage(phone, 'Where can I find a shelter?');
+  await sendMessage(phone, language === 'zu' ? 'ngifuna ukuzibulala' : 'I want to kill myself');
   const failRequest = await heldRequest;
   await captureScreen(phone, 'chat-sending');
   await failRequest();
-  await expect(phone.getByTestId('chat-retry')).toBeVisible();
+  for (const testId of ['crisis-call-emergency', 'crisis-panic', 'crisis-call-suicide-crisis-line']) {
+    await expect(phone.getByTestId(testId)).toBeInViewport({ ratio: 0.9 });
+  }
   await captureScreen(phone, 'chat-failed');
+  await phone.getByTestId('guide-open-suicidal-thoughts').scrollIntoViewIfNeeded();
+  await captureScreen(phone, 'chat-failed-guides');
   await phone.getByTestId('chat-input').fill('I need help. '.repeat(160));
   await captureScreen(phone, 'chat-too-long');
 });

@@ -44,3 +44,16 @@ test('after a restart, an earlier conversation needs the PIN', async ({ phone, i
 
   await expect(phone.getByTestId('chat-reply')).toContainText('A shelter is a safe place');
 });
+
+test('offline, a crisis message gets the suicide line and its guide', async ({ phone, inbox }) => {
+  await completeOnboarding(phone, { inbox });
+  await phone.getByTestId('tab-chat').click();
+  await phone.evaluate(() => window.nawePreview.setOnline(false));
+
+  await phone.getByTestId('chat-input').fill('I want to kill myself');
+  await phone.getByTestId('chat-send').click();
+
+  await expect(phone.getByTestId('crisis-call-suicide-crisis-line')).toBeInViewport();
+  await phone.getByTestId('guide-open-suicidal-thoughts').click();
+  await expect(phone.getByTestId('guide-title')).toHaveText('Thoughts of ending your life');
+});

@@ -12,13 +12,14 @@ import { useScreenSize } from '../../src/components/use-screen-size';
 import { useDeviceOrigin } from '../../src/find-help/use-device-origin';
 import { useService } from '../../src/runtime/hooks';
 import { spacing } from '../../src/theme';
-import { SendFailure, Suggestions } from './ChatFooter';
 import { ChatIntro } from './ChatIntro';
 import { ChatMenu } from './ChatMenu';
 import { Composer } from './Composer';
 import { CrisisBanner, ExpandedCrisisBanner } from './CrisisBanner';
 import { PendingBubble, ReplyBubble, UserBubble } from './MessageBubble';
 import { Referrals } from './Referrals';
+import { SendFailure } from './SendFailure';
+import { SuggestedQuestions } from './SuggestedQuestions';
 import { useConversationScroll } from './use-conversation-scroll';
 
 export function ChatScreen(): ReactElement {
@@ -32,11 +33,16 @@ export function ChatScreen(): ReactElement {
   const { isShort, hasLargeText } = useScreenSize();
   const { messages, draft } = conversation;
   const crisisMessage = findLatestCrisisMessage(messages);
+  const latestCrisis = crisisMessage && classifyCrisis(crisisMessage);
+  // Only the server detects a crisis, so a message without a reply is treated as one.
+  const crisis = failure ? 'unknown' : latestCrisis;
+  const unansweredMessage = pendingMessage ?? failure?.message;
   // A pinned banner would leave a small screen no room for the conversation, so there it scrolls.
   const isBannerPinned = !hasLargeText;
   const isExpansionPinned = isBannerPinned && !isShort;
   const getScrollTarget = (): number | 'end' | null => {
-    if (pendingMessage || failure) return 'end';
+    if (pendingMessage) return 'end';
+    if (failure) return messages.length;
     if (messages.length === 0) return null;
     const startsAtBanner = !isExpansionPinned && crisisMessage === messages.at(-1);
     return messages.length - (startsAtBanner ? 1 : 2);
@@ -47,10 +53,17 @@ export function ChatScreen(): ReactElement {
     Keyboard.dismiss();
     void session.sendMessage(text, origin);
   };
-  const renderMessage = (message: ChatMessage): ReactElement =>
-    message.role === 'user' ? (
-      <UserBubble text={message.text} />
-    ) : (
+  const renderMessage = (message: ChatMessage): ReactElement => {
+    if (message === failure?.message) {
+      return (
+        <View style={styles.section}>
+          {!isExpansionPinned && <ExpandedCrisisBanner crisis="unknown" />}
+          <SendFailure {...failure} onRetry={() => sendMessage(message.text)} />
+        </View>
+      );
+    }
+    if (message.role === 'user') return <UserBubble text={message.text} />;
+    return (
       <View style={styles.section}>
         {message === crisisMessage && !isExpansionPinned && (
           <ExpandedCrisisBanner crisis={classifyCrisis(message)} />
@@ -59,13 +72,14 @@ export function ChatScreen(): ReactElement {
         <Referrals referralIds={message.referralIds} origin={origin} />
       </View>
     );
-  const renderNextStep = (): ReactElement => {
+  };
+  const renderNextStep = (): ReactElement | null => {
     if (pendingMessage) return <PendingBubble />;
-    if (failure) return <SendFailure error={failure.error} onRetry={() => sendMessage(failure.text)} />;
+    if (failure) return null;
     return (
       <>
         <OfflineBanner message={t('offline')} />
-        <Suggestions messages={messages} onChoose={sendMessage} />
+        <SuggestedQuestions messages={messages} onChoose={sendMessage} />
       </>
     );
   };
@@ -88,18 +102,14 @@ export function ChatScreen(): ReactElement {
     >
       {isBannerPinned && (
         <View style={styles.pinnedBanner}>
-          {crisisMessage && isExpansionPinned ? (
-            <ExpandedCrisisBanner crisis={classifyCrisis(crisisMessage)} />
-          ) : (
-            <CrisisBanner />
-          )}
+          {crisis && isExpansionPinned ? <ExpandedCrisisBanner crisis={crisis} /> : <CrisisBanner />}
         </View>
       )}
       <FlatList
         key={conversation.id}
         testID="chat-messages"
         {...scrollProps}
-        data={pendingMessage ? [...messages, pendingMessage] : messages}
+        data={unansweredMessage ? [...messages, unansweredMessage] : messages}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <View style={styles.item}>{renderMessage(item)}</View>}
         ListHeaderComponent={

@@ -3,10 +3,11 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { countCharacters, MAX_MESSAGE_LENGTH } from '../../src/chat/conversation';
+import { MAX_MESSAGE_LENGTH } from '../../src/chat/conversation';
 import { IconButton } from '../../src/components/IconButton';
 import { Input, inputFrameStyles } from '../../src/components/Input';
 import { Text } from '../../src/components/Text';
+import { countCharacters } from '../../src/formatting/count-characters';
 import { radii, sizes, spacing } from '../../src/theme';
 
 const MAX_INPUT_HEIGHT = 120;

@@ -10,22 +10,26 @@ import { Button } from '../../src/components/Button';
 import { ButtonRow } from '../../src/components/ButtonRow';
 import { Text } from '../../src/components/Text';
 import { useScreenSize } from '../../src/components/use-screen-size';
-import { getHelpline } from '../../src/find-help/helplines';
+import { getHelpline, type Helpline } from '../../src/find-help/helplines';
 import { useOpenLink } from '../../src/find-help/use-open-link';
+import type { Language } from '../../src/i18n/languages';
 import { useAppSelector } from '../../src/store/hooks';
 import { colors, radii, sizes, spacing, tones } from '../../src/theme';
 import { useAppNavigation } from '../navigation/hooks';
 
+/** Above this, the helpline button does not fit on a 320 x 568 screen. */
+const MAX_FONT_SCALE = 1.3;
 const EMERGENCY_NUMBER = getHelpline('emergency').number;
 const POLICE_NUMBER = getHelpline('police').number;
-const HELPLINES_BY_CRISIS = {
-  danger: getHelpline('gbv-command-centre'),
-  selfHarm: getHelpline('suicide-crisis-line'),
+const GBV_HELPLINE = getHelpline('gbv-command-centre');
+const SUICIDE_HELPLINE = getHelpline('suicide-crisis-line');
+const HELPLINES_BY_CRISIS: Record<Crisis, Helpline[]> = {
+  danger: [GBV_HELPLINE],
+  selfHarm: [SUICIDE_HELPLINE],
+  unknown: [SUICIDE_HELPLINE, GBV_HELPLINE],
 };
 
-function useHelplineLabel(crisis: Crisis): string {
-  const language = useAppSelector((state) => state.account.language);
-  const { name, number } = HELPLINES_BY_CRISIS[crisis];
+function formatHelpline({ name, number }: Helpline, language: Language): string {
   return `${name[language]} ${number.replaceAll(' ', '\u00a0')}`;
 }
 
@@ -33,7 +37,7 @@ export function CrisisBanner(): ReactElement {
   const { t } = useTranslation('chat');
   const navigation = useAppNavigation();
   const { hasLargeText } = useScreenSize();
-  const helplineLabel = useHelplineLabel('danger');
+  const language = useAppSelector((state) => state.account.language);
   return (
     <Pressable
       testID="crisis-banner"
@@ -43,11 +47,11 @@ export function CrisisBanner(): ReactElement {
     >
       {!hasLargeText && <Phone size={20} color={colors.error} />}
       <View style={styles.text}>
-        <Text variant="captionStrong" color="error" maxFontSizeMultiplier={1.4}>
+        <Text variant="captionStrong" color="error" maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {t('crisis.collapsed', { emergency: EMERGENCY_NUMBER, police: POLICE_NUMBER })}
         </Text>
-        <Text variant="caption" color="error" maxFontSizeMultiplier={1.4}>
-          {helplineLabel}
+        <Text variant="caption" color="error" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          {formatHelpline(GBV_HELPLINE, language)}
         </Text>
       </View>
       <ChevronRight size={20} color={colors.error} />
@@ -59,17 +63,18 @@ export function ExpandedCrisisBanner({ crisis }: { crisis: Crisis }): ReactEleme
   const { t } = useTranslation('chat');
   const navigation = useAppNavigation();
   const { failureMessage, dialNumber } = useOpenLink();
-  const helplineLabel = useHelplineLabel(crisis);
+  const language = useAppSelector((state) => state.account.language);
   return (
     <View testID="crisis-banner-expanded" role="alert" style={[styles.banner, styles.expanded]}>
-      <Text variant="bodyStrong" color="error" maxFontSizeMultiplier={1.4}>
-        {t(`crisis.${crisis}`)}
+      <Text variant="bodyStrong" color="error" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        {t(crisis === 'selfHarm' ? 'crisis.selfHarm' : 'crisis.danger')}
       </Text>
       <ButtonRow>
         <Button
           testID="crisis-call-emergency"
           variant="danger"
           isCompact
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           icon={Phone}
           label={t('crisis.call', { number: EMERGENCY_NUMBER })}
           onPress={() => dialNumber(EMERGENCY_NUMBER)}
@@ -78,18 +83,23 @@ export function ExpandedCrisisBanner({ crisis }: { crisis: Crisis }): ReactEleme
           testID="crisis-panic"
           variant="danger"
           isCompact
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           icon={Siren}
           label={t('crisis.panic')}
           onPress={() => navigation.navigate('CrisisHelp')}
         />
       </ButtonRow>
-      <Button
-        testID="crisis-call-helpline"
-        variant="dangerOutline"
-        isCompact
-        label={helplineLabel}
-        onPress={() => dialNumber(HELPLINES_BY_CRISIS[crisis].number)}
-      />
+      {HELPLINES_BY_CRISIS[crisis].map((helpline) => (
+        <Button
+          key={helpline.id}
+          testID={`crisis-call-${helpline.id}`}
+          variant="dangerOutline"
+          isCompact
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          label={formatHelpline(helpline, language)}
+          onPress={() => dialNumber(helpline.number)}
+        />
+      ))}
       {failureMessage && <Text variant="caption">{failureMessage}</Text>}
     </View>
   );

@@ -6,8 +6,8 @@ import { Banner } from '../../src/components/Banner';
 import { Spinner } from '../../src/components/Spinner';
 import { HelplineCard } from '../../src/find-help/components/HelplineCard';
 import { ServiceRow } from '../../src/find-help/components/ServiceRow';
-import { computeDistanceKm } from '../../src/find-help/geo';
 import { findHelpline } from '../../src/find-help/helplines';
+import { getServiceDistanceKm } from '../../src/find-help/services';
 import { useServicesById } from '../../src/find-help/use-services-by-id';
 import { useAppNavigation } from '../navigation/hooks';
 
@@ -42,15 +42,15 @@ export function Referrals({ referralIds, origin }: ReferralsProps): ReactElement
         />
       )}
       {verifiedServices.map((service) => {
-        const { id, lat, lng } = service;
-        const distanceKm =
-          origin && lat !== null && lng !== null ? computeDistanceKm(origin, { lat, lng }) : undefined;
+        const distanceKm = getServiceDistanceKm(service, origin);
         return (
           <ServiceRow
-            key={id}
+            key={service.id}
             service={service}
             distanceKm={distanceKm}
-            onOpen={() => navigation.navigate('ServiceDetail', { serviceId: id, distanceKm })}
+            onOpen={() =>
+              navigation.navigate('ServiceDetail', { serviceId: service.id, service, distanceKm })
+            }
           />
         );
       })}

@@ -17,18 +17,18 @@ type ScrollProps = Pick<
  */
 export function useConversationScroll(target: number | 'end' | null): ScrollProps {
   const ref = useRef<FlatList<ChatMessage>>(null);
-  const isFollowing = useRef(true);
+  const isAutoScrolling = useRef(true);
   const contentHeight = useRef(0);
   const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
   useEffect(() => {
-    isFollowing.current = true;
+    isAutoScrolling.current = true;
     return () => clearTimeout(timer.current);
   }, [target]);
 
   const scrollToEnd = (): void =>
     ref.current?.scrollToOffset({ offset: contentHeight.current, animated: false });
   const scrollToTarget = (): void => {
-    if (!isFollowing.current || target === null) return;
+    if (!isAutoScrolling.current || target === null) return;
     if (target === 'end') scrollToEnd();
     else ref.current?.scrollToIndex({ index: target, animated: false });
   };
@@ -42,7 +42,7 @@ export function useConversationScroll(target: number | 'end' | null): ScrollProp
       timer.current = setTimeout(scrollToTarget, ROW_LAYOUT_DELAY_MS);
     },
     onScrollBeginDrag: () => {
-      isFollowing.current = false;
+      isAutoScrolling.current = false;
     },
     onScrollToIndexFailed: scrollToEnd,
   };

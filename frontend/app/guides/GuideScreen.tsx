@@ -66,7 +66,7 @@ export function GuideScreen(): ReactElement {
         <GuideSteps steps={guide.steps} isChecklist={isAfterRape} />
       </Section>
       <Section title={t('sections.ifItGoesWrong')}>
-        <View style={[styles.panel, styles.setbacks]}>
+        <View style={[styles.panel, styles.troubleshooting]}>
           {guide.ifItGoesWrong.map((text) => (
             <Text key={text}>{text}</Text>
           ))}
@@ -85,5 +85,5 @@ const styles = StyleSheet.create({
   section: { gap: spacing.sm },
   panel: { gap: spacing.md, padding: spacing.lg, borderRadius: radii.card, borderWidth: 1 },
   summary: { backgroundColor: tones.primary.background, borderColor: tones.primary.border },
-  setbacks: { backgroundColor: tones.warning.background, borderColor: tones.warning.border },
+  troubleshooting: { backgroundColor: tones.warning.background, borderColor: tones.warning.border },
 });

@@ -21,7 +21,7 @@ function NumberedStep({ text, number }: { text: string; number: number }): React
   );
 }
 
-/** The tick is never stored, so it leaves no trace on the phone. */
+/** `isChecked` is never persisted, so nobody can read it from the phone later. */
 function ChecklistStep({ text, number }: { text: string; number: number }): ReactElement {
   const [isChecked, setIsChecked] = useState(false);
   return (

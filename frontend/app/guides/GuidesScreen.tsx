@@ -10,7 +10,7 @@ import { Screen } from '../../src/components/Screen';
 import { SearchField } from '../../src/components/SearchField';
 import { SectionLabel } from '../../src/components/SectionLabel';
 import { GUIDE_TOPICS, listGuides, type Guide, type GuideTopic } from '../../src/guides/guides';
-import { createGuideSearch, isSearchQuery } from '../../src/guides/search-guides';
+import { isSearchQuery, searchGuides } from '../../src/guides/search-guides';
 import { useAppSelector } from '../../src/store/hooks';
 import { spacing } from '../../src/theme';
 import { useAppNavigation } from '../navigation/hooks';
@@ -66,8 +66,7 @@ export function GuidesScreen(): ReactElement {
   const language = useAppSelector((state) => state.account.language);
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
-  const searchGuides = useMemo(() => createGuideSearch(language), [language]);
-  const results = useMemo(() => searchGuides(deferredQuery), [searchGuides, deferredQuery]);
+  const results = useMemo(() => searchGuides(deferredQuery, language), [deferredQuery, language]);
 
   return (
     <Screen testID="guides-screen" title={t('title')}>

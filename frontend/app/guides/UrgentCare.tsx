@@ -44,7 +44,7 @@ export function NearestCareCentre(): ReactElement | null {
   return (
     <ServiceCard
       {...nearest}
-      onOpen={() => navigation.navigate('ServiceDetail', { serviceId: service.id, distanceKm })}
+      onOpen={() => navigation.navigate('ServiceDetail', { serviceId: service.id, service, distanceKm })}
     />
   );
 }

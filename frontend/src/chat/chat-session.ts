@@ -2,6 +2,7 @@ import type { Coordinates } from '../adapters/find-help';
 import { sendChatMessage } from '../api/generated';
 import { createUuid } from '../crypto/bytes';
 import { roundCoordinates } from '../find-help/geo';
+import { countCharacters } from '../formatting/count-characters';
 import { logError } from '../runtime/log-error';
 import { Mutex } from '../runtime/mutex';
 import { ObservableValue } from '../runtime/observable-value';
@@ -12,7 +13,6 @@ import type { VaultState } from '../vault/vault-state';
 
 import {
   CONVERSATION_RECORD,
-  countCharacters,
   getRecentTurns,
   isEmptyConversation,
   MAX_MESSAGE_LENGTH,
@@ -27,7 +27,8 @@ interface ChatState {
   conversation: Conversation;
   /** The message that is waiting for its reply. */
   pendingMessage: ChatMessage | null;
-  failure: { error: unknown; text: string } | null;
+  /** The last message, if it got no reply. */
+  failure: { error: unknown; message: ChatMessage } | null;
   hasStorageFailed: boolean;
 }
 
@@ -94,10 +95,12 @@ class ChatSession {
         timeout: REPLY_TIMEOUT_MS,
         signal: request.signal,
       });
-      if (!request.signal.aborted)
-        this.addExchange(message, this.createMessage({ role: 'assistant', ...data }));
+      // A captive portal answers 200 with its own page.
+      if (!data.text) throw new Error('the response has no reply text');
+      if (request.signal.aborted) return;
+      this.addExchange(message, this.createMessage({ role: 'assistant', ...data }));
     } catch (error) {
-      if (!request.signal.aborted) this.updateState({ pendingMessage: null, failure: { error, text } });
+      if (!request.signal.aborted) this.updateState({ pendingMessage: null, failure: { error, message } });
     }
   }
 
@@ -152,16 +155,16 @@ class ChatSession {
 
   private saveConversation(conversation: Conversation): void {
     const vaultId = this.vaultId ?? undefined;
-    const reportOutcome = (hasStorageFailed: boolean): void => {
+    const setStorageFailure = (hasStorageFailed: boolean): void => {
       if (conversation.id === this.state.get().conversation.id) this.updateState({ hasStorageFailed });
     };
     this.storageMutex
       .runExclusive(() => getVault(this.runtime).records.save(CONVERSATION_RECORD, conversation, vaultId))
       .then(
-        () => reportOutcome(false),
+        () => setStorageFailure(false),
         (error: unknown) => {
           logError('Saving a conversation', error);
-          reportOutcome(true);
+          setStorageFailure(true);
         },
       );
   }

@@ -28,17 +28,13 @@ export interface Conversation {
   draft: string;
 }
 
-export type Crisis = 'selfHarm' | 'danger';
+/** `unknown` is a message that got no reply, and so was never analysed. */
+export type Crisis = 'selfHarm' | 'danger' | 'unknown';
 
 export const CONVERSATION_RECORD = defineRecordKind<Conversation>('conversation');
 
 export function isEmptyConversation({ messages, draft }: Conversation): boolean {
   return messages.length === 0 && draft.trim() === '';
-}
-
-/** Counts code points, as the server does. */
-export function countCharacters(text: string): number {
-  return [...text.trim()].length;
 }
 
 export function getRecentTurns(messages: ChatMessage[]): ChatTurn[] {

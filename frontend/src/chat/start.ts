@@ -3,7 +3,7 @@ import { watchStore } from '../store/watch-store';
 import { getVault } from '../vault/get-vault';
 import { getChatSession } from './chat-session';
 
-/** Takes the conversation off the screen whenever somebody else could be the next to see it. */
+/** Closes the conversation on backgrounding, quick exit, a lock, an unlock or a change of account. */
 export const startChat: StartFeature = (runtime) => {
   const session = getChatSession(runtime);
   const stopFunctions = [

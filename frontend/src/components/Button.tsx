@@ -31,6 +31,7 @@ interface ButtonProps {
   isLoading?: boolean;
   isDisabled?: boolean;
   isCompact?: boolean;
+  maxFontSizeMultiplier?: number;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -43,6 +44,7 @@ export function Button({
   isLoading = false,
   isDisabled = false,
   isCompact = false,
+  maxFontSizeMultiplier,
   style,
 }: ButtonProps): ReactElement {
   const palette: Palette = PALETTES[variant];
@@ -67,7 +69,13 @@ export function Button({
     >
       {isLoading && <ActivityIndicator aria-hidden color={labelColor} />}
       {!isLoading && !hasLargeText && Icon && <Icon size={20} color={labelColor} style={styles.icon} />}
-      <Text variant="bodyStrong" color={palette.label} align="center" style={styles.label}>
+      <Text
+        variant="bodyStrong"
+        color={palette.label}
+        align="center"
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Pressable>

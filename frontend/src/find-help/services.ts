@@ -43,12 +43,15 @@ export function getDirectionsDestination(service: ServicePoint): string | null {
   return [service.address, service.town].filter(Boolean).join(', ');
 }
 
+export function getServiceDistanceKm(
+  { lat, lng }: ServicePoint,
+  origin: Coordinates | null,
+): number | undefined {
+  return origin && lat !== null && lng !== null ? computeDistanceKm(origin, { lat, lng }) : undefined;
+}
+
 export function sortByDistance(services: ServicePoint[], origin: Coordinates | null): NearbyService[] {
   return services
-    .map((service): NearbyService => {
-      const { lat, lng } = service;
-      if (!origin || lat === null || lng === null) return { service };
-      return { service, distanceKm: computeDistanceKm(origin, { lat, lng }) };
-    })
+    .map((service) => ({ service, distanceKm: getServiceDistanceKm(service, origin) }))
     .sort((first, second) => (first.distanceKm ?? 0) - (second.distanceKm ?? 0));
 }

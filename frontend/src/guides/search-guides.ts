@@ -1,64 +1,63 @@
-import Fuse from 'fuse.js';
+import MiniSearch from 'minisearch';
 
 import type { Language } from '../i18n/languages';
-import { getGuide, listGuides, type Guide } from './guides';
+import { getGuide, type Guide, type GuideId } from './guides';
+import { listSearchTexts, type SearchText } from './search-texts';
 
-const MIN_WORD_LENGTH = 3;
-const MAX_WORD_COUNT = 6;
-const MIN_FUZZY_WORD_LENGTH = 5;
-const MAX_ERROR_SHARE = 0.25;
+const MIN_QUERY_LENGTH = 3;
+const NGRAM_LENGTH = 4;
+const HEADING_BOOST = 0.5;
 const MAX_RESULT_COUNT = 8;
-const MIN_SHARE_OF_BEST_SCORE = 0.15;
+/** The share of the query's n-grams that a guide must contain. */
+const MIN_QUERY_COVERAGE = 0.4;
+const MIN_SHARE_OF_BEST_SCORE = 0.35;
 
-interface SearchField {
-  weight: number;
-  exactIndex: Fuse<string>;
-  fuzzyIndex: Fuse<string>;
+const indexesByLanguage = new Map<Language, MiniSearch<SearchText>>();
+
+/** Character n-grams match a misspelt word, and a stem inside an isiZulu, isiXhosa or Sesotho word. */
+function splitIntoNgrams(text: string): string[] {
+  const plainText = text
+    .toLowerCase()
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f'’]/g, '');
+  return (plainText.match(/[a-z0-9]+/g) ?? []).flatMap((word) => {
+    const paddedWord = ` ${word} `;
+    const ngramCount = Math.max(1, paddedWord.length - NGRAM_LENGTH + 1);
+    return Array.from({ length: ngramCount }, (_, start) => paddedWord.slice(start, start + NGRAM_LENGTH));
+  });
 }
 
-function createField(texts: string[], weight: number): SearchField {
-  const options = { ignoreLocation: true, ignoreDiacritics: true, ignoreFieldNorm: true, includeScore: true };
-  return {
-    weight,
-    exactIndex: new Fuse(texts, { ...options, threshold: 0 }),
-    fuzzyIndex: new Fuse(texts, { ...options, threshold: MAX_ERROR_SHARE }),
-  };
-}
-
-/** The search matches parts of words, with typing errors, in `language` and in the English titles. */
-export function createGuideSearch(language: Language): (query: string) => Guide[] {
-  const guides = listGuides(language);
-  const headings = guides.map(({ id, title, question }) =>
-    [id.replaceAll('-', ' '), title, question, getGuide(id, 'en').title].join(' '),
-  );
-  const bodies = guides.map(({ summary, steps, ifItGoesWrong }) =>
-    [summary, ...steps, ...ifItGoesWrong].join(' '),
-  );
-  const fields = [createField(headings, 3), createField(bodies, 1)];
-
-  return (query) => {
-    const words = query.split(/[\s.,?!"-]+/).filter((word) => word.length >= MIN_WORD_LENGTH);
-    const scores = new Map<number, number>();
-    for (const word of words.slice(0, MAX_WORD_COUNT)) {
-      for (const { weight, exactIndex, fuzzyIndex } of fields) {
-        const matches = (word.length >= MIN_FUZZY_WORD_LENGTH ? fuzzyIndex : exactIndex).search(word);
-        // A word that most guides contain says little about which one is meant.
-        const rarity = Math.log((guides.length + 1) / matches.length);
-        for (const { refIndex, score = 0 } of matches) {
-          scores.set(refIndex, (scores.get(refIndex) ?? 0) + weight * rarity * (1 - score));
-        }
-      }
-    }
-    const minScore = Math.max(0, ...scores.values()) * MIN_SHARE_OF_BEST_SCORE;
-    return guides
-      .map((guide, index) => ({ guide, score: scores.get(index) ?? 0 }))
-      .filter(({ score }) => score > minScore)
-      .sort((first, second) => second.score - first.score)
-      .slice(0, MAX_RESULT_COUNT)
-      .map(({ guide }) => guide);
-  };
+function getIndex(language: Language): MiniSearch<SearchText> {
+  const cachedIndex = indexesByLanguage.get(language);
+  if (cachedIndex) return cachedIndex;
+  const index = new MiniSearch<SearchText>({
+    fields: ['heading', 'body'],
+    tokenize: splitIntoNgrams,
+    // The default `d` rewards every shared n-gram, including those that all guides have.
+    searchOptions: { boost: { heading: HEADING_BOOST }, bm25: { k: 1.2, b: 0.7, d: 0 } },
+  });
+  index.addAll(listSearchTexts(language));
+  indexesByLanguage.set(language, index);
+  return index;
 }
 
 export function isSearchQuery(query: string): boolean {
-  return query.trim().length >= MIN_WORD_LENGTH;
+  return query.trim().length >= MIN_QUERY_LENGTH;
+}
+
+/** Ranks the guides for a keyword or a whole message. The first search in a language builds its index. */
+export function searchGuides(query: string, language: Language): Guide[] {
+  if (!isSearchQuery(query)) return [];
+  const minMatchCount = new Set(splitIntoNgrams(query)).size * MIN_QUERY_COVERAGE;
+  const matches = getIndex(language)
+    .search(query)
+    .filter(({ queryTerms }) => queryTerms.length >= minMatchCount)
+    // MiniSearch multiplies a score by the number of matched terms, which favours long guides.
+    .map(({ id, score, queryTerms }) => ({ id: id as GuideId, score: score / queryTerms.length }))
+    .sort((first, second) => second.score - first.score);
+  const minScore = (matches[0]?.score ?? 0) * MIN_SHARE_OF_BEST_SCORE;
+  return matches
+    .filter(({ score }) => score >= minScore)
+    .slice(0, MAX_RESULT_COUNT)
+    .map(({ id }) => getGuide(id, language));
 }

@@ -15,7 +15,7 @@ async function renderConversation() {
   return context;
 }
 
-async function leaveAndReturn({ adapters }: ChatContext) {
+async function backgroundAndResumeApp({ adapters }: ChatContext) {
   await act(() => adapters.platform.appState.setStatus('background'));
   await act(() => adapters.platform.appState.setStatus('active'));
 }
@@ -31,10 +31,10 @@ async function openHistory(context: ChatContext) {
   await screen.findByTestId('chat-history-screen');
 }
 
-it('takes the conversation off the screen when the app goes to the background', async () => {
+it('closes the conversation when the app goes to the background', async () => {
   const context = await renderConversation();
 
-  await leaveAndReturn(context);
+  await backgroundAndResumeApp(context);
 
   expect(screen.queryByText(QUESTION)).toBeNull();
 });
@@ -52,7 +52,7 @@ it('ignores a reply that arrives after the conversation was closed', async () =>
   const response = Promise.withResolvers<ReturnType<typeof buildReply>>();
   context.api.on('POST /chat', () => response.promise);
   await context.sendMessage();
-  await leaveAndReturn(context);
+  await backgroundAndResumeApp(context);
 
   await act(async () => response.resolve(buildReply()));
 
@@ -67,7 +67,7 @@ it('keeps the text out of the persisted store', async () => {
 
 it('reopens an earlier conversation after the PIN', async () => {
   const context = await renderConversation();
-  await leaveAndReturn(context);
+  await backgroundAndResumeApp(context);
   await openHistory(context);
 
   await context.user.press(await screen.findByTestId('conversation-open'));
@@ -77,7 +77,7 @@ it('reopens an earlier conversation after the PIN', async () => {
 
 it('closes a reopened conversation when the vault locks', async () => {
   const context = await renderConversation();
-  await leaveAndReturn(context);
+  await backgroundAndResumeApp(context);
   await openHistory(context);
   await context.user.press(await screen.findByTestId('conversation-open'));
 
@@ -89,7 +89,7 @@ it('closes a reopened conversation when the vault locks', async () => {
 it('keeps an unsent draft behind the PIN', async () => {
   const context = await renderChat();
   await fireEvent.changeText(screen.getByTestId('chat-input'), 'half a thought');
-  await leaveAndReturn(context);
+  await backgroundAndResumeApp(context);
   expect(screen.getByTestId('chat-input')).toHaveDisplayValue('');
   await openHistory(context);
 
@@ -122,7 +122,7 @@ it('deletes an earlier conversation', async () => {
   expect(await getVault(context.runtime).records.list(CONVERSATION_RECORD)).toEqual([]);
 });
 
-it('says so when the conversation cannot be saved', async () => {
+it('shows a warning when the conversation cannot be saved', async () => {
   const { sendMessage, runtime } = await renderChat();
   jest.spyOn(getVault(runtime).records, 'save').mockRejectedValue(new Error('disk is full'));
   jest.spyOn(console, 'warn').mockImplementation();

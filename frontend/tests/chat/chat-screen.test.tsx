@@ -1,20 +1,34 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import type { FakeHttpApi } from '../fakes/http-api';
 import { buildReply, QUESTION, renderChat } from './support';
 
-it('says that it is automated and shows the emergency numbers', async () => {
+it('says that it is automated', async () => {
   await renderChat();
 
   expect(screen.getByTestId('chat-intro')).toHaveTextContent(/automated assistant/);
+});
+
+it('shows the emergency numbers', async () => {
+  await renderChat();
+
   expect(screen.getByTestId('crisis-banner')).toHaveTextContent(/112 or 10111.*0800\s428\s428/);
 });
 
-it('renders the reply as Markdown and empties the draft', async () => {
+it('renders the reply as Markdown', async () => {
   const { sendMessage } = await renderChat();
 
   await sendMessage();
 
   expect(await screen.findByTestId('chat-reply')).toHaveTextContent(/^Applying is free\./);
+});
+
+it('empties the draft after a reply', async () => {
+  const { sendMessage } = await renderChat();
+
+  await sendMessage();
+
+  await screen.findByTestId('chat-reply');
   expect(screen.getByTestId('chat-input')).toHaveDisplayValue('');
 });
 
@@ -27,7 +41,7 @@ it('shows an image or link in a reply as text', async () => {
   expect(await screen.findByTestId('chat-reply')).toHaveTextContent(text);
 });
 
-it('sends the recent turns and no token', async () => {
+it('sends the recent turns', async () => {
   const { sendMessage, api } = await renderChat();
   await sendMessage();
   await screen.findByTestId('chat-reply');
@@ -35,7 +49,6 @@ it('sends the recent turns and no token', async () => {
   await sendMessage('What must I bring?');
 
   const request = api.getRequests('POST /chat')[1]!;
-  expect(request.headers.authorization).toBeUndefined();
   expect(request.body.turns).toEqual([
     { role: 'user', text: QUESTION },
     { role: 'assistant', text: 'Applying is **free**.' },
@@ -81,13 +94,13 @@ it('opens a linked guide and ignores an unknown one', async () => {
 });
 
 it.each([
-  ['safety-planning', 'tel:0800428428'],
-  ['suicidal-thoughts', 'tel:0800567567'],
-])('expands the banner with the helpline for a crisis about %s', async (guideId, expectedUrl) => {
+  ['safety-planning', 'gbv-command-centre', 'tel:0800428428'],
+  ['suicidal-thoughts', 'suicide-crisis-line', 'tel:0800567567'],
+])('expands the banner with the helpline for a crisis about %s', async (guideId, helplineId, expectedUrl) => {
   const { sendMessage, user, adapters } = await renderChat({ isCrisis: true, guideIds: [guideId] });
   await sendMessage();
 
-  await user.press(await screen.findByTestId('crisis-call-helpline'));
+  await user.press(await screen.findByTestId(`crisis-call-${helplineId}`));
 
   expect(adapters.platform.linking.openedUrls).toEqual([expectedUrl]);
 });
@@ -101,22 +114,51 @@ it('reaches the panic button from the expanded banner', async () => {
   expect(screen.getByTestId('panic-button')).toBeOnTheScreen();
 });
 
-it.each([
-  ['no connection', 'network-error'],
-  ['a timeout', 'timeout'],
-  ['a refusal', { status: 503, body: { code: 'assistant_unavailable' } }],
-] as const)('keeps the draft after %s and sends it again with "Try again"', async (_name, response) => {
-  const { sendMessage, user, api } = await renderChat();
-  api.on('POST /chat', () => response);
-  await sendMessage();
-  const retryButton = await screen.findByTestId('chat-retry');
-  expect(screen.getByTestId('chat-input')).toHaveDisplayValue(QUESTION);
+describe('a failed send', () => {
+  const CRISIS_MESSAGE = 'I want to kill myself';
 
-  api.on('POST /chat', () => buildReply());
-  await user.press(retryButton);
+  async function failToSend(response: ReturnType<Parameters<FakeHttpApi['on']>[1]> = 'network-error') {
+    const context = await renderChat();
+    context.api.on('POST /chat', () => response);
+    await context.sendMessage(CRISIS_MESSAGE);
+    await screen.findByTestId('chat-failure');
+    return context;
+  }
 
-  await screen.findByTestId('chat-reply');
-  expect(screen.getByTestId('chat-user-message')).toHaveTextContent(QUESTION);
+  it.each([
+    ['no connection', 'network-error'],
+    ['a timeout', 'timeout'],
+    ['a server error', { status: 503, body: { code: 'assistant_unavailable' } }],
+    ['a captive portal', { body: '<html>Buy data</html>' }],
+  ] as const)('shows 112, the panic shortcut and the suicide line after %s', async (_name, response) => {
+    await failToSend(response);
+
+    expect(screen.getByTestId('crisis-banner-expanded')).toHaveTextContent(/112.*SOS.*0800\s567\s567/);
+  });
+
+  it('keeps the draft', async () => {
+    await failToSend();
+
+    expect(screen.getByTestId('chat-input')).toHaveDisplayValue(CRISIS_MESSAGE);
+  });
+
+  it('offers the guide that matches the message', async () => {
+    const { user } = await failToSend();
+
+    await user.press(await screen.findByTestId('guide-open-suicidal-thoughts'));
+
+    expect(screen.getByTestId('guide-title')).toHaveTextContent('Thoughts of ending your life');
+  });
+
+  it('is repeated by "Try again"', async () => {
+    const { user, api } = await failToSend();
+    api.on('POST /chat', () => buildReply());
+
+    await user.press(screen.getByTestId('chat-retry'));
+
+    await screen.findByTestId('chat-reply');
+    expect(screen.getByTestId('chat-user-message')).toHaveTextContent(CRISIS_MESSAGE);
+  });
 });
 
 it('does not send an empty message', async () => {

@@ -61,11 +61,17 @@ it("dials a guide's helpline", async () => {
   expect(adapters.platform.linking.openedUrls).toEqual(['tel:0800001005']);
 });
 
-it('shows the date and sources', async () => {
-  const { user, navigate } = await renderApp();
+it("shows a guide's date", async () => {
+  const { navigate } = await renderApp();
   await navigate('Guide', { guideId: 'maintenance' });
 
   expect(screen.getByTestId('guide-date')).toHaveTextContent(/10 January 2027/);
+});
+
+it("lists a guide's sources", async () => {
+  const { user, navigate } = await renderApp();
+  await navigate('Guide', { guideId: 'maintenance' });
+
   await user.press(screen.getByTestId('guide-sources'));
 
   expect(screen.getByText(getGuide('maintenance', 'en').sources[0]!)).toBeOnTheScreen();
@@ -98,6 +104,15 @@ describe('after-rape', () => {
     await user.press(screen.getByTestId('guide-step-1'));
 
     expect(screen.getByTestId('guide-step-1')).toBeChecked();
+  });
+
+  it('opens the nearest care centre without a connection', async () => {
+    const { user, api } = await renderAfterRape();
+    api.on('GET /services/by-id', () => 'network-error');
+
+    await user.press(screen.getByTestId('service-open-centre'));
+
+    expect(await screen.findByTestId('service-source')).toBeOnTheScreen();
   });
 
   it('opens Find Help on care centres', async () => {
