@@ -34,21 +34,21 @@ export function AddEntrySheet({
     {
       name: 'date',
       icon: CalendarPlus,
-      open: () => navigation.navigate('CaseDateForm', { caseId, dateId: createUuid(crypto) }),
+      onSelect: () => navigation.navigate('CaseDateForm', { caseId, dateId: createUuid(crypto) }),
     },
     {
       name: 'interaction',
       icon: MessagesSquare,
-      open: () => navigation.navigate('InteractionForm', { caseId, interactionId: createUuid(crypto) }),
+      onSelect: () => navigation.navigate('InteractionForm', { caseId, interactionId: createUuid(crypto) }),
     },
-    { name: 'link', icon: Link, open: onLinkEvidence },
-    { name: 'capture', icon: Camera, open: () => navigation.navigate('AddEvidence', { caseId }) },
+    { name: 'link', icon: Link, onSelect: onLinkEvidence },
+    { name: 'capture', icon: Camera, onSelect: () => navigation.navigate('AddEvidence', { caseId }) },
   ] as const;
 
   return (
     <Sheet testID="case-add-sheet" isVisible={isVisible} title={t('detail.add')} onClose={onClose}>
       <ListCard>
-        {options.map(({ name, icon, open }) => (
+        {options.map(({ name, icon, onSelect }) => (
           <ListRow
             key={name}
             testID={`case-add-${name}`}
@@ -57,7 +57,7 @@ export function AddEntrySheet({
             subtitle={hasLargeText ? undefined : t(`${name}.subtitle`)}
             onPress={() => {
               onClose();
-              open();
+              onSelect();
             }}
           />
         ))}

@@ -2,7 +2,7 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { findNextDate, type CaseFile } from '../../src/cases/timeline';
+import { findNextDate, type CaseFile } from '../../src/cases/case-file';
 import { useDateText } from '../../src/cases/use-date-text';
 import { Card } from '../../src/components/Card';
 import { Text } from '../../src/components/Text';

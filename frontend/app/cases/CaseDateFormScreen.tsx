@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { getDayStartMs } from '../../src/cases/calendar';
 import { CASE_DATE_RECORD, type CaseDate } from '../../src/cases/records';
 import { createCaseDateSchema } from '../../src/cases/schemas';
-import type { CaseFile } from '../../src/cases/timeline';
+import type { CaseFile } from '../../src/cases/case-file';
 import { useDateText } from '../../src/cases/use-date-text';
 import { useRecordForm } from '../../src/cases/use-record-form';
 import { useReminderPermission } from '../../src/cases/use-reminder-permission';

@@ -6,9 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { setLinkedEvidence } from '../../src/cases/actions';
+import { findNextDate, type CaseFile } from '../../src/cases/case-file';
 import { buildChronology } from '../../src/cases/chronology';
 import { hasPlannedReminder } from '../../src/cases/reminder-plan';
-import { buildTimeline, findNextDate, type CaseFile, type TimelineEntry } from '../../src/cases/timeline';
+import { buildTimeline, type TimelineEntry } from '../../src/cases/timeline';
 import { Banner } from '../../src/components/Banner';
 import { Button } from '../../src/components/Button';
 import { renderListScrollViewAboveFooter } from '../../src/components/DividedScrollView';
@@ -41,13 +42,13 @@ function CaseDetail({ file }: { file: CaseFile }): ReactElement {
   const navigation = useAppNavigation();
   const vault = useVault();
   const getErrorMessage = useVaultErrorMessage();
-  const [openSheet, setOpenSheet] = useState<'add' | 'link' | 'export' | null>(null);
+  const [visibleSheet, setVisibleSheet] = useState<'add' | 'link' | 'export' | null>(null);
   const [linkError, setLinkError] = useState<unknown>(null);
   const nowMs = useAdapters().platform.clock.getWallTimeMs();
   const caseId = file.details.id;
   const timeline = buildTimeline(file);
   const nextDate = findNextDate(file, nowMs);
-  const closeSheet = (): void => setOpenSheet(null);
+  const closeSheet = (): void => setVisibleSheet(null);
 
   const openEntry = ({ kind, id }: Pick<TimelineEntry, 'kind' | 'id'>): void => {
     if (kind === 'date') navigation.navigate('CaseDateForm', { caseId, dateId: id });
@@ -68,7 +69,7 @@ function CaseDetail({ file }: { file: CaseFile }): ReactElement {
         icon={FileDown}
         title={t('detail.export')}
         subtitle={t('detail.exportHint')}
-        onPress={() => setOpenSheet('export')}
+        onPress={() => setVisibleSheet('export')}
       />
       <LegalHelpLink />
     </ListCard>
@@ -95,7 +96,7 @@ function CaseDetail({ file }: { file: CaseFile }): ReactElement {
             testID="case-add-entry"
             icon={Plus}
             label={t('detail.add')}
-            onPress={() => setOpenSheet('add')}
+            onPress={() => setVisibleSheet('add')}
           />
         </>
       }
@@ -129,18 +130,18 @@ function CaseDetail({ file }: { file: CaseFile }): ReactElement {
       />
       <AddEntrySheet
         caseId={caseId}
-        isVisible={openSheet === 'add'}
-        onLinkEvidence={() => setOpenSheet('link')}
+        isVisible={visibleSheet === 'add'}
+        onLinkEvidence={() => setVisibleSheet('link')}
         onClose={closeSheet}
       />
       <EvidencePicker
-        isVisible={openSheet === 'link'}
+        isVisible={visibleSheet === 'link'}
         title={t('link.title')}
         selectedIds={file.evidence.map(({ id }) => id)}
         onConfirm={linkEvidence}
         onClose={closeSheet}
       />
-      {openSheet === 'export' && (
+      {visibleSheet === 'export' && (
         <ExportSheet
           isVisible
           items={file.evidence}

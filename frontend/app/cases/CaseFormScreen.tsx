@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { deleteCase } from '../../src/cases/actions';
 import { CASE_RECORD, CASE_STATUSES, type Case } from '../../src/cases/records';
 import { createCaseSchema } from '../../src/cases/schemas';
-import type { CaseFile } from '../../src/cases/timeline';
+import type { CaseFile } from '../../src/cases/case-file';
 import { useCaseFiles } from '../../src/cases/use-case-files';
 import { useRecordForm } from '../../src/cases/use-record-form';
 import { FormField } from '../../src/components/FormField';

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { CaseFile } from '../../src/cases/timeline';
+import type { CaseFile } from '../../src/cases/case-file';
 import { useCaseFiles } from '../../src/cases/use-case-files';
 import { RecordsPendingScreen } from '../lock/RecordsPendingScreen';
 import { useAppNavigation } from '../navigation/hooks';
@@ -21,11 +21,11 @@ export function CaseLoader({ caseId, children }: CaseLoaderProps): ReactElement 
   const navigation = useAppNavigation();
   const { status, files } = useCaseFiles();
   const file = files.find(({ details }) => details.id === caseId);
-  const shouldLeave = useIsFocused() && status === 'ready' && !file;
+  const shouldRedirect = useIsFocused() && status === 'ready' && !file;
 
   useEffect(() => {
-    if (shouldLeave) navigation.popTo('Cases');
-  }, [shouldLeave, navigation]);
+    if (shouldRedirect) navigation.popTo('Cases');
+  }, [shouldRedirect, navigation]);
 
   return file ? children(file) : <RecordsPendingScreen title={t('list.title')} status={status} />;
 }

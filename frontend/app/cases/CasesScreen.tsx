@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { hasPlannedReminder } from '../../src/cases/reminder-plan';
-import { sortCaseFiles } from '../../src/cases/timeline';
+import { sortCaseFiles } from '../../src/cases/case-file';
 import { useCaseFiles } from '../../src/cases/use-case-files';
 import { Button } from '../../src/components/Button';
 import { renderListScrollViewAboveFooter } from '../../src/components/DividedScrollView';
@@ -13,6 +13,7 @@ import { EmptyState } from '../../src/components/EmptyState';
 import { ListCard } from '../../src/components/ListCard';
 import { Screen } from '../../src/components/Screen';
 import { createUuid } from '../../src/crypto/bytes';
+import { usePermission } from '../../src/permissions/use-permission';
 import { useAdapters } from '../../src/runtime/hooks';
 import { spacing } from '../../src/theme';
 import { RecordsPendingScreen } from '../lock/RecordsPendingScreen';
@@ -26,9 +27,12 @@ export function CasesScreen(): ReactElement {
   const navigation = useAppNavigation();
   const { platform, vault } = useAdapters();
   const { status, files } = useCaseFiles();
+  const { status: permissionStatus } = usePermission('notifications');
   if (status !== 'ready') return <RecordsPendingScreen title={t('list.title')} status={status} />;
 
   const nowMs = platform.clock.getWallTimeMs();
+  // A header that renders nothing still takes the list's gap.
+  const isPermissionMissing = permissionStatus !== null && permissionStatus !== 'granted';
   const addCase = (): void =>
     navigation.navigate('CaseForm', { caseId: createUuid(vault.crypto), isNew: true });
   return (
@@ -45,7 +49,9 @@ export function CasesScreen(): ReactElement {
         renderScrollComponent={renderListScrollViewAboveFooter}
         contentContainerStyle={styles.list}
         ListHeaderComponent={
-          files.some((file) => hasPlannedReminder(file, nowMs)) ? <ReminderPermissionNotice /> : undefined
+          isPermissionMissing && files.some((file) => hasPlannedReminder(file, nowMs)) ? (
+            <ReminderPermissionNotice />
+          ) : undefined
         }
         ListEmptyComponent={
           <EmptyState

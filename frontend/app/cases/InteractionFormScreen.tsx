@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { INTERACTION_RECORD, type Interaction } from '../../src/cases/records';
 import { createInteractionSchema } from '../../src/cases/schemas';
-import type { CaseFile } from '../../src/cases/timeline';
+import type { CaseFile } from '../../src/cases/case-file';
 import { useRecordForm } from '../../src/cases/use-record-form';
 import { DateTimeField } from '../../src/components/DateTimeField';
 import { FormField } from '../../src/components/FormField';
@@ -98,7 +98,7 @@ function InteractionForm({ file, interactionId }: { file: CaseFile; interactionI
           icon={Flag}
           title={t('interaction.report')}
           subtitle={t('interaction.reportHint')}
-          onPress={() => recordForm.save(startReport)}
+          onPress={() => recordForm.saveRecord(startReport)}
         />
       </ListCard>
     </RecordFormScreen>

@@ -31,7 +31,7 @@ export function LegalHelpScreen(): ReactElement {
   const navigation = useAppNavigation();
   const device = useDeviceOrigin();
   const nearby = useNearbyServices({ origin: device.origin, filter: 'legal_aid' });
-  // Courts share the category, and would otherwise crowd out the offices that give advice.
+  // Courts share the category, and would otherwise displace the advice offices from the truncated list.
   const services = [...nearby.services]
     .sort((first, second) => Number(first.service.kind === 'court') - Number(second.service.kind === 'court'))
     .slice(0, MAX_SERVICE_COUNT);

@@ -39,7 +39,7 @@ export function RecordFormScreen<Value extends FieldValues>({
   const { t } = useTranslation();
   const getErrorMessage = useVaultErrorMessage();
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
-  const { hasUnsavedChanges, isBusy, error, save, remove } = recordForm;
+  const { hasUnsavedChanges, isBusy, error, saveRecord, runDeletion } = recordForm;
 
   return (
     <Screen
@@ -52,7 +52,7 @@ export function RecordFormScreen<Value extends FieldValues>({
             testID="record-save"
             label={t('actions.save')}
             isLoading={isBusy}
-            onPress={() => save(onSaved)}
+            onPress={() => saveRecord(onSaved)}
           />
         </>
       }
@@ -78,7 +78,7 @@ export function RecordFormScreen<Value extends FieldValues>({
             onCancel={() => setIsConfirmingDeletion(false)}
             onConfirm={() => {
               setIsConfirmingDeletion(false);
-              remove(deletion.deleteRecord, deletion.onDeleted);
+              runDeletion(deletion.deleteRecord, deletion.onDeleted);
             }}
           />
         </>

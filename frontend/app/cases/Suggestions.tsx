@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { Chip } from '../../src/components/Chip';
 import { ChipRow } from '../../src/components/ChipRow';
 
-/** Common answers for the field above, which save typing. */
+/** Suggested values for the preceding field. */
 export function Suggestions({
   texts,
   onSelect,

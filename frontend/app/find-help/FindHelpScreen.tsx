@@ -42,7 +42,7 @@ function ServiceSearch(): ReactElement {
   const navigation = useAppNavigation();
   const filter = useRouteParams<'FindHelp'>()?.filter ?? 'all';
   const { ServiceMap } = useAdapters().findHelp;
-  const [mapState, setMapState] = useState<'hidden' | 'asking' | 'shown'>('hidden');
+  const [mapState, setMapState] = useState<'hidden' | 'confirming' | 'shown'>('hidden');
   const device = useDeviceOrigin();
   const placeSearch = usePlaceSearch();
   const nearby = useNearbyServices({
@@ -57,7 +57,7 @@ function ServiceSearch(): ReactElement {
   const searchFromDevice = (): void => {
     Keyboard.dismiss();
     placeSearch.choosePlace(null);
-    device.locate();
+    device.requestLocation();
   };
 
   const controls = placeSearch.isChoosing ? (
@@ -87,7 +87,7 @@ function ServiceSearch(): ReactElement {
             icon={isMapShown ? List : MapIcon}
             label={t(isMapShown ? 'map.hide' : 'map.show')}
             isDisabled={!isMapShown && nearby.services.length === 0}
-            onPress={() => setMapState(isMapShown ? 'hidden' : 'asking')}
+            onPress={() => setMapState(isMapShown ? 'hidden' : 'confirming')}
           />
         )}
       </View>
@@ -121,7 +121,7 @@ function ServiceSearch(): ReactElement {
       />
       <Dialog
         testID="map-dialog"
-        isVisible={mapState === 'asking'}
+        isVisible={mapState === 'confirming'}
         title={t('map.askTitle')}
         message={t('map.askMessage')}
         confirmLabel={t('map.show')}

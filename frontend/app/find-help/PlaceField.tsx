@@ -24,7 +24,7 @@ export function PlaceField({ search, isLocated, onLocate }: PlaceFieldProps): Re
         blurredPlaceholder={isLocated ? t('place.nearYou') : undefined}
         value={search.text}
         onChangeText={search.changeText}
-        onSubmitEditing={search.submit}
+        onSubmitEditing={search.submitQuery}
         selectTextOnFocus
         trailing={
           <IconButton

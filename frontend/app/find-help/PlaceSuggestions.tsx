@@ -23,7 +23,7 @@ export function PlaceSuggestions({ search }: { search: PlaceSearch }): ReactElem
         testID="place-failed"
         tone="warning"
         message={isNetworkError(search.error) ? t('place.offline') : getErrorMessage(search.error)}
-        action={{ testID: 'place-retry', label: tCommon('actions.retry'), onPress: search.submit }}
+        action={{ testID: 'place-retry', label: tCommon('actions.retry'), onPress: search.submitQuery }}
       />
     );
   }

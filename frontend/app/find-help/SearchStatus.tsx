@@ -28,7 +28,7 @@ interface SearchStatusProps {
   filter: ServiceFilter;
 }
 
-/** What stands above the results, or in their place. */
+/** The header of the results, or the loading, empty or error state that replaces them. */
 export function SearchStatus({ nearby, device, filter }: SearchStatusProps): ReactElement {
   const { t } = useTranslation('findHelp');
   const { t: tCommon } = useTranslation();
@@ -43,9 +43,9 @@ export function SearchStatus({ nearby, device, filter }: SearchStatusProps): Rea
       return <LoadingState message={t('results.loading')} />;
     case 'failed':
       return isNetworkError(nearby.error) ? (
-        <OfflineState message={t('results.offline')} onRetry={nearby.retry} />
+        <OfflineState message={t('results.offline')} onRetry={nearby.retrySearch} />
       ) : (
-        <ErrorState message={getErrorMessage(nearby.error)} onRetry={nearby.retry} />
+        <ErrorState message={getErrorMessage(nearby.error)} onRetry={nearby.retrySearch} />
       );
     case 'cached':
       return (
@@ -58,7 +58,7 @@ export function SearchStatus({ nearby, device, filter }: SearchStatusProps): Rea
             message={t('results.cachedMessage')}
             action={
               isOnline
-                ? { testID: 'retry', label: tCommon('actions.retry'), onPress: nearby.retry }
+                ? { testID: 'retry', label: tCommon('actions.retry'), onPress: nearby.retrySearch }
                 : undefined
             }
           />
@@ -66,13 +66,13 @@ export function SearchStatus({ nearby, device, filter }: SearchStatusProps): Rea
         </>
       );
     case 'live': {
-      const radii = { radiusKm: nearby.radiusKm, defaultRadiusKm: DEFAULT_RADIUS_KM };
+      const radiusValues = { radiusKm: nearby.radiusKm, defaultRadiusKm: DEFAULT_RADIUS_KM };
       if (nearby.services.length === 0) {
         return (
           <EmptyState
             testID="no-services"
             icon={SearchX}
-            title={t('results.emptyTitle', radii)}
+            title={t('results.emptyTitle', radiusValues)}
             message={t('results.emptyMessage')}
           />
         );
@@ -81,9 +81,9 @@ export function SearchStatus({ nearby, device, filter }: SearchStatusProps): Rea
         <>
           {filter === 'care_centre' && <Banner message={t('detail.careCentre')} />}
           {nearby.radiusKm > DEFAULT_RADIUS_KM && (
-            <Banner testID="search-widened" message={t('results.widened', radii)} />
+            <Banner testID="search-widened" message={t('results.widened', radiusValues)} />
           )}
-          <ResultsHeading label={t('results.within', radii)} />
+          <ResultsHeading label={t('results.within', radiusValues)} />
         </>
       );
     }
@@ -123,7 +123,7 @@ function LocationPrompt({ device }: { device: DeviceOrigin }): ReactElement {
       icon={MapPinned}
       title={t('location.title')}
       message={message}
-      action={{ testID: 'location-action', label, onPress: device.locate }}
+      action={{ testID: 'location-action', label, onPress: device.requestLocation }}
     />
   );
 }

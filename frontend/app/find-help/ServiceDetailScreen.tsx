@@ -49,7 +49,7 @@ export function ServiceDetailScreen(): ReactElement {
   return (
     <Screen testID="service-detail-screen" footer={service && <ServiceActions service={service} />}>
       {renderContent()}
-      <SectionLabel>{t('detail.noAnswer')}</SectionLabel>
+      <SectionLabel>{t(service || isHelpline ? 'detail.noAnswer' : 'helplines.section')}</SectionLabel>
       <HelplineList
         helplines={getHelplinesForFilter(service?.category ?? 'all').filter(({ id }) => id !== serviceId)}
       />

@@ -48,7 +48,7 @@ interface OverviewPageProps {
   onOpen: (page: PlanPageName) => void;
 }
 
-/** Shows no answer, so that a glance at the screen gives away neither a place nor the code word. */
+/** Shows no answer, so that an onlooker can read neither a location nor the code word. */
 export function OverviewPage({ editor, path, onOpen }: OverviewPageProps): ReactElement {
   const { t } = useTranslation('safetyPlan');
   const { t: tCommon } = useTranslation();

@@ -14,7 +14,7 @@ export interface ServiceMapProps {
   /** The map fits these pins when it mounts; there is at least one. */
   pins: MapPin[];
   onPinPress(id: string): void;
-  /** Called once the tiles are drawn. It is never called if they cannot be fetched. */
+  /** Called once tile rendering ends. There is no failure event, so the caller needs a timeout. */
   onLoad(): void;
 }
 

@@ -1,10 +1,10 @@
 import type { EvidenceItem } from '../vault/evidence/types';
 import type { Vault } from '../vault/vault';
-import type { CaseFile } from './timeline';
+import type { CaseFile } from './case-file';
 
 /**
  * Keeps the evidence: an item whose case is gone counts as unlinked, and is linked again if a
- * restore brings the case back. The case goes last, so an interrupted deletion can be repeated.
+ * restore brings the case back. The case is deleted last, so an interrupted deletion can be repeated.
  */
 export async function deleteCase(vault: Vault, { details, dates, interactions }: CaseFile): Promise<void> {
   for (const { id } of [...dates, ...interactions, details]) await vault.records.delete(id);

@@ -3,7 +3,7 @@ import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 import { getDayStartMs } from './calendar';
 import type { Case, CaseDate } from './records';
 import type { PlannedReminder } from './slice';
-import type { CaseFile } from './timeline';
+import type { CaseFile } from './case-file';
 
 export const REMINDER_ID_PREFIX = 'case:';
 

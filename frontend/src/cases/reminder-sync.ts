@@ -4,7 +4,7 @@ import { defineService, type Runtime } from '../runtime/runtime';
 import { REMINDER_ID_PREFIX } from './reminder-plan';
 import { reminderCancelled, reminderScheduled } from './slice';
 
-/** iOS keeps 64 pending notifications. The rest of them are left to the check-in timer. */
+/** iOS keeps 64 pending notifications. The other 4 are reserved for the check-in timer. */
 const MAX_PENDING_REMINDER_COUNT = 60;
 
 const getSyncMutex = defineService(() => new Mutex());

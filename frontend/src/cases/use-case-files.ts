@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { useEvidenceItems, useVaultRecords } from '../vault/hooks';
 import type { RecordsStatus } from '../vault/records/record-store';
 import { CASE_DATE_RECORD, CASE_RECORD, INTERACTION_RECORD } from './records';
-import type { CaseFile } from './timeline';
+import type { CaseFile } from './case-file';
 
 export function useCaseFiles(): { status: RecordsStatus; files: CaseFile[] } {
   const { status, records: cases } = useVaultRecords(CASE_RECORD);

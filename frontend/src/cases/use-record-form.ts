@@ -26,9 +26,9 @@ export interface RecordForm<Value extends FieldValues> {
   isBusy: boolean;
   error: unknown;
   /** Validates and saves the record, then calls `onSaved`. */
-  save: (onSaved: (value: Value) => void) => void;
+  saveRecord: (onSaved: (value: Value) => void) => void;
   /** Runs `deleteRecord`, then calls `onDeleted`. */
-  remove: (deleteRecord: () => Promise<void>, onDeleted: () => void) => void;
+  runDeletion: (deleteRecord: () => Promise<void>, onDeleted: () => void) => void;
 }
 
 type Operation =
@@ -74,7 +74,7 @@ export function useRecordForm<Value extends RecordValue & FieldValues>({
     hasUnsavedChanges,
     isBusy,
     error: operation.status === 'failed' ? operation.error : null,
-    save: (onSaved) => {
+    saveRecord: (onSaved) => {
       const { openVaultId } = vault.state.get();
       const saveValue = (value: Value): void =>
         runOperation(
@@ -83,6 +83,6 @@ export function useRecordForm<Value extends RecordValue & FieldValues>({
         );
       void form.handleSubmit(saveValue)();
     },
-    remove: runOperation,
+    runDeletion: runOperation,
   };
 }

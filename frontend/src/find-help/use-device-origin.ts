@@ -10,10 +10,10 @@ export interface DeviceOrigin {
   origin: Coordinates | null;
   status: 'locating' | 'located' | 'unavailable' | 'not-allowed' | 'blocked';
   /** Asks for the permission if it is missing, or else takes a new fix. */
-  locate: () => void;
+  requestLocation: () => void;
 }
 
-/** Never prompts by itself: without the permission, `origin` stays null until `locate` is called. */
+/** Never prompts by itself: without the permission, `origin` stays null until `requestLocation` is called. */
 export function useDeviceOrigin(): DeviceOrigin {
   const adapters = useAdapters();
   const permission = usePermission('location');
@@ -25,7 +25,7 @@ export function useDeviceOrigin(): DeviceOrigin {
     queryFn: () => getCurrentLocation(adapters),
   });
 
-  const locate = (): void => {
+  const requestLocation = (): void => {
     const request = isGranted ? fix.refetch() : permission.request();
     request.catch((error: unknown) => logError('Requesting the location', error));
   };
@@ -36,5 +36,5 @@ export function useDeviceOrigin(): DeviceOrigin {
     return fix.isFetching ? 'locating' : 'unavailable';
   };
   const origin = isGranted && fix.data ? { lat: fix.data.lat, lng: fix.data.lng } : null;
-  return { origin, status: getStatus(), locate };
+  return { origin, status: getStatus(), requestLocation };
 }

@@ -20,8 +20,8 @@ const STALE_TIME_MS = 5 * 60_000;
 export type NearbyServices = { services: NearbyService[] } & (
   | { status: 'idle' | 'loading' }
   | { status: 'live'; radiusKm: number }
-  | { status: 'cached'; savedAtMs: number; retry: () => void }
-  | { status: 'failed'; error: unknown; retry: () => void }
+  | { status: 'cached'; savedAtMs: number; retrySearch: () => void }
+  | { status: 'failed'; error: unknown; retrySearch: () => void }
 );
 
 function buildQuery(origin: Coordinates, filter: ServiceFilter): SearchServicesData['query'] {
@@ -73,7 +73,7 @@ export function useNearbyServices({ origin, filter, isDeviceOrigin = false }: Se
             return data;
           },
   });
-  const retry = (): void => {
+  const retrySearch = (): void => {
     if (query) void search.refetch();
   };
 
@@ -89,10 +89,10 @@ export function useNearbyServices({ origin, filter, isDeviceOrigin = false }: Se
     return {
       status: 'cached',
       savedAtMs: cachedList.savedAtMs,
-      retry,
+      retrySearch,
       services: sortByDistance(cachedList.services, origin),
     };
   }
-  if (search.isError) return { status: 'failed', error: search.error, retry, services: [] };
+  if (search.isError) return { status: 'failed', error: search.error, retrySearch, services: [] };
   return { status: query ? 'loading' : 'idle', services: [] };
 }

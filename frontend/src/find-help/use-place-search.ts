@@ -3,7 +3,7 @@ import { useEffect, useRef, useState } from 'react';
 
 import { searchLocalities, type LocalityResponse } from '../api/generated';
 
-const TYPING_DELAY_MS = 350;
+const DEBOUNCE_DELAY_MS = 350;
 const MIN_QUERY_LENGTH = 2;
 
 export interface PlaceSearch {
@@ -16,7 +16,7 @@ export interface PlaceSearch {
   suggestions: LocalityResponse[] | undefined;
   error: unknown;
   changeText: (text: string) => void;
-  submit: () => void;
+  submitQuery: () => void;
   choosePlace: (place: LocalityResponse | null) => void;
 }
 
@@ -45,7 +45,7 @@ export function usePlaceSearch(): PlaceSearch {
   const isChoosing = place === null && typedQuery.length >= MIN_QUERY_LENGTH;
 
   useEffect(() => {
-    const timer = setTimeout(() => setQuery(typedQuery), TYPING_DELAY_MS);
+    const timer = setTimeout(() => setQuery(typedQuery), DEBOUNCE_DELAY_MS);
     return () => clearTimeout(timer);
   }, [typedQuery]);
 
@@ -61,7 +61,7 @@ export function usePlaceSearch(): PlaceSearch {
     setPlace(null);
     setText(nextText);
   };
-  const submit = (): void => {
+  const submitQuery = (): void => {
     if (!isChoosing) return;
     submittedText.current = text;
     const options = buildQueryOptions(typedQuery);
@@ -79,7 +79,7 @@ export function usePlaceSearch(): PlaceSearch {
     suggestions: matches.data,
     error: matches.error,
     changeText,
-    submit,
+    submitQuery,
     choosePlace,
   };
 }

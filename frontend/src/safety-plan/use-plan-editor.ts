@@ -59,7 +59,7 @@ export function usePlanEditor(savedPlan: SafetyPlan | undefined): PlanEditor {
       setPlan(nextPlan);
     },
     async deletePlan() {
-      // A delayed save would bring the record back.
+      // A delayed save would recreate the record.
       unsavedPlanRef.current = null;
       try {
         await vault.records.delete(plan.id);

@@ -4,22 +4,15 @@ import { languageChanged } from '../../src/account/slice';
 import { CASE_DATE_RECORD, CASE_RECORD } from '../../src/cases/records';
 import { deleteAccount, signOut } from '../../src/vault/account/account-actions';
 import { getVault } from '../../src/vault/get-vault';
+import { createOpenVault, DURESS_PIN } from '../support/open-vault';
 import { createTestRuntime, restartRuntime } from '../support/runtime';
-import {
-  createAdaptersAt,
-  createOpenVault,
-  DURESS_PIN,
-  getReminders,
-  NOW,
-  saveCase,
-  unlockVault,
-} from './support';
+import { createAdaptersAt, getReminders, NOW, saveCase, unlockVault } from './support';
 
 const HEARING = '2027-03-20T09:00:00+02:00';
 const TOMORROW = '2027-03-11T09:00:00+02:00';
 const DAY_MS = 86_400_000;
 
-async function createPhone(dateTimes = [HEARING], adapters = createAdaptersAt()) {
+async function createCaseContext(dateTimes = [HEARING], adapters = createAdaptersAt()) {
   const { runtime } = await createTestRuntime({ adapters, prepare: createOpenVault });
   const { details, dates } = await saveCase(runtime, dateTimes);
   const scheduler = adapters.reminders.reminders;
@@ -27,7 +20,7 @@ async function createPhone(dateTimes = [HEARING], adapters = createAdaptersAt())
 }
 
 it('schedules neutral text for 08:00 SAST on the day before', async () => {
-  const { scheduler } = await createPhone();
+  const { scheduler } = await createCaseContext();
   await waitFor(() =>
     expect(scheduler.getScheduledReminders()).toEqual([
       {
@@ -41,7 +34,7 @@ it('schedules neutral text for 08:00 SAST on the day before', async () => {
 });
 
 it('moves the reminder when its date is edited', async () => {
-  const { runtime, vault, date } = await createPhone();
+  const { runtime, vault, date } = await createCaseContext();
   await vault.records.save(CASE_DATE_RECORD, {
     ...date,
     date: '2027-04-20T09:00+02:00',
@@ -51,13 +44,13 @@ it('moves the reminder when its date is edited', async () => {
 });
 
 it('cancels the reminder of a deleted date', async () => {
-  const { runtime, vault, date } = await createPhone();
+  const { runtime, vault, date } = await createCaseContext();
   await vault.records.delete(date.id);
   expect(await getReminders(runtime)).toEqual([]);
 });
 
 it('cancels reminders while the case is closed', async () => {
-  const { runtime, vault, details } = await createPhone();
+  const { runtime, vault, details } = await createCaseContext();
   await vault.records.save(CASE_RECORD, { ...details, status: 'closed' });
   expect(await getReminders(runtime)).toEqual([]);
   await vault.records.save(CASE_RECORD, details);
@@ -65,7 +58,7 @@ it('cancels reminders while the case is closed', async () => {
 });
 
 it('does not repeat a reminder that has fired, after an edit, a restart or an unlock', async () => {
-  const { runtime, scheduler, vault, date } = await createPhone([TOMORROW]);
+  const { runtime, scheduler, vault, date } = await createCaseContext([TOMORROW]);
   expect(await getReminders(runtime)).toHaveLength(1);
   await scheduler.cancelAllReminders();
 
@@ -78,7 +71,7 @@ it('does not repeat a reminder that has fired, after an edit, a restart or an un
 it('schedules an overdue reminder when the permission is granted later, while locked', async () => {
   const adapters = createAdaptersAt();
   adapters.platform.permissions.setStatus('notifications', 'blocked');
-  const { runtime, scheduler, vault } = await createPhone([TOMORROW], adapters);
+  const { runtime, scheduler, vault } = await createCaseContext([TOMORROW], adapters);
   expect(await getReminders(runtime)).toEqual([]);
 
   adapters.platform.appState.setStatus('background');
@@ -93,7 +86,7 @@ it("stays under iOS's limit of 64 with the earliest reminders, and refills while
     new Date(Date.parse(HEARING) + (69 - index) * DAY_MS).toISOString(),
   );
   const expectedTimesMs = dateTimes.map((_, index) => Date.parse('2027-03-19T08:00+02:00') + index * DAY_MS);
-  const { runtime, adapters, scheduler, vault } = await createPhone(dateTimes);
+  const { runtime, adapters, scheduler, vault } = await createCaseContext(dateTimes);
   const getTimesMs = async () => (await getReminders(runtime)).map(({ fireAtMs }) => fireAtMs).sort();
   expect(await getTimesMs()).toEqual(expectedTimesMs.slice(0, 60));
 
@@ -105,8 +98,8 @@ it("stays under iOS's limit of 64 with the earliest reminders, and refills while
   expect(await getTimesMs()).toEqual(expectedTimesMs.slice(10));
 });
 
-it("leaves another feature's reminder alone", async () => {
-  const { runtime, scheduler } = await createPhone([]);
+it("does not cancel another feature's reminder", async () => {
+  const { runtime, scheduler } = await createCaseContext([]);
   const reminder = {
     id: 'check-in:60000',
     title: 'Reminder',
@@ -118,14 +111,14 @@ it("leaves another feature's reminder alone", async () => {
 });
 
 it('translates pending reminders when the language changes', async () => {
-  const { runtime, scheduler } = await createPhone();
+  const { runtime, scheduler } = await createCaseContext();
   await getReminders(runtime);
   runtime.store.dispatch(languageChanged('zu'));
   await waitFor(() => expect(scheduler.getScheduledReminders()).toMatchObject([{ title: 'Isikhumbuzo' }]));
 });
 
 it('keeps no text of the case in the store', async () => {
-  const { runtime } = await createPhone();
+  const { runtime } = await createCaseContext();
   expect(JSON.stringify(runtime.store.getState())).not.toMatch(/Protection|Hearing|Orlando|CAS/);
 });
 
@@ -134,14 +127,14 @@ describe.each([
   ['an account deletion', deleteAccount],
 ])('%s', (_name, leaveAccount) => {
   it('cancels the reminders', async () => {
-    const { runtime, scheduler } = await createPhone();
+    const { runtime, scheduler } = await createCaseContext();
     expect(await getReminders(runtime)).toHaveLength(1);
     await leaveAccount(runtime);
     await waitFor(() => expect(scheduler.getScheduledReminders()).toEqual([]));
   });
 
   it('in the decoy keeps the real reminders', async () => {
-    const { runtime } = await createPhone();
+    const { runtime } = await createCaseContext();
     const expected = await getReminders(runtime);
     await unlockVault(runtime, DURESS_PIN);
     await leaveAccount(runtime);
@@ -150,7 +143,7 @@ describe.each([
 });
 
 it('changes no reminder when the decoy opens and gets a date of its own', async () => {
-  const { runtime } = await createPhone();
+  const { runtime } = await createCaseContext();
   const expected = await getReminders(runtime);
   await unlockVault(runtime, DURESS_PIN);
   await saveCase(runtime, [TOMORROW]);

@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 
 import { countDaysUntil } from '../../src/cases/calendar';
 import { getReminderTimeMs, planReminders } from '../../src/cases/reminder-plan';
-import { findNextDate, sortCaseFiles, type CaseFile } from '../../src/cases/timeline';
+import { findNextDate, sortCaseFiles, type CaseFile } from '../../src/cases/case-file';
 import type { Case } from '../../src/cases/records';
 import { buildCase, buildDate, NOW } from './support';
 
@@ -99,6 +99,6 @@ it('sorts cases by next date, with closed cases last', () => {
   const closed = buildFile(['2027-03-11T09:00+02:00'], { status: 'closed' });
   const undated = buildFile([]);
   const later = buildFile(['2027-05-01T09:00+02:00']);
-  const sooner = buildFile(['2027-04-01T09:00+02:00']);
-  expect(sortCaseFiles([closed, undated, later, sooner], NOW_MS)).toEqual([sooner, later, undated, closed]);
+  const earlier = buildFile(['2027-04-01T09:00+02:00']);
+  expect(sortCaseFiles([closed, undated, later, earlier], NOW_MS)).toEqual([earlier, later, undated, closed]);
 });

@@ -4,15 +4,9 @@ import { randomUUID } from 'node:crypto';
 import { CASE_DATE_RECORD, CASE_RECORD, INTERACTION_RECORD } from '../../src/cases/records';
 import { toSastDate } from '../../src/formatting/formatters';
 import { getVault } from '../../src/vault/get-vault';
+import { createOpenVault, DURESS_PIN } from '../support/open-vault';
 import { renderApp } from '../support/render-app';
-import {
-  createAdaptersAt,
-  createOpenVault,
-  DURESS_PIN,
-  getReminders,
-  saveCase,
-  unlockVault,
-} from './support';
+import { createAdaptersAt, getReminders, saveCase, unlockVault } from './support';
 
 async function renderCase({ dateTimes = [] as string[], adapters = createAdaptersAt() } = {}) {
   const app = await renderApp({ adapters, prepare: createOpenVault });
@@ -20,18 +14,18 @@ async function renderCase({ dateTimes = [] as string[], adapters = createAdapter
   await app.navigate('Cases');
   await app.user.press(await screen.findByTestId('case-card'));
   const vault = getVault(app.runtime);
-  const press = async (testID: string) => app.user.press(await screen.findByTestId(testID));
-  const fill = async (testID: string, text: string) =>
+  const pressByTestId = async (testID: string) => app.user.press(await screen.findByTestId(testID));
+  const fillField = async (testID: string, text: string) =>
     fireEvent.changeText(await screen.findByTestId(testID), text);
   return {
     ...app,
     vault,
     details,
-    press,
-    fill,
+    pressByTestId,
+    fillField,
     async openAddOption(name: string) {
-      await press('case-add-entry');
-      await press(`case-add-${name}`);
+      await pressByTestId('case-add-entry');
+      await pressByTestId(`case-add-${name}`);
     },
     saveEvidence: (title: string, caseId: string | null, incidentAt: string | null = null) =>
       act(() =>
@@ -62,13 +56,13 @@ async function renderCase({ dateTimes = [] as string[], adapters = createAdapter
 it.each(['00:00:30', '07:00:00', '14:00:00', '23:50:00'])(
   'spec check 11, case reminder: a date for tomorrow with remindDaysBefore=1 is scheduled for today at %s SAST',
   async (time) => {
-    const { runtime, press, fill, openAddOption } = await renderCase({
+    const { runtime, pressByTestId, fillField, openAddOption } = await renderCase({
       adapters: createAdaptersAt(`2027-03-10T${time}+02:00`),
     });
     await openAddOption('date');
-    await fill('date-label', 'Hearing');
+    await fillField('date-label', 'Hearing');
     expect(screen.getByTestId('date-remind-1')).toBeChecked();
-    await press('record-save');
+    await pressByTestId('record-save');
     expect(await screen.findByTestId('next-date')).toHaveTextContent(/Tomorrow11 March 2027, 09:00Hearing/);
 
     const [reminder, ...others] = await act(() => getReminders(runtime));
@@ -78,17 +72,22 @@ it.each(['00:00:30', '07:00:00', '14:00:00', '23:50:00'])(
   },
 );
 
-it('creates a case offline, after refusing a blank name', async () => {
+async function submitCaseOffline(title: string) {
   const { adapters, user, navigate } = await renderApp({ prepare: createOpenVault });
   await act(() => adapters.platform.network.setOnline(false));
   await navigate('Cases');
   await user.press(await screen.findByTestId('case-add'));
-  await fireEvent.changeText(screen.getByTestId('case-title'), '  ');
+  await fireEvent.changeText(screen.getByTestId('case-title'), title);
   await user.press(screen.getByTestId('record-save'));
-  expect(await screen.findByText('Give this case a name.')).toBeOnTheScreen();
+}
 
-  await fireEvent.changeText(screen.getByTestId('case-title'), ' Maintenance ');
-  await user.press(screen.getByTestId('record-save'));
+it('rejects a blank case title', async () => {
+  await submitCaseOffline('  ');
+  expect(await screen.findByText('Give this case a name.')).toBeOnTheScreen();
+});
+
+it('creates a case offline', async () => {
+  await submitCaseOffline(' Maintenance ');
   expect(await screen.findByTestId('case-heading')).toHaveTextContent('Maintenance');
 });
 
@@ -110,25 +109,25 @@ it('shows dates, interactions and evidence on one timeline, newest first', async
 });
 
 it('links and unlinks evidence with the picker', async () => {
-  const { vault, details, user, press, saveEvidence, openAddOption } = await renderCase();
+  const { vault, details, user, pressByTestId, saveEvidence, openAddOption } = await renderCase();
   const linkedId = await saveEvidence('Linked', details.id);
   const unlinkedId = await saveEvidence('Other', null);
   await openAddOption('link');
   for (const option of await screen.findAllByTestId('evidence-option')) await user.press(option);
-  await press('evidence-picker-confirm');
+  await pressByTestId('evidence-picker-confirm');
   await waitFor(async () => expect((await vault.evidence.getItem(linkedId)).caseId).toBeNull());
   expect((await vault.evidence.getItem(unlinkedId)).caseId).toBe(details.id);
 });
 
 it('deletes a case with its dates, interactions and reminders, and keeps its evidence', async () => {
-  const { runtime, vault, details, press, saveEvidence, saveInteraction } = await renderCase({
+  const { runtime, vault, details, pressByTestId, saveEvidence, saveInteraction } = await renderCase({
     dateTimes: ['2027-04-01T09:00+02:00'],
   });
   await saveEvidence('Broken door', details.id);
   await saveInteraction('Took my statement');
-  await press('case-edit');
-  await press('record-delete');
-  await press('record-delete-dialog-confirm');
+  await pressByTestId('case-edit');
+  await pressByTestId('record-delete');
+  await pressByTestId('record-delete-dialog-confirm');
   expect(await screen.findByTestId('cases-empty')).toBeOnTheScreen();
   expect((await vault.records.listAll()).filter(({ kind }) => kind.startsWith('case'))).toEqual([]);
   expect(await vault.evidence.list()).toMatchObject([{ title: 'Broken door' }]);
@@ -138,56 +137,56 @@ it('deletes a case with its dates, interactions and reminders, and keeps its evi
 it('shows a denied permission, and schedules once it is allowed', async () => {
   const adapters = createAdaptersAt();
   adapters.platform.permissions.setStatus('notifications', 'denied');
-  const { press } = await renderCase({ adapters, dateTimes: ['2027-04-01T09:00+02:00'] });
+  const { pressByTestId } = await renderCase({ adapters, dateTimes: ['2027-04-01T09:00+02:00'] });
   expect(await screen.findByTestId('reminder-permission-notice')).toBeOnTheScreen();
   expect(screen.getByTestId('next-date')).not.toHaveTextContent(/Reminder/);
-  await press('allow-reminders');
+  await pressByTestId('allow-reminders');
   await waitFor(() => expect(adapters.reminders.reminders.getScheduledReminders()).toHaveLength(1));
 });
 
 it('refuses an interaction in the future', async () => {
-  const { press, openAddOption } = await renderCase();
+  const { pressByTestId, openAddOption } = await renderCase();
   await openAddOption('interaction');
-  await press('interaction-when-time');
+  await pressByTestId('interaction-when-time');
   await fireEvent(screen.getByTestId('date-time-picker'), 'change', new Date('2027-03-10T18:00+02:00'));
-  await press('record-save');
+  await pressByTestId('record-save');
   expect(await screen.findByText('Choose a time that has already passed.')).toBeOnTheScreen();
 });
 
 it('shows a failed save and keeps the input', async () => {
-  const { vault, press, fill, openAddOption } = await renderCase();
+  const { vault, pressByTestId, fillField, openAddOption } = await renderCase();
   jest.spyOn(vault.records, 'save').mockRejectedValueOnce(new Error('ENOSPC'));
   await openAddOption('date');
-  await fill('date-label', 'Hearing');
-  await press('record-save');
+  await fillField('date-label', 'Hearing');
+  await pressByTestId('record-save');
   expect(await screen.findByTestId('record-error')).toBeOnTheScreen();
   expect(screen.getByTestId('date-label')).toHaveDisplayValue('Hearing');
 });
 
 it('saves nothing that she chose to discard', async () => {
-  const { vault, press, fill, openAddOption } = await renderCase();
+  const { vault, pressByTestId, fillField, openAddOption } = await renderCase();
   await openAddOption('date');
-  await fill('date-label', 'Hearing');
-  await press('header-back');
+  await fillField('date-label', 'Hearing');
+  await pressByTestId('header-back');
   await fireEvent.press(await screen.findByText('Leave'));
   await screen.findByTestId('timeline-empty');
   expect(await vault.records.list(CASE_DATE_RECORD)).toEqual([]);
 });
 
 it('reopens a form with its text after an auto-lock', async () => {
-  const { runtime, vault, fill, openAddOption } = await renderCase();
+  const { runtime, vault, fillField, openAddOption } = await renderCase();
   await openAddOption('interaction');
-  await fill('interaction-summary', 'He refused to');
+  await fillField('interaction-summary', 'He refused to');
   await act(() => vault.lock());
   await unlockVault(runtime);
   expect(await screen.findByTestId('interaction-summary')).toHaveDisplayValue('He refused to');
 });
 
 it('saves typed text on a quick exit', async () => {
-  const { runtime, vault, press, fill, openAddOption } = await renderCase();
+  const { runtime, vault, pressByTestId, fillField, openAddOption } = await renderCase();
   await openAddOption('interaction');
-  await fill('interaction-summary', 'He refused to');
-  await press('quick-exit');
+  await fillField('interaction-summary', 'He refused to');
+  await pressByTestId('quick-exit');
   await unlockVault(runtime);
   expect(await vault.records.list(INTERACTION_RECORD)).toMatchObject([{ summary: 'He refused to' }]);
 });
@@ -200,10 +199,10 @@ it('shows an empty list when the duress PIN unlocks an open case', async () => {
 });
 
 it('keeps a case typed in the decoy out of the real vault at a lock', async () => {
-  const { runtime, vault, details, press, fill } = await renderCase();
+  const { runtime, vault, details, pressByTestId, fillField } = await renderCase();
   await unlockVault(runtime, DURESS_PIN);
-  await press('case-add');
-  await fill('case-title', 'Decoy case');
+  await pressByTestId('case-add');
+  await fillField('case-title', 'Decoy case');
   await act(() => vault.lock());
   await unlockVault(runtime);
   expect(await vault.records.list(CASE_RECORD)).toEqual([details]);
@@ -212,14 +211,14 @@ it('keeps a case typed in the decoy out of the real vault at a lock', async () =
 });
 
 it('exports a chronology in date order, with her text escaped', async () => {
-  const { adapters, details, press, saveEvidence, saveInteraction } = await renderCase({
+  const { adapters, details, pressByTestId, saveEvidence, saveInteraction } = await renderCase({
     dateTimes: ['2027-04-01T00:30+02:00'],
   });
   await saveInteraction('He said <b>no</b>');
   await saveEvidence('Broken door', details.id, '2027-03-01T20:00:00.000Z');
-  await press('case-export');
-  await press('export-format-summary');
-  await press('export-create');
+  await pressByTestId('case-export');
+  await pressByTestId('export-format-summary');
+  await pressByTestId('export-create');
   await within(screen.getByTestId('export-sheet')).findByTestId('export-share');
   expect(adapters.evidence.printer.printedHtml[0]).toMatch(
     /CAS 12\/3\/27.*Broken door.*He said &lt;b&gt;no.*1 April 2027, 00:30.*Hearing/s,
@@ -227,10 +226,10 @@ it('exports a chronology in date order, with her text escaped', async () => {
 });
 
 it('starts a report from an interaction', async () => {
-  const { press, saveInteraction } = await renderCase();
+  const { pressByTestId, saveInteraction } = await renderCase();
   await saveInteraction('Refused to open a case');
-  await press('timeline-interaction');
-  await press('interaction-report');
+  await pressByTestId('timeline-interaction');
+  await pressByTestId('interaction-report');
   expect(await screen.findByDisplayValue('Detective: Refused to open a case')).toBeOnTheScreen();
   expect(screen.getByDisplayValue('Orlando SAPS')).toBeOnTheScreen();
 });

@@ -5,10 +5,9 @@ import { CASE_DATE_RECORD, CASE_RECORD, type Case, type CaseDate } from '../../s
 import { syncReminders } from '../../src/cases/reminder-sync';
 import type { Runtime } from '../../src/runtime/runtime';
 import { getVault } from '../../src/vault/get-vault';
-import { createFakeAdapters, TEST_TOKEN, type FakeAdapters } from '../support/runtime';
+import { createFakeAdapters, type FakeAdapters } from '../support/runtime';
 import { TEST_PIN } from '../vault/screen-helpers';
 
-export const DURESS_PIN = '730154';
 export const NOW = '2027-03-10T14:00:00+02:00';
 
 export function buildCase(overrides: Partial<Case> = {}): Case {
@@ -31,14 +30,6 @@ export function createAdaptersAt(time = NOW) {
   const adapters = createFakeAdapters();
   adapters.platform.clock.setWallTime(time);
   return adapters;
-}
-
-/** For `prepare`: gives the account an open vault that has a duress PIN. */
-export async function createOpenVault(runtime: Runtime) {
-  const vault = getVault(runtime);
-  await vault.account.createVault({ pin: TEST_PIN, sessionToken: TEST_TOKEN });
-  await vault.credentials.setDuressPin(DURESS_PIN, { raisesSilentAlert: false });
-  await vault.records.waitUntilReady();
 }
 
 export async function saveCase(runtime: Runtime, dateTimes: string[] = []) {

@@ -50,13 +50,20 @@ it('draws a Google map in the low-data style around the pins', async () => {
   });
 });
 
-it('reports loaded tiles and a pressed pin', async () => {
-  const [onLoad, onPinPress] = [jest.fn(), jest.fn()];
-  await render(<GoogleServiceMap pins={PINS} onPinPress={onPinPress} onLoad={onLoad} />);
+it('calls onLoad when the tiles are loaded', async () => {
+  const onLoad = jest.fn();
+  await render(<GoogleServiceMap pins={PINS} onPinPress={jest.fn()} onLoad={onLoad} />);
 
   await fireEvent(screen.getByTestId('map-view'), 'mapLoaded');
-  await fireEvent.press(screen.getByTestId('marker'));
 
   expect(onLoad).toHaveBeenCalledTimes(1);
+});
+
+it('calls onPinPress with the id of a pressed pin', async () => {
+  const onPinPress = jest.fn();
+  await render(<GoogleServiceMap pins={PINS} onPinPress={onPinPress} onLoad={jest.fn()} />);
+
+  await fireEvent.press(screen.getByTestId('marker'));
+
   expect(onPinPress).toHaveBeenCalledWith('clinic');
 });

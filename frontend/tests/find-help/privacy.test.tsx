@@ -29,7 +29,7 @@ it('does not persist the results for a typed place', async () => {
   expect(runtime.store.getState().findHelp.cachedList?.services.map(({ id }) => id)).toEqual(['local']);
 });
 
-it('leaves no trace of the search or the opened shelter after a quick exit', async () => {
+it('unmounts the search and the opened shelter after a quick exit', async () => {
   const { user } = await searchForShelterInDurban();
   await user.press(screen.getByTestId('service-open-durban'));
 

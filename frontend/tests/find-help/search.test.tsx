@@ -23,13 +23,17 @@ it('spec check 8: lists only shelters, sorted by distance, with the shelter filt
   expect(getListedIds()).toEqual(['near', 'far']);
 });
 
-it('sends rounded coordinates and no token, and shows the exact distance', async () => {
-  const { api } = await renderFindHelp([buildService('clinic', { lat: -26.2041, lng: 28.0493 })]);
+it('sends only rounded coordinates', async () => {
+  const { api } = await renderFindHelp([CLINIC]);
+  await screen.findByTestId('service-card-clinic');
+
+  expect(api.getRequests('GET /services')[0]?.query).toEqual({ lat: '-26.2', lng: '28.05', radiusKm: '25' });
+});
+
+it('shows the distance from the unrounded position', async () => {
+  await renderFindHelp([buildService('clinic', { lat: -26.2041, lng: 28.0493 })]);
 
   expect(await screen.findByText(/Health · 200 m/)).toBeOnTheScreen();
-  const [request] = api.getRequests('GET /services');
-  expect(request?.query).toEqual({ lat: '-26.2', lng: '28.05', radiusKm: '25' });
-  expect(request?.headers.authorization).toBeUndefined();
 });
 
 it('asks for care centres when another screen passes that filter', async () => {

@@ -53,11 +53,19 @@ describe('card', () => {
 });
 
 describe('map', () => {
-  it('loads only after she accepts the data notice, and has no pin for a shelter', async () => {
+  it('does not load before the data notice is accepted', async () => {
+    const { user } = await renderFindHelp([CLINIC]);
+    await screen.findByTestId('service-card-clinic');
+
+    await user.press(screen.getByTestId('map-toggle'));
+
+    expect(screen.queryByTestId('fake-map')).toBeNull();
+  });
+
+  it('has no pin for a shelter', async () => {
     const { user } = await renderFindHelp([CLINIC, SHELTER]);
     await screen.findByTestId('service-card-clinic');
     await user.press(screen.getByTestId('map-toggle'));
-    expect(screen.queryByTestId('fake-map')).toBeNull();
 
     await user.press(screen.getByTestId('map-dialog-confirm'));
 
@@ -122,4 +130,14 @@ it('copies a USSD code instead of dialling it', async () => {
   await user.press(screen.getByTestId('helpline-tears-locator'));
 
   expect(setText).toHaveBeenCalledWith('*134*7355#');
+});
+
+it('shows the USSD code when it cannot be copied', async () => {
+  const { user, navigate, adapters } = await renderFindHelp([]);
+  jest.spyOn(adapters.platform.clipboard, 'setText').mockRejectedValue(new Error('clipboard unavailable'));
+  await navigate('Helplines');
+
+  await user.press(screen.getByTestId('helpline-tears-locator'));
+
+  expect(await screen.findByTestId('link-failed')).toHaveTextContent(/Dial \*134\*7355#/);
 });

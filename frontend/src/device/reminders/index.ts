@@ -3,7 +3,7 @@ import * as Notifications from 'expo-notifications';
 import type { Reminder, RemindersAdapters } from '../../adapters/reminders';
 
 const CHANNEL_ID = 'reminders';
-/** Android drops a trigger date in the past, and scheduling takes time. */
+/** Android drops a trigger date in the past. iOS rejects one, after rounding it down to a second. */
 const MIN_TRIGGER_DELAY_MS = 2_000;
 /** With neither a sound nor a pattern, Android posts the notification silently on any channel. */
 const VIBRATION_PATTERN_MS = [0, 250, 250, 250];

@@ -9,27 +9,29 @@ import { ListRow } from '../../components/ListRow';
 import { Text } from '../../components/Text';
 import { useScreenSize } from '../../components/use-screen-size';
 import { useAdapters } from '../../runtime/hooks';
-import { logError } from '../../runtime/log-error';
 import { useAppSelector } from '../../store/hooks';
 import type { Helpline } from '../helplines';
 import { useOpenLink } from '../use-open-link';
 
 export function HelplineRow({ helpline }: { helpline: Helpline }): ReactElement {
   const { t } = useTranslation('findHelp');
+  const { t: tCommon } = useTranslation();
   const language = useAppSelector((state) => state.account.language);
   const { clipboard } = useAdapters().platform;
   const { failureMessage, dialNumber } = useOpenLink();
   const { isNarrow, hasLargeText } = useScreenSize();
-  const [isCopied, setIsCopied] = useState(false);
+  const [copyStatus, setCopyStatus] = useState<'idle' | 'copied' | 'failed'>('idle');
   // Some phones refuse `*` and `#` in a tel: link.
   const isUssdCode = helpline.number.startsWith('*');
   const isEmergency = helpline.id === 'emergency';
   const terms = [helpline.isFree && t('helplines.free'), helpline.isOpen24Hours && t('helplines.alwaysOpen')];
+  const errorMessage =
+    copyStatus === 'failed' ? tCommon('emergency.failed', { number: helpline.number }) : failureMessage;
 
   const copyCode = (): void => {
     clipboard.setText(helpline.number).then(
-      () => setIsCopied(true),
-      (error: unknown) => logError('Copying a USSD code', error),
+      () => setCopyStatus('copied'),
+      () => setCopyStatus('failed'),
     );
   };
 
@@ -48,8 +50,8 @@ export function HelplineRow({ helpline }: { helpline: Helpline }): ReactElement 
       <Text variant="captionStrong" color={isEmergency ? 'error' : 'primary'}>
         {[helpline.number, ...terms].filter(Boolean).join(' · ')}
       </Text>
-      {isCopied && <Banner tone="success" message={t('helplines.copied')} />}
-      {failureMessage && <Banner testID="link-failed" tone="danger" message={failureMessage} />}
+      {copyStatus === 'copied' && <Banner tone="success" message={t('helplines.copied')} />}
+      {errorMessage && <Banner testID="link-failed" tone="danger" message={errorMessage} />}
     </ListRow>
   );
 }
