@@ -16,11 +16,15 @@ export function findTextDefects(): string[] {
       defects.push(`Raw key or value in text=${text}`);
     }
     // Parts of URLs and e-mail addresses may break anywhere.
-    for (const { 0: word, index } of text.matchAll(/(?<![\w/.])\p{L}{2,}(?![\w/@]|\.\w)/gu)) {
+    const words = text.matchAll(/(?<![\w/.])\p{L}{2,}(?![\w/@]|\.\w)/gu);
+    const phoneNumbers = text.matchAll(
+      /(?:\+27|\b0\d{2,3})(?:\s\d{2,4}){2,3}\b|\p{L}-\u2060?(?:112|10111)\b/gu,
+    );
+    for (const { 0: word, index } of [...words, ...phoneNumbers]) {
       const firstBox = getCharacterBox(node, index);
       const lastBox = getCharacterBox(node, index + word.length - 1);
       if (firstBox && lastBox && lastBox.top - firstBox.top > firstBox.height / 2) {
-        defects.push(`Line break without a hyphen in word=${word}`);
+        defects.push(`Line break inside word=${word}`);
       }
     }
   }

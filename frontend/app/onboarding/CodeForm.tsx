@@ -82,7 +82,7 @@ export function CodeForm({
       <Hero
         icon={MessageSquareText}
         title={t('code.title')}
-        message={t('code.message', { phone: formatPhoneNumber(phone).replaceAll(' ', '\u00A0') })}
+        message={t('code.message', { phone: formatPhoneNumber(phone) })}
       />
       <Field
         testID="code-input"

@@ -1,9 +1,10 @@
-import { Children, useContext, useState, type ReactElement, type ReactNode } from 'react';
+import { Children, useContext, useState, type ReactElement } from 'react';
 import { I18nContext } from 'react-i18next';
 import { StyleSheet, Text as NativeText, type LayoutChangeEvent, type TextProps } from 'react-native';
 
 import { hasSoftHyphen, hyphenateLongWords, joinPrefixes } from '../formatting/hyphenation';
 import { fonts, typography } from '../theme';
+import { mapTextChildren } from './map-text-children';
 
 /** The heading font is wider than the body font by this factor. */
 const HEADING_WIDTH_RATIO = 1.08;
@@ -39,9 +40,9 @@ export function HyphenatedText({ fontScale, children, ...textProps }: Hyphenated
     isUppercase: textTransform === 'uppercase',
   };
   const hasWrapped = lineWidth !== Infinity;
-  const hyphenateChild = (child: ReactNode): ReactNode =>
-    typeof child === 'string' && hasWrapped ? joinPrefixes(hyphenateLongWords(child, options)) : child;
-  const content = Array.isArray(children) ? Children.map(children, hyphenateChild) : hyphenateChild(children);
+  const content = mapTextChildren(children, (text) =>
+    hasWrapped ? joinPrefixes(hyphenateLongWords(text, options)) : text,
+  );
   const isHyphenated = Children.toArray(content).some(
     (part) => typeof part === 'string' && hasSoftHyphen(part),
   );

@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import { PixelRatio, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
+import { joinPhoneNumbers } from '../formatting/join-phone-numbers';
 import { colors, typography, type ColorName } from '../theme';
 import { HyphenatedText } from './HyphenatedText';
+import { mapTextChildren } from './map-text-children';
 
 type TextVariant = keyof typeof typography;
 
@@ -22,6 +24,7 @@ export function Text({
   color = 'text',
   align,
   style,
+  children,
   maxFontSizeMultiplier = MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALE,
   ...textProps
 }: TextProps): ReactElement {
@@ -31,10 +34,14 @@ export function Text({
     style: [typography[variant], { color: colors[color], textAlign: align }, style],
     ...textProps,
   };
-  // Soft hyphens would be copied with selectable text.
-  return fontScale > 1 && !textProps.selectable ? (
-    <HyphenatedText {...nativeProps} fontScale={fontScale} />
+  // Soft hyphens and word joiners would be copied with selectable text.
+  if (textProps.selectable) return <NativeText {...nativeProps}>{children}</NativeText>;
+  const content = mapTextChildren(children, joinPhoneNumbers);
+  return fontScale > 1 ? (
+    <HyphenatedText {...nativeProps} fontScale={fontScale}>
+      {content}
+    </HyphenatedText>
   ) : (
-    <NativeText {...nativeProps} />
+    <NativeText {...nativeProps}>{content}</NativeText>
   );
 }

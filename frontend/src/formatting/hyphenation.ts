@@ -1,10 +1,11 @@
+import { WORD_JOINER } from './join-phone-numbers';
+
 const SOFT_HYPHEN = '\u00AD';
-const WORD_JOINER = '\u2060';
 const MIN_FRAGMENT_LENGTH = 3;
 /** Includes the punctuation that stays on the word's line. */
 const WORD_PATTERN = /["(]?[a-zà-ž]{6,}[.,:;!?")]*/gi;
 /** Matches the prefix of a hyphenated word that is short enough for any line. */
-const PREFIX_PATTERN = /\b(?=[a-z\d-]{3,11}(?![\w\u00AD-]))[a-z]{1,6}-(?=\w)/gi;
+const PREFIX_PATTERN = /\b(?=[a-z\d-]{3,11}(?![\w\u00AD-]))[a-z]{1,6}-(?=[a-z])/gi;
 const MEDIAL_CONSONANTS_PATTERN = /(?<=[aeiouà-ÿ])[b-df-hj-np-tv-z]+(?=[aeiouà-ÿ])/gi;
 /** The consonants at the end of a cluster that start the next syllable in English and Afrikaans. */
 const ONSET_PATTERN = /(?:[cpst]h|[bcdfgpt]r|[bfp]l|.)$/i;
@@ -55,7 +56,7 @@ export function hyphenateLongWords(
   );
 }
 
-/** Keeps a short term on the line of its prefix, as in "u-112" and "i-SMS". */
+/** Keeps a short term on the line of its prefix, as in "i-SMS". */
 export function joinPrefixes(text: string): string {
   return text.replace(PREFIX_PATTERN, `$&${WORD_JOINER}`);
 }

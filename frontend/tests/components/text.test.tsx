@@ -35,3 +35,9 @@ it('leaves selectable text whole', async () => {
   await renderWithRuntime(<Text selectable>{LONG_WORD}</Text>);
   expect(screen.getByText(LONG_WORD)).not.toHaveProp('onLayout');
 });
+
+it.each([1, 2])('keeps phone numbers on one line at fontScale=%d', async (fontScale) => {
+  jest.spyOn(PixelRatio, 'getFontScale').mockReturnValue(fontScale);
+  await renderWithRuntime(<Text testID="text">u-112, 0800 428 428</Text>);
+  expect(screen.getByTestId('text')).toHaveProp('children', 'u-\u2060112, 0800\u00A0428\u00A0428');
+});
