@@ -63,7 +63,7 @@ const permissions: Permissions = {
 };
 
 function recordEvent(kind: string, detail: string): Promise<void> {
-  return Promise.resolve(previewControls.recordEvent(kind, detail));
+  return new Promise((resolve) => resolve(previewControls.recordEvent(kind, detail)));
 }
 
 export function createPreviewPlatformAdapters(apiBaseUrl: string): PlatformAdapters {

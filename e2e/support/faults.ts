@@ -1,0 +1,34 @@
+import type { Page } from '@playwright/test';
+
+/** Leaves each request to `url` without a response. */
+export async function stallRequests(page: Page, url: RegExp) {
+  await page.route(url, () => undefined);
+}
+
+/** Answers each request to `url` with an API error, without sending it to the server. */
+export async function failRequests(page: Page, url: RegExp, status: number, code: string) {
+  await page.route(url, (route) =>
+    route.fulfill({ status, json: { code }, headers: { 'Access-Control-Allow-Origin': '*' } }),
+  );
+}
+
+/** Makes the file stand-in's reads stall or fail, or its writes fail, until the app restarts. */
+export async function injectFileFault(page: Page, fault: 'stalled-read' | 'failed-read' | 'failed-write') {
+  await page.evaluate((name) => {
+    const throwError = () => {
+      throw new Error(`Injected fault=${name}`);
+    };
+    if (name === 'failed-write') IDBObjectStore.prototype.put = throwError;
+    else
+      Blob.prototype.arrayBuffer = name === 'failed-read' ? throwError : () => new Promise(() => undefined);
+  }, fault);
+}
+
+/** Makes the stand-ins fail to open another app, such as the dialler, until the app restarts. */
+export async function failExternalApps(page: Page) {
+  await page.evaluate(() => {
+    window.nawePreview.recordEvent = (kind) => {
+      throw new Error(`No app handles kind=${kind}`);
+    };
+  });
+}
