@@ -209,6 +209,22 @@ it('plays video without full screen or picture-in-picture', async () => {
   });
 });
 
+it("mounts no video on iOS until the audio mode keeps an alert's microphone on", async () => {
+  jest.mocked(setAudioModeAsync).mockReturnValueOnce(new Promise(() => {}));
+
+  await render(
+    <adapters.VideoPlayer uri="file:///1.mp4" label="Video" onError={jest.fn()} onProgress={jest.fn()} />,
+  );
+
+  expect(setAudioModeAsync).toHaveBeenCalledWith(expect.objectContaining({ allowsRecording: true }));
+  expect(screen.toJSON()).toBeNull();
+});
+
+it("exposes a photo's label to screen readers", async () => {
+  await render(<adapters.Photo uri="file:///1.jpg" label="Photo" onError={jest.fn()} />);
+  expect(screen.root).toHaveProp('accessible', true);
+});
+
 it('prints on A4', async () => {
   expect(await adapters.printer.printToFile('<p></p>')).toBe('file:///Print/1.pdf');
   expect(printToFileAsync).toHaveBeenCalledWith(expect.objectContaining({ width: 595, height: 842 }));

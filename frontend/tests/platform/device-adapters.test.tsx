@@ -117,6 +117,12 @@ it("returns a picked contact's name and numbers", async () => {
   });
 });
 
+it('returns an empty name for an Android contact without one', async () => {
+  const contact = { getFullName: async () => null, getPhones: async () => [] };
+  jest.mocked(Contact.presentPicker).mockResolvedValue(contact as never);
+  expect((await platform.contactPicker.pickContact())?.name).toBe('');
+});
+
 it('returns null for a cancelled contact picker', async () => {
   jest.mocked(Contact.presentPicker).mockResolvedValue(null);
   expect(await platform.contactPicker.pickContact()).toBeNull();
@@ -162,9 +168,12 @@ it('plays a haptic effect', () => {
   expect(Haptics.impactAsync).toHaveBeenCalledWith('heavy');
 });
 
-it('copies text', async () => {
+it('copies text without a preview and for this device only', async () => {
   await platform.clipboard.setText('text');
-  expect(Clipboard.setStringAsync).toHaveBeenCalledWith('text');
+  expect(Clipboard.setStringAsync).toHaveBeenCalledWith('text', {
+    android: { isSensitive: true },
+    ios: { localOnly: true },
+  });
 });
 
 it('closes the Android date dialog after a choice', async () => {

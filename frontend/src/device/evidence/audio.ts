@@ -32,6 +32,11 @@ const RECORDING_OPTIONS: RecordingOptions = {
 /** On iOS this mode both plays and records, so playback leaves the microphone to an alert. */
 const AUDIO_MODE = { allowsRecording: true, playsInSilentMode: true };
 
+/** An alert leaves iOS's session in a category that only records. */
+export async function preparePlayback(): Promise<void> {
+  if (Platform.OS === 'ios') await setAudioModeAsync(AUDIO_MODE);
+}
+
 export const audioRecorder: AudioRecorder = {
   async startRecording() {
     await setAudioModeAsync(AUDIO_MODE);
@@ -81,8 +86,7 @@ export function createDeviceAudioPlayer(
     }),
   );
   async function startPlayback(): Promise<void> {
-    // An alert leaves iOS's session in a category that only records.
-    if (Platform.OS === 'ios') await setAudioModeAsync(AUDIO_MODE);
+    await preparePlayback();
     player.play();
   }
   return {

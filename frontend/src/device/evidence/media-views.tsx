@@ -1,15 +1,18 @@
 import { Image } from 'expo-image';
 import { useVideoPlayer, VideoView } from 'expo-video';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import ImageViewing from 'react-native-image-viewing';
 
 import type { ImageViewerProps, MediaViewProps, VideoPlayerProps } from '../../adapters/evidence';
+import { logError } from '../../runtime/log-error';
+import { preparePlayback } from './audio';
 
 export function DevicePhoto({ uri, label, onError }: MediaViewProps): ReactElement {
   return (
     <Image
       source={{ uri }}
+      accessible
       alt={label}
       cachePolicy="none"
       contentFit="contain"
@@ -33,7 +36,7 @@ export function DeviceImageViewer({ uri, Header, onClose }: ImageViewerProps): R
 }
 
 /** Full screen, casting and picture-in-picture are off, because none of them has the quick exit. */
-export function DeviceVideoPlayer({ uri, label, onError, onProgress }: VideoPlayerProps): ReactElement {
+function NativeVideoPlayer({ uri, label, onError, onProgress }: VideoPlayerProps): ReactElement {
   const player = useVideoPlayer({ uri }, (newPlayer) => {
     newPlayer.allowsExternalPlayback = false;
     newPlayer.timeUpdateEventInterval = 1;
@@ -62,4 +65,23 @@ export function DeviceVideoPlayer({ uri, label, onError, onProgress }: VideoPlay
       style={StyleSheet.absoluteFill}
     />
   );
+}
+
+/**
+ * On iOS, expo-video switches any audio session but `playAndRecord` to `playback` when its view mounts.
+ * That would stop a silent alert's recording.
+ */
+export function DeviceVideoPlayer(props: VideoPlayerProps): ReactElement | null {
+  const [isPrepared, setIsPrepared] = useState(false);
+  const handleError = useEffectEvent(props.onError);
+  useEffect(() => {
+    preparePlayback().then(
+      () => setIsPrepared(true),
+      (error: unknown) => {
+        logError('preparePlayback', error);
+        handleError();
+      },
+    );
+  }, []);
+  return isPrepared ? <NativeVideoPlayer {...props} /> : null;
 }

@@ -7,6 +7,10 @@ export const contactPicker: ContactPicker = {
     const contact = await Contact.presentPicker();
     if (!contact) return null;
     const [name, phones] = await Promise.all([contact.getFullName(), contact.getPhones()]);
-    return { name, phoneNumbers: phones.flatMap(({ number }) => (number ? [number] : [])) };
+    // Android returns null for a contact without a name, although the type says string.
+    return {
+      name: (name as string | null) ?? '',
+      phoneNumbers: phones.flatMap(({ number }) => (number ? [number] : [])),
+    };
   },
 };

@@ -52,7 +52,8 @@ export function createDevicePlatformAdapters(): PlatformAdapters {
     haptics,
     clipboard: {
       setText: async (text) => {
-        await setStringAsync(text);
+        // A helpline's number must not show in a keyboard's preview or reach a shared iPad or Mac.
+        await setStringAsync(text, { android: { isSensitive: true }, ios: { localOnly: true } });
       },
     },
     contactPicker,
