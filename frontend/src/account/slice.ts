@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import { contactsSynced } from '../contacts/slice';
 import type { Language } from '../i18n/languages';
 
 interface AccountState {
@@ -14,6 +15,8 @@ interface AccountState {
   displayNameOverride: string | null;
   /** True while the server lacks the current language or display name. */
   hasUnsyncedProfile: boolean;
+  /** The `revision` of the last contact list that this phone delivered. */
+  sentContactsRevision: number | null;
 }
 
 const initialState: AccountState = {
@@ -23,6 +26,7 @@ const initialState: AccountState = {
   displayName: '',
   displayNameOverride: null,
   hasUnsyncedProfile: false,
+  sentContactsRevision: null,
 };
 
 export function getAccountLanguage({ language, overriddenLanguage }: AccountState): Language {
@@ -56,11 +60,16 @@ export const accountSlice = createSlice({
       state.phone = action.payload.phone;
       state.hasUnsyncedProfile = true;
     },
+    /** The payload is the server's copy. */
     profileSynced(state, action: PayloadAction<{ language: Language; displayName: string }>) {
       const { language, displayName } = action.payload;
       state.hasUnsyncedProfile = language !== getAccountLanguage(state) || displayName !== state.displayName;
     },
   },
+  extraReducers: (builder) =>
+    builder.addCase(contactsSynced, (state, { payload: revision }) => {
+      state.sentContactsRevision = revision;
+    }),
 });
 
 export const {

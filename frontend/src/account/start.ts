@@ -5,6 +5,7 @@ import { getBackgroundSync } from '../runtime/background-sync';
 import { RetryingWorker } from '../runtime/retrying-worker';
 import type { Runtime, StartFeature } from '../runtime/runtime';
 import { watchStore } from '../store/watch-store';
+import { startLostChangeCheck } from './lost-changes';
 import { getAccountLanguage, profileSynced } from './slice';
 
 function hasPendingChange({ store, session }: Runtime): boolean {
@@ -56,6 +57,7 @@ export const startAccount: StartFeature = (runtime) => {
       subscribe: (listener) => store.subscribe(listener),
       sendPendingData: () => worker.runNow(),
     }),
+    startLostChangeCheck(runtime),
     () => worker.stop(),
   ];
   requestSync();

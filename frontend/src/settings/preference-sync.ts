@@ -1,6 +1,7 @@
 import { isAxiosError } from 'axios';
+import { shallowEqual } from 'react-redux';
 
-import { getAlertPreferences, updateAlertPreferences } from '../api/generated';
+import { getAlertPreferences, updateAlertPreferences, type AlertPreferencesOutput } from '../api/generated';
 import { getBackgroundSync } from '../runtime/background-sync';
 import { RetryingWorker } from '../runtime/retrying-worker';
 import type { Runtime, StartFeature } from '../runtime/runtime';
@@ -25,6 +26,27 @@ function queueProfileIfChanged(runtime: Runtime): void {
   store.dispatch(
     preferencesQueued({ sessionToken, changes: { emergencyProfile: record.profile }, profileKey }),
   );
+}
+
+/** Queues the preferences in which the server's copy differs from the phone's. */
+export async function queueLostPreferences(runtime: Runtime): Promise<void> {
+  const { store, session } = runtime;
+  const vault = getVault(runtime);
+  const sessionToken = session.getToken();
+  if (sessionToken === null || store.getState().settings.pendingPreferences) return;
+  const { data } = await getAlertPreferences();
+  if (session.getToken() !== sessionToken) return;
+
+  const { alerts, settings } = store.getState();
+  const changes: Partial<AlertPreferencesOutput> = {};
+  // False is also the default of a restored phone that has not yet read the server's value.
+  const isSecrecyKnown = alerts.isLocationSecret || settings.secrecySessionToken === sessionToken;
+  if (isSecrecyKnown && data.isLocationSecret !== alerts.isLocationSecret)
+    changes.isLocationSecret = alerts.isLocationSecret;
+  const [record] = vault.records.getList(EMERGENCY_PROFILE_RECORD).records;
+  if (record && isAccountVaultOpen(vault) && !shallowEqual(record.profile, data.emergencyProfile))
+    changes.emergencyProfile = record.profile;
+  if (Object.keys(changes).length > 0) store.dispatch(preferencesQueued({ sessionToken, changes }));
 }
 
 async function sendPendingPreferences({ store, adapters, http }: Runtime): Promise<void> {

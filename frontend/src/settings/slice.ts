@@ -13,13 +13,19 @@ interface SettingsState {
   pendingPreferences: PendingPreferences | null;
   /** Identifies the session and the emergency profile version that were queued last. */
   queuedProfileKey: string | null;
+  /** The session in which this phone last changed `isLocationSecret`. */
+  secrecySessionToken: string | null;
 }
 
 interface QueuedChanges extends Omit<PendingPreferences, 'revision'> {
   profileKey?: string;
 }
 
-const initialState: SettingsState = { pendingPreferences: null, queuedProfileKey: null };
+const initialState: SettingsState = {
+  pendingPreferences: null,
+  queuedProfileKey: null,
+  secrecySessionToken: null,
+};
 
 export const settingsSlice = createSlice({
   name: 'settings',
@@ -33,6 +39,7 @@ export const settingsSlice = createSlice({
         changes: { ...(previous?.sessionToken === sessionToken && previous.changes), ...changes },
         revision: (previous?.revision ?? 0) + 1,
       };
+      if (changes.isLocationSecret !== undefined) state.secrecySessionToken = sessionToken;
       state.queuedProfileKey = profileKey ?? state.queuedProfileKey;
     },
     preferencesSynced(state, { payload: revision }: PayloadAction<number>) {

@@ -18,10 +18,16 @@ export const REMINDER = { id: 'other:1', title: 'Reminder', body: 'Tomorrow', fi
 
 export class FakeSettingsApi extends FakeHttpApi {
   preferences = { isLocationSecret: false, emergencyProfile: EMPTY_EMERGENCY_PROFILE };
+  contacts: (typeof CONTACT)[] = [];
+  account = { language: 'en', displayName: '' };
   exportSections: object = { sms: [{ body: 'SERVER-MARKER' }] };
 
   constructor() {
     super();
+    this.on('GET /contacts', () => ({ body: this.contacts }));
+    this.on('PUT /contacts', ({ body }) => ({ body: (this.contacts = body) }));
+    this.on('GET /account', () => ({ body: this.account }));
+    this.on('PATCH /account', ({ body }) => ({ body: (this.account = body) }));
     this.on('GET /alerts/preferences', () => ({ body: this.preferences }));
     this.on('PUT /alerts/preferences', ({ body }) => ({ body: (this.preferences = body) }));
     this.on('GET /account/export', () => ({ body: { sections: this.exportSections } }));
