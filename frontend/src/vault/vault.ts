@@ -78,6 +78,7 @@ export class Vault {
       this.autoLock.start(),
       this.pendingRequests.start(),
       this.vaultLock.session.subscribe((session) => this.handleSession(session)),
+      this.reconcileAfterReconnection(),
       () => this.lockout.stop(),
       () => this.temporaryFiles.releaseAll(),
     ];
@@ -170,6 +171,21 @@ export class Vault {
     this.temporaryFiles.removeAll().catch((error: unknown) => logError('removeTemporaryFiles', error));
     if (!session) return;
     this.importPanicEvidence();
+    this.reconcileBackup();
+  }
+
+  /** A new session can belong to an account that lacks everything, so this does not wait for an unlock. */
+  private reconcileAfterReconnection(): Unsubscribe {
+    let wasDue = false;
+    return this.keyring.changes.subscribe(() => {
+      const entry = this.keyring.findPrimaryEntry();
+      const isDue = entry?.hasLostSession === true && entry.sessionToken !== null && !entry.isRestorePending;
+      if (isDue && !wasDue) this.reconcileBackup();
+      wasDue = isDue;
+    });
+  }
+
+  private reconcileBackup(): void {
     this.runMaintenance('refreshUsage', () => this.backup.refreshUsage());
     this.runMaintenance('reconcileBackup', () => this.backup.reconcile());
   }

@@ -57,6 +57,15 @@ export class FakeVaultServer {
     return this.sessions.get(token)!.account;
   }
 
+  /** The server's own restore drops each session that is newer than its backup. */
+  dropSession(token: string) {
+    this.sessions.get(token)!.state = 'revoked';
+  }
+
+  private findAccount(recoveryId: string) {
+    return [...this.sessions.values()].find(({ account }) => account.key?.recoveryId === recoveryId)?.account;
+  }
+
   /** Returns the client of the phone that owns `files`. */
   connect(files: FakeFiles): VaultServer {
     const authenticate = (token: string, call: string) => {
@@ -71,6 +80,7 @@ export class FakeVaultServer {
     const getUploadState = (file?: StoredFile) => ({
       receivedBytes: file?.bytes.length ?? 0,
       isComplete: file?.isComplete ?? false,
+      isDeleted: file?.isDeleted ?? false,
     });
     const getUsedBytes = (account: FakeAccount) =>
       [...account.files.values()].reduce(
@@ -85,16 +95,15 @@ export class FakeVaultServer {
       putKey: async (token, update) => {
         const account = authenticate(token, 'putKey');
         const isChange = account.key !== null && account.key.wrappedKey !== update.wrappedKey;
-        if (isChange && !isProofCorrect(account, update.currentPinProof))
+        const isIdInUse = (this.findAccount(update.recoveryId) ?? account) !== account;
+        if (isIdInUse || (isChange && !isProofCorrect(account, update.currentPinProof)))
           throw new VaultError('credentials_refused', 'putKey');
         account.key = update;
         this.afterKeyUpdate();
       },
       restoreAccount: async (token, { recoveryId, pinProof }) => {
         authenticate(token, 'restoreAccount');
-        const account = [...this.sessions.values()].find(
-          (session) => session.account.key?.recoveryId === recoveryId,
-        )?.account;
+        const account = this.findAccount(recoveryId);
         if (!account || !isProofCorrect(account, pinProof))
           throw new VaultError('credentials_refused', 'restoreAccount');
         setSessionStates(account, 'replaced');

@@ -215,3 +215,141 @@ describe('a PIN change that the server lost', () => {
     expect(phone.account.isDeleted).toBe(true);
   });
 });
+
+describe('an undeletion that the server lost', () => {
+  async function createPhoneWithLostUndeletion() {
+    const { phone, id } = await createPhoneWithFile();
+    await phone.vault.evidence.delete(id);
+    await flushMicrotasks();
+    const restoreServer = backUpServer(phone);
+    await phone.restore(phone.vault.credentials.getRecoveryCode(), { shouldUndelete: true });
+    restoreServer();
+    phone.platform.clock.advance(RECONCILIATION_INTERVAL_MS / 2);
+    return { phone, id };
+  }
+
+  it('is repeated, so that the server does not purge the only copy', async () => {
+    const { phone, id } = await createPhoneWithLostUndeletion();
+
+    await unlockAgain(phone);
+
+    expect([phone.account.records.get(id), phone.account.files.get(id)]).toMatchObject([
+      { isDeleted: false },
+      { isDeleted: false },
+    ]);
+  });
+
+  it('is not repeated for an item that is deleted during the comparison', async () => {
+    const { phone, id } = await createPhoneWithLostUndeletion();
+    phone.server.afterListing = async () => {
+      phone.server.afterListing = async () => {};
+      await phone.vault.evidence.delete(id);
+      await flushMicrotasks();
+    };
+
+    await unlockAgain(phone);
+
+    expect([phone.account.records.get(id), phone.account.files.get(id)]).toMatchObject([
+      { isDeleted: true },
+      { isDeleted: true },
+    ]);
+  });
+});
+
+describe('a session that the server lost', () => {
+  async function reconnect(phone: TestPhone, pin = PIN) {
+    await unlockAgain(phone, pin);
+    const link = await phone.vault.account.linkOpenVault(phone.server.signIn());
+    phone.token = link.sessionToken;
+    if (link.result === 'restored') {
+      const summary = await phone.vault.restore.downloadRecords();
+      await phone.vault.restore.finish(summary, { shouldUndelete: false });
+    }
+    await phone.vault.waitUntilIdle();
+    await flushMicrotasks();
+  }
+
+  it('is replaced with the PIN after a recovery code change that the server lost too', async () => {
+    const { phone, id } = await createPhoneWithFile();
+    const restoreServer = backUpServer(phone);
+    await phone.vault.credentials.replaceRecoveryCode(PIN);
+    await flushMicrotasks();
+    restoreServer();
+    phone.server.dropSession(phone.token);
+    const expectedHash = await phone.hashFile(id);
+
+    await reconnect(phone);
+
+    expect(await (await restoreOnNewPhone(phone)).hashFile(id)).toBe(expectedHash);
+  });
+
+  it('is replaced by a new account if the server lost the whole account', async () => {
+    const { phone, id } = await createPhoneWithFile();
+    await unlockAgain(phone);
+    phone.account.key = null;
+    phone.server.dropSession(phone.token);
+    const expectedHash = await phone.hashFile(id);
+
+    await reconnect(phone);
+
+    expect(await (await restoreOnNewPhone(phone)).hashFile(id)).toBe(expectedHash);
+  });
+
+  it('is replaced without reverting an edit that the server lost too', async () => {
+    const phone = await createPhone();
+    const id = await phone.saveNote('first');
+    await flushMicrotasks();
+    const restoreServer = backUpServer(phone);
+    await phone.vault.records.save(NOTE_RECORD, { id, text: 'second' });
+    await flushMicrotasks();
+    restoreServer();
+    phone.server.dropSession(phone.token);
+
+    await reconnect(phone);
+
+    expect(await (await restoreOnNewPhone(phone)).listNotes()).toEqual(['second']);
+  });
+
+  it('is not replaced if another phone has changed the PIN', async () => {
+    const phone = await createPhone();
+    await (await restoreOnNewPhone(phone)).vault.credentials.changePin(OTHER_PIN);
+    await flushMicrotasks();
+    phone.server.dropSession(phone.token);
+
+    await expect(reconnect(phone)).rejects.toMatchObject({ code: 'credentials_refused' });
+  });
+});
+
+it('starts no second account on a signed-out phone whose recovery code was replaced elsewhere', async () => {
+  const phone = await createPhone();
+  const recoveryCode = phone.vault.credentials.getRecoveryCode();
+  await phone.vault.account.signOut();
+  const newPhone = await new TestPhone(phone.server).start();
+  await newPhone.restore(recoveryCode);
+  await newPhone.vault.credentials.replaceRecoveryCode(PIN);
+  await flushMicrotasks();
+  await phone.unlock();
+
+  await expect(phone.vault.account.linkOpenVault(phone.server.signIn())).rejects.toMatchObject({
+    code: 'credentials_refused',
+  });
+});
+
+it('opens a vault with a pending deletion although its tombstone cannot be written', async () => {
+  const phone = await createPhone();
+  await phone.saveNote('kept');
+  const id = await phone.saveNote('deleted');
+  phone.platform.network.setOnline(false);
+  await phone.vault.records.delete(id);
+  const openWriter = phone.files.openWriter.bind(phone.files);
+  jest
+    .spyOn(phone.files, 'openWriter')
+    .mockImplementation((uri) =>
+      uri.includes('/deleted/') ? Promise.reject(new Error('ENOSPC')) : openWriter(uri),
+    );
+  await phone.start();
+
+  await phone.unlock();
+
+  expect(await phone.listNotes()).toEqual(['kept']);
+});

@@ -3,7 +3,7 @@ import { displayNameChanged, signedIn } from '../../account/slice';
 import { applyVaultSwitch } from '../../alerts/earlier-accounts';
 import { alertActions } from '../../alerts/slice';
 import { getAccount, listContacts } from '../../api/generated';
-import { contactsRestored } from '../../contacts/slice';
+import { contactsReplaced, contactsRestored } from '../../contacts/slice';
 import { stepChanged } from '../../onboarding/slice';
 import { logError } from '../../runtime/log-error';
 import type { Runtime } from '../../runtime/runtime';
@@ -37,6 +37,18 @@ async function getProfile(runtime: Runtime, link: AccountLink): Promise<Profile 
   return { displayName: onboarding.step === 'complete' ? account.displayName : null, contacts: [] };
 }
 
+async function applyServerProfile(runtime: Runtime, link: AccountLink, phone?: string): Promise<void> {
+  const { store } = runtime;
+  const profile = await getProfile(runtime, link);
+  // A reopened account keeps its own number, whichever one was just verified.
+  const accountPhone = link.result === 'reopened' ? profile?.phone : phone;
+  if (accountPhone !== undefined) store.dispatch(signedIn({ phone: accountPhone }));
+  if (profile) {
+    store.dispatch(displayNameChanged(profile.displayName ?? ''));
+    store.dispatch(contactsRestored(profile.contacts));
+  }
+}
+
 /** Runs a step that links a vault, then moves the app to that vault's account. */
 export async function switchAccount(
   runtime: Runtime,
@@ -54,13 +66,14 @@ export async function switchAccount(
   await session.setToken(link.sessionToken);
   const [vaultId] = vault.getVaultIds();
   if (vaultId !== undefined) applyVaultSwitch(runtime, previousVaultIds, vaultId);
-  const profile = await getProfile(runtime, link);
-  // A reopened account keeps its own number, whichever one was just verified.
-  const accountPhone = link.result === 'reopened' ? profile?.phone : phone;
-  if (accountPhone !== undefined) store.dispatch(signedIn({ phone: accountPhone }));
-  if (profile) {
-    store.dispatch(displayNameChanged(profile.displayName ?? ''));
-    store.dispatch(contactsRestored(profile.contacts));
+  const { contacts, account } = store.getState();
+  // A sign-out resets `revision`, and leaves the phone no profile to keep.
+  if (link.isServerProfileStale && vaultId === previousVaultIds[0] && contacts.revision > 0) {
+    const accountPhone = phone ?? account.phone;
+    if (accountPhone !== null) store.dispatch(signedIn({ phone: accountPhone }));
+    store.dispatch(contactsReplaced(contacts.items));
+  } else {
+    await applyServerProfile(runtime, link, phone);
   }
   await runtime.flushStore();
   return link;

@@ -1,10 +1,15 @@
 import type { RestorationResponse } from '../../api/generated';
 import { DecryptionError } from '../../crypto/aes-gcm';
-import { listEarlierPinProofs } from '../backup/key-upload';
+import { listEarlierCredentials, listEarlierPinProofs, uploadKey } from '../backup/key-upload';
 import { tryCredentials } from '../backup/try-credentials';
 import type { VaultEnvironment } from '../environment';
 import { isVaultError } from '../errors';
-import { computePinHash, derivePinSecrets, unwrapPrivateKey } from '../keys/key-derivation';
+import {
+  computePinHash,
+  derivePinSecrets,
+  unwrapPrivateKey,
+  type ServerCredentials,
+} from '../keys/key-derivation';
 import type { Keyring, VaultEntry } from '../keys/keyring';
 import { buildEntry, generateEntry } from '../keys/vault-entry';
 import type { VaultLock } from '../lock/vault-lock';
@@ -14,9 +19,11 @@ import type { PendingRequests } from './pending-requests';
 export type AccountProfile = Pick<RestorationResponse, 'displayName' | 'contacts'>;
 
 /** The app uses `sessionToken` from now on. `reopened` is a vault that needed no restore. */
-export type AccountLink =
-  | { result: 'created' | 'reopened'; sessionToken: string }
-  | { result: 'restored'; sessionToken: string; profile: AccountProfile };
+export type AccountLink = {
+  sessionToken: string;
+  /** True if the server had lost the vault's session, and with it the latest changes to the profile. */
+  isServerProfileStale?: boolean;
+} & ({ result: 'created' | 'reopened' } | { result: 'restored'; profile: AccountProfile });
 
 /** Links vaults to accounts. Each `sessionToken` parameter is that of a new, empty account. */
 export class VaultAccount {
@@ -90,26 +97,33 @@ export class VaultAccount {
       await this.putEntry(entry);
       return { sessionToken: entry.sessionToken ?? sessionToken, result: 'reopened' };
     }
-    const restoration = await tryCredentials([credentials, ...entry.previousCredentials], (candidate) =>
-      this.environment.server.restoreAccount(sessionToken, candidate),
-    ).catch((error: unknown) => {
-      // A lost response leaves `isRegistered` false, so only a refusal shows that no account has the key.
-      if (entry.isRegistered || !isVaultError(error, 'credentials_refused')) throw error;
-      return null;
-    });
+    const { hasLostSession = false } = entry;
+    const pinHash = computePinHash(this.environment.crypto, credentials);
+    const restoration = await this.restoreAccount(entry, credentials, sessionToken);
     if (!restoration) {
+      // The server refuses this if an account holds the recovery id under another PIN.
+      if (entry.isRegistered) await uploadKey(this.environment, sessionToken, entry, pinHash);
       await this.putEntry({ ...entry, sessionToken });
-      return { sessionToken, result: 'reopened' };
+      return { sessionToken, result: 'reopened', isServerProfileStale: hasLostSession };
     }
-    const { token, displayName, contacts } = restoration;
+    const { token, displayName, contacts, wasDeleted, acceptedCredentials } = restoration;
+    // Only another phone can have deleted the account, so this one's data is not the latest.
+    const isServerStale = hasLostSession && !wasDeleted;
     await this.putEntry({
       ...entry,
       sessionToken: token,
       isRegistered: true,
       isReplaced: false,
       isRestorePending: true,
+      hasLostSession: isServerStale,
+      ...(acceptedCredentials !== credentials && { pendingPinHash: pinHash }),
     });
-    return { sessionToken: token, result: 'restored', profile: { displayName, contacts } };
+    return {
+      sessionToken: token,
+      result: 'restored',
+      profile: { displayName, contacts },
+      isServerProfileStale: isServerStale,
+    };
   }
 
   /** Returns to an earlier vault whose own session is still valid. */
@@ -127,7 +141,10 @@ export class VaultAccount {
     const { vaultId } = this.lock.getSession();
     const { sessionToken, realVaultId } = this.keyring.getEntry(vaultId);
     if (realVaultId === null) {
-      await this.keyring.updateEntry(vaultId, () => ({ sessionToken: null }));
+      await this.keyring.updateEntry(vaultId, () => ({
+        sessionToken: null,
+        ...(sessionToken !== null && { hasLostSession: false }),
+      }));
       if (sessionToken !== null)
         await this.pendingRequests.addRequest({ type: 'sign-out', token: sessionToken });
     }
@@ -150,6 +167,27 @@ export class VaultAccount {
     await this.keyring.setMode('concealed');
     this.lock.lock();
     await (isDecoy ? this.resetDecoy(vaultId) : this.storages.removeVault(vaultId));
+  }
+
+  /** Returns null if the credentials are refused and the server may have no account for `entry`. */
+  private async restoreAccount(
+    entry: VaultEntry,
+    credentials: ServerCredentials,
+    sessionToken: string,
+  ): Promise<(RestorationResponse & { acceptedCredentials: ServerCredentials }) | null> {
+    // A replaced phone's retired credentials would only use up the new phone's restore attempts.
+    const earlierCredentials = entry.isReplaced ? entry.previousCredentials : listEarlierCredentials(entry);
+    try {
+      return await tryCredentials([credentials, ...earlierCredentials], async (candidate) => ({
+        ...(await this.environment.server.restoreAccount(sessionToken, candidate)),
+        acceptedCredentials: candidate,
+      }));
+    } catch (error) {
+      // A lost response leaves `isRegistered` false, so only a refusal shows that no account has the key.
+      const mayLackAccount = !entry.isRegistered || entry.hasLostSession;
+      if (mayLackAccount && isVaultError(error, 'credentials_refused')) return null;
+      throw error;
+    }
   }
 
   /** Keeps the entry, so that the duress PIN still works. */

@@ -41,6 +41,9 @@ export class VaultRestore {
     const changedIds = new Set(
       queue.getJobs().flatMap(({ type, id }) => (JOB_SUBJECTS[type] === 'record' ? [id] : [])),
     );
+    // After a lost session, the phone's version of a record is the newer one.
+    if (this.keyring.getEntry(session.vaultId).hasLostSession)
+      session.storage.getRecordIds().forEach((id) => changedIds.add(id));
     const unsubscribe = recordChanges.subscribe(({ id }) => changedIds.add(id));
     try {
       for await (const serverRecord of listServerRecords(server, sessionToken)) {

@@ -171,12 +171,12 @@ export class BackupEngine {
       isRegistered,
       isRestorePending,
       pendingPinHash,
-      retiredPinProofs = [],
+      retiredCredentials = [],
     } = entry;
     const usage = this.usageByVaultId.get(vaultId);
     // During a restore the server's records can be newer than the phone's.
     if (token === null || !usage || !isRegistered || isRestorePending) return;
-    if (pendingPinHash === null && retiredPinProofs.length > 0) {
+    if (pendingPinHash === null && retiredCredentials.length > 0) {
       await uploadKey(
         environment,
         token,

@@ -15,7 +15,7 @@ export async function disconnectIfRefused(
   if (!isSessionRefusal(error)) return false;
   const isReplaced = isVaultError(error, 'phone_replaced');
   await keyring.updateEntry(vaultId, ({ sessionToken }) =>
-    sessionToken === token ? { sessionToken: null, isReplaced } : {},
+    sessionToken === token ? { sessionToken: null, isReplaced, hasLostSession: !isReplaced } : {},
   );
   return true;
 }

@@ -14,6 +14,7 @@ const ERROR_CODES: Partial<Record<string, VaultErrorCode>> = {
   unauthenticated: 'backup_disconnected',
   session_replaced: 'phone_replaced',
   wrong_pin_proof: 'credentials_refused',
+  recovery_id_in_use: 'credentials_refused',
   restore_failed: 'credentials_refused',
   quota_exceeded: 'quota_exceeded',
   evidence_not_found: 'file_unavailable',

@@ -1,14 +1,21 @@
 import type { VaultEnvironment } from '../environment';
-import { deriveRecoveryId } from '../keys/key-derivation';
+import { deriveRecoveryId, type ServerCredentials } from '../keys/key-derivation';
 import type { Keyring, VaultEntry } from '../keys/keyring';
 import { tryCredentials } from './try-credentials';
 
 /** Keeps an entry under the 2 KB limit of secure storage. */
-const MAX_RETIRED_PROOF_COUNT = 3;
+const MAX_RETIRED_CREDENTIAL_COUNT = 3;
 
-/** Returns every proof that the server may hold in place of the current one, the likeliest first. */
-export function listEarlierPinProofs({ previousCredentials, retiredPinProofs = [] }: VaultEntry): string[] {
-  return [...previousCredentials.map(({ pinProof }) => pinProof), ...retiredPinProofs];
+/** Returns the credentials that the server may hold instead of the current ones, the likeliest first. */
+export function listEarlierCredentials({
+  previousCredentials,
+  retiredCredentials = [],
+}: VaultEntry): ServerCredentials[] {
+  return [...previousCredentials, ...retiredCredentials];
+}
+
+export function listEarlierPinProofs(entry: VaultEntry): string[] {
+  return listEarlierCredentials(entry).map(({ pinProof }) => pinProof);
 }
 
 /** Idempotent: the server ignores the proof if it already holds this key. */
@@ -33,7 +40,7 @@ export function markKeyUploaded(keyring: Keyring, uploadedEntry: VaultEntry): Pr
       isRegistered: true,
       pendingPinHash: null,
       previousCredentials: [],
-      retiredPinProofs: listEarlierPinProofs(entry).slice(0, MAX_RETIRED_PROOF_COUNT),
+      retiredCredentials: listEarlierCredentials(entry).slice(0, MAX_RETIRED_CREDENTIAL_COUNT),
     };
   });
 }

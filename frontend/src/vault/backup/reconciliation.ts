@@ -48,7 +48,7 @@ function isReconciliationDue(
 }
 
 interface RecordDifferences {
-  /** Records that the server lacks or holds in another version. */
+  /** Records that the server lacks, holds as deleted or holds in another version. */
   lostIds: Set<string>;
   /** Records that the server holds undeleted and the phone does not hold. */
   serverOnlyIds: string[];
@@ -65,10 +65,9 @@ async function compareRecords({
   for await (const { id, ciphertext, isDeleted } of listServerRecords(environment.server, token)) {
     if (!storage.hasRecord(id)) {
       if (!isDeleted) serverOnlyIds.push(id);
-    } else if (lostIds.has(id)) {
+    } else if (lostIds.has(id) && !isDeleted) {
       const localCiphertext = await storage.readRecordCiphertext(id);
-      // An upload would undo the deletion.
-      if (isDeleted || hex.encode(localCiphertext) === hex.encode(ciphertext)) lostIds.delete(id);
+      if (hex.encode(localCiphertext) === hex.encode(ciphertext)) lostIds.delete(id);
     }
   }
   return { lostIds, serverOnlyIds };
@@ -85,13 +84,16 @@ async function repeatDeletions(storage: VaultStorage, serverOnlyIds: string[]): 
   }
 }
 
-async function isFileOnServer({ environment, token }: Reconciliation, item: EvidenceItem): Promise<boolean> {
+async function getServerFileState(
+  { environment, token }: Reconciliation,
+  item: EvidenceItem,
+): Promise<{ isComplete: boolean; isDeleted: boolean }> {
   try {
     const file = { id: item.id, sizeBytes: getEnvelopeSize(item.sizeBytes) };
-    return (await environment.server.getUploadState(token, file)).isComplete;
+    return await environment.server.getUploadState(token, file);
   } catch (error) {
     // The server checks the quota only for a file that it lacks.
-    if (isVaultError(error, 'quota_exceeded')) return false;
+    if (isVaultError(error, 'quota_exceeded')) return { isComplete: false, isDeleted: false };
     throw error;
   }
 }
@@ -121,9 +123,16 @@ function buildUploadJob(
 }
 
 async function reconcileFile(reconciliation: Reconciliation, item: EvidenceItem): Promise<void> {
-  const { environment, storage } = reconciliation;
+  const { environment, storage, token } = reconciliation;
   const { id, receipt } = item;
-  if (await isFileOnServer(reconciliation, item)) return;
+  const { isComplete, isDeleted } = await getServerFileState(reconciliation, item);
+  // The server would purge a file that she has brought back. A queued undeletion would exclude an upload.
+  if (isDeleted && storage.hasRecord(id)) {
+    await environment.server.undeleteFile(token, id);
+    // A deletion can reach the server before the undeletion that was in flight.
+    if (!storage.hasRecord(id)) await storage.deleteFile(id);
+  }
+  if (isComplete) return;
   const isOnPhone = async (): Promise<boolean> =>
     (await environment.files.getSize(storage.getFileUri(id))) !== null;
   if (await isOnPhone()) {
@@ -135,11 +144,12 @@ async function reconcileFile(reconciliation: Reconciliation, item: EvidenceItem)
 }
 
 /**
- * Queues the uploads and deletions that the server lost when it was restored from an older backup. It
- * makes no request unless `usage` differs from the phone's totals or the interval has elapsed.
+ * Repeats the uploads, deletions and undeletions that the server lost when it was restored from an older
+ * backup. It makes no request unless the session was lost, `usage` differs from the phone's totals or the
+ * interval has elapsed.
  */
 export async function reconcileBackup(reconciliation: Reconciliation): Promise<void> {
-  const { environment, keyring, storage, records, usage } = reconciliation;
+  const { environment, keyring, storage, token, records, usage } = reconciliation;
   const items = listBackedUpItems(reconciliation);
   const expectedBytes = items.reduce((total, { sizeBytes }) => total + getEnvelopeSize(sizeBytes), 0);
   const hasShortfall = usage.usedBytes < expectedBytes;
@@ -147,8 +157,9 @@ export async function reconcileBackup(reconciliation: Reconciliation): Promise<v
     usage.usedBytes === expectedBytes && usage.recordCount === storage.getRecordIds().length;
   // Queued jobs explain any other difference.
   const hasMismatch = hasShortfall || (!areTotalsEqual && storage.queue.getJobCount() === 0);
+  const { hasLostSession = false } = keyring.getEntry(storage.vaultId);
   const isEmpty = records.length === 0 && usage.recordCount === 0;
-  if (isEmpty || !isReconciliationDue(reconciliation, hasMismatch)) return;
+  if (!hasLostSession && (isEmpty || !isReconciliationDue(reconciliation, hasMismatch))) return;
   const { lostIds, serverOnlyIds } = await compareRecords(reconciliation);
   await repeatDeletions(storage, serverOnlyIds);
   // Files go first: after an interruption, their lost backup records identify them again.
@@ -158,5 +169,8 @@ export async function reconcileBackup(reconciliation: Reconciliation): Promise<v
   for (const id of lostIds) {
     await storage.queue.putJobIfAbsent({ type: 'put-record', id }, () => storage.hasRecord(id));
   }
-  await keyring.updateEntry(storage.vaultId, () => ({ reconciledAtMs: environment.clock.getWallTimeMs() }));
+  await keyring.updateEntry(storage.vaultId, ({ sessionToken }) => ({
+    reconciledAtMs: environment.clock.getWallTimeMs(),
+    ...(sessionToken === token && { hasLostSession: false }),
+  }));
 }

@@ -22,6 +22,7 @@ export interface ServerRecord extends RecordCiphertext {
 interface UploadState {
   receivedBytes: number;
   isComplete: boolean;
+  isDeleted: boolean;
 }
 
 interface FilePart {

@@ -26,6 +26,11 @@ export interface VaultEntry {
   sessionToken: string | null;
   /** True once another phone has restored this vault. */
   isReplaced: boolean;
+  /**
+   * Set when the server forgets the session, as its own restore does, and cleared by the first
+   * reconciliation afterwards. The phone's data is then newer than the server's.
+   */
+  hasLostSession?: boolean;
   isRegistered: boolean;
   isRestorePending: boolean;
   /** Wall time of the last comparison with the server's records; absent before the first. */
@@ -34,8 +39,8 @@ export interface VaultEntry {
   pendingPinHash: string | null;
   /** Credentials that the server may still hold, oldest first. */
   previousCredentials: ServerCredentials[];
-  /** Proofs that the server has replaced and would hold again after its own restore, newest first. */
-  retiredPinProofs?: string[];
+  /** Credentials that the server has replaced and would hold again after its own restore, newest first. */
+  retiredCredentials?: ServerCredentials[];
 }
 
 /** `concealed` looks like a phone with no vault, but a stored vault's PIN still brings it back. */

@@ -1,4 +1,5 @@
 import type { FilesAdapter } from '../../adapters/vault';
+import { logError } from '../../runtime/log-error';
 import { writeFile } from './file-io';
 
 export type TombstoneSubject = 'record' | 'file';
@@ -13,8 +14,11 @@ export class Tombstones {
     private readonly directory: string,
   ) {}
 
+  /** Never rejects: loading a vault repeats its pending deletions, and must succeed on a full disk. */
   add(subject: TombstoneSubject, id: string): Promise<void> {
-    return writeFile(this.files, `${this.directory}/${subject}/${id}`, []);
+    return writeFile(this.files, `${this.directory}/${subject}/${id}`, []).catch((error: unknown) =>
+      logError('addTombstone', error),
+    );
   }
 
   async listIds(subject: TombstoneSubject): Promise<Set<string>> {
