@@ -23,6 +23,8 @@ export interface LocalAlert {
   earlierAccounts?: EarlierAccount[];
   /** Raised while the calculator was shown. */
   isCovert?: boolean;
+  /** A duress alert under a check-in timer's id, which the server may already have used. */
+  hasTimerId?: boolean;
   startedAtMs: number;
   /** Added to the wall clock, so that this alert's times increase if the clock is set back. */
   clockOffsetMs: number;
@@ -119,6 +121,7 @@ export type AlertOrigin = Pick<
   | 'contacts'
   | 'earlierAccounts'
   | 'isCovert'
+  | 'hasTimerId'
   | 'startedAtMs'
   | 'activatedAtMonotonicMs'
   | 'isDuress'

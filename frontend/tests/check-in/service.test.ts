@@ -1,6 +1,7 @@
 import type { CheckIn } from '../../src/api/generated';
 import { getCheckInService } from '../../src/check-in/service';
 import { restartEngine, setOnline, setUpAlertTests, startEngine } from '../alerts/support';
+import { createServerAlert } from '../fakes/alert-server';
 
 setUpAlertTests();
 
@@ -160,6 +161,26 @@ it('clears the timer once the server has the duress alert that was queued offlin
   server.setReachability('reachable');
   await jest.advanceTimersByTimeAsync(10_000);
   expect(getTimer()).toBeNull();
+});
+
+it("raises a new duress alert if the timer's alert was closed while the phone was offline", async () => {
+  const { adapters, server, service, getTimer } = await startRunningTimer();
+  const { id } = getTimer();
+  setOnline(adapters, false);
+  await expect(service.endTimer(getTimer(), { isDuress: true })).rejects.toThrow('Network Error');
+  server.alerts.set(id, createServerAlert(id, { state: 'resolved', outcome: 'not_found' }));
+  setOnline(adapters, true);
+  await jest.advanceTimersByTimeAsync(10_000);
+  expect([...server.alerts.values()]).toMatchObject([{ id }, { state: 'active', isDuress: true }]);
+});
+
+it('raises no new alert when a duress alert that the server confirmed is closed', async () => {
+  const { server, service, getTimer } = await startRunningTimer();
+  await service.endTimer(getTimer(), { isDuress: true });
+  await jest.advanceTimersByTimeAsync(1_000);
+  server.updateAlert({ state: 'resolved', outcome: 'safe' });
+  await jest.advanceTimersByTimeAsync(10_000);
+  expect(server.alerts.size).toBe(1);
 });
 
 it('raises a silent alert when it is extended with the duress PIN', async () => {

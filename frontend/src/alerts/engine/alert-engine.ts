@@ -3,6 +3,7 @@ import { logError } from '../../runtime/log-error';
 import { FALLBACK_DELAY_MS } from '../constants';
 import { alertActions } from '../slice';
 import {
+  hasServerEnded,
   isHiddenInSession,
   isOpen,
   isVisiblyOpen,
@@ -34,6 +35,7 @@ export class AlertEngine {
   private microphoneStart = Promise.resolve();
   private updateTimer: ReturnType<typeof setInterval> | null = null;
   private batteryLevel: number | null = null;
+  private unconfirmedTimerAlertId: string | undefined;
   private isRunning = false;
   private isPreparing = false;
   private isUpdating = false;
@@ -110,7 +112,8 @@ export class AlertEngine {
   raiseSilentAlert(alertId?: string): void {
     const sessionToken = this.dependencies.getSessionToken();
     if (!alertId && this.getState().items.some((alert) => isHiddenInSession(alert, sessionToken))) return;
-    this.openAlert({ ...this.createOrigin(alertId), isDuress: true }, { shouldRecord: true });
+    const hasTimerId = alertId !== undefined;
+    this.openAlert({ ...this.createOrigin(alertId), isDuress: true, hasTimerId }, { shouldRecord: true });
   }
 
   /** Shows an alert that the server raised, and sends it this phone's location. */
@@ -237,6 +240,7 @@ export class AlertEngine {
   }
 
   private applyState(): void {
+    this.replaceClosedTimerAlert();
     this.uplink.deliverEvents({ isPreparing: this.isPreparing });
     const { items } = this.getState();
     const idleTrackingMode = this.dependencies.isCheckInRunning() ? 'low-power' : 'off';
@@ -246,6 +250,18 @@ export class AlertEngine {
     this.audioQueue.removeSettledChunks(this.getState().items);
     this.updateLinkStatus();
     this.smsFallback.openComposerIfDue();
+  }
+
+  /** The server ignores a start for a closed alert, so a duress alert then needs a new id. */
+  private replaceClosedTimerAlert(): void {
+    const { items } = this.getState();
+    const previousId = this.unconfirmedTimerAlertId;
+    this.unconfirmedTimerAlertId = items.find(
+      (alert) => alert.hasTimerId && isOpen(alert) && alert.serverAlert === null,
+    )?.id;
+    if (previousId && !items.some((alert) => alert.id === previousId && !hasServerEnded(alert))) {
+      this.raiseSilentAlert();
+    }
   }
 
   private setUpdateTimer(isEnabled: boolean): void {
