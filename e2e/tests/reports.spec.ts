@@ -4,7 +4,7 @@ import { readFile } from 'node:fs/promises';
 import { signInToConsole } from '../support/console';
 import { createGpsPhoto, downloadShare, importFiles } from '../support/evidence';
 import { expect, test } from '../support/fixtures';
-import { completeOnboarding, getVisible } from '../support/onboarding';
+import { completeOnboarding, enterPin, getVisible } from '../support/onboarding';
 import { attachAllEvidence, fillReport, waitForReference } from '../support/reports';
 
 const INSTITUTION = '<b>Moroka</b> Police Station';
@@ -74,4 +74,26 @@ test('an anonymous report queued offline in another time zone reaches a reviewer
   });
 
   expect(new Set(authorizationHeaders)).toEqual(new Set([undefined]));
+});
+
+test('a report queued offline is sent after a restart, without the PIN', async ({ phone, inbox }) => {
+  await completeOnboarding(phone, { inbox });
+  await phone.getByTestId('tile-reports').click();
+  await fillReport(phone, INSTITUTION, DESCRIPTION);
+  await phone.getByTestId('report-review').click();
+  await phone.route('**/reports', (route) => route.abort());
+  await phone.getByTestId('report-send').click();
+  await expect(phone.getByTestId('report-retrying')).toBeVisible();
+  await phone.reload();
+  await expect(phone.getByTestId('tile-reports')).toBeVisible();
+
+  const submission = phone.waitForResponse(
+    (response) => response.url().endsWith('/reports') && response.ok(),
+  );
+  await phone.unroute('**/reports');
+  await submission;
+
+  await phone.getByTestId('tile-reports').click();
+  await enterPin(phone);
+  await expect(phone.getByTestId('report-status-submitted')).toBeVisible();
 });
