@@ -5,6 +5,7 @@ import { join } from 'node:path';
 import { expect, test } from '../support/fixtures';
 import { NodeVault, VAULT_PIN, writeRandomFile } from '../support/node-vault';
 import { PhoneClient } from '../support/phone-client';
+import { executeSql } from '../support/server-storage';
 
 const MARKER = 'PLAINTEXT-MARKER';
 const textEntry = {
@@ -77,6 +78,45 @@ test('a restore undoes the deletion of an item and of the account, after a PIN c
 
   await newPhone.restoreVault(recoveryCode, '730154');
   await newPhone.waitUntilSynced(id);
+  expect(await newPhone.hashFile(id)).toBe(createHash('sha256').update(MARKER).digest('hex'));
+});
+
+test('an unlock brings back an item that a restored server holds as deleted', async ({ servers }, {
+  outputDir,
+}) => {
+  using phone = await NodeVault.start(servers, outputDir);
+  const { client } = await phone.createVault();
+  const id = await phone.vault.evidence.save(textEntry);
+  await phone.waitUntilSynced(id);
+  for (const table of ['vault_records', 'evidence_files'])
+    executeSql(servers, `UPDATE ${table} SET deleted_at = now() WHERE id = '${id}'`);
+  phone.vault.lock();
+
+  await phone.vault.unlock(VAULT_PIN);
+
+  const headers = { Authorization: `Bearer ${client.token}` };
+  await expect
+    .poll(async () => (await fetch(`${servers.apiUrl}/evidence/${id}`, { headers })).status)
+    .toBe(200);
+  await expect.poll(async () => (await phone.vault.restore.downloadRecords()).deletedRecords).toEqual([]);
+});
+
+test('a vault whose account a restored server lacks is backed up again', async ({ servers }, {
+  outputDir,
+}) => {
+  using phone = await NodeVault.start(servers, outputDir);
+  using newPhone = await NodeVault.start(servers, outputDir);
+  const { recoveryCode } = await phone.createVault();
+  const id = await phone.vault.evidence.save(textEntry);
+  await phone.waitUntilSynced(id);
+  executeSql(servers, `DELETE FROM users WHERE id = (SELECT user_id FROM vault_records WHERE id = '${id}')`);
+  await phone.vault.backup.refreshUsage();
+
+  await phone.vault.account.linkOpenVault((await PhoneClient.signUp(servers, { name: 'Thandi' })).token);
+  await phone.vault.waitUntilIdle();
+  await phone.waitUntilSynced(id);
+
+  await newPhone.restoreVault(recoveryCode);
   expect(await newPhone.hashFile(id)).toBe(createHash('sha256').update(MARKER).digest('hex'));
 });
 
