@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { callStaffApi, emptyAlertQueue, getQueueRow, signInToConsole } from '../support/console';
+import { callStaffApi, resolveQueuedAlerts, getQueueRow, signInToConsole } from '../support/console';
 import { expect, test } from '../support/fixtures';
 import { createLocation, PhoneClient, raiseAlert, SOWETO } from '../support/phone-client';
 import { captureScreen } from '../support/screenshots';
@@ -12,7 +12,7 @@ test.skip(({ language }) => language !== 'en', 'The console is in English only.'
 
 test('console', async ({ page, servers }) => {
   const { apiUrl } = servers;
-  await emptyAlertQueue(apiUrl);
+  await resolveQueuedAlerts(apiUrl);
   await page.goto(`${apiUrl}/console`);
   await expect(page.getByTestId('sign-in-button')).toBeVisible();
   await captureScreen(page, 'console-sign-in');

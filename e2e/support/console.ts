@@ -80,7 +80,7 @@ export async function callStaffApi<Result>(
 }
 
 /** Resolves every queued alert, since the tests of one worker share a database. */
-export async function emptyAlertQueue(apiUrl: string) {
+export async function resolveQueuedAlerts(apiUrl: string) {
   for (const { id } of await callStaffApi<{ id: string }[]>(apiUrl, 'dispatcher1', '/alerts')) {
     await callStaffApi(apiUrl, 'dispatcher1', `/alerts/${id}/take-over`, {});
     await callStaffApi(apiUrl, 'dispatcher1', `/alerts/${id}/resolve`, { outcome: 'false_alarm' });

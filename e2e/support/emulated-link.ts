@@ -55,7 +55,7 @@ export async function openEmulatedLink(targetUrl: string, profile: LinkProfile):
     const server = connect({ host: '127.0.0.1', port: Number(new URL(targetUrl).port), noDelay: true });
     sockets.add(phone).add(server);
     billedBytes += HANDSHAKE_BYTES;
-    // The TCP handshake takes one round trip. TLS would add another, in the baseline's disfavour.
+    // The TCP handshake takes one round trip. The TLS round trip is not emulated.
     forwardData(phone, server, 'up', performance.now() + profile.roundTripMs);
     forwardData(server, phone, 'down', 0);
   });

@@ -1,13 +1,13 @@
 import type { Locator, Page } from '@playwright/test';
 
-import { createUnusedCode, emptyAlertQueue, signInToConsole, STAFF_PASSWORD } from '../support/console';
+import { createUnusedCode, resolveQueuedAlerts, signInToConsole, STAFF_PASSWORD } from '../support/console';
 import { expect, test } from '../support/fixtures';
 import { raiseAlert } from '../support/phone-client';
 
 const CALLER_NAMES = Array.from({ length: 20 }, (_value, index) => `Caller ${index + 1}`);
 const MAX_TAB_COUNT = 15;
 
-test.beforeEach(({ servers }) => emptyAlertQueue(servers.apiUrl));
+test.beforeEach(({ servers }) => resolveQueuedAlerts(servers.apiUrl));
 
 async function tabTo(page: Page, target: Locator) {
   for (let count = 0; count < MAX_TAB_COUNT; count += 1) {

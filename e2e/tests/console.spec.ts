@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import {
   callStaffApi,
-  emptyAlertQueue,
+  resolveQueuedAlerts,
   getQueueRow,
   getStaffName,
   signInToConsole,
@@ -10,7 +10,7 @@ import {
 import { expect, test } from '../support/fixtures';
 import { createLocation, PhoneClient, raiseAlert, SOWETO } from '../support/phone-client';
 
-test.beforeEach(({ servers }) => emptyAlertQueue(servers.apiUrl));
+test.beforeEach(({ servers }) => resolveQueuedAlerts(servers.apiUrl));
 
 /** Counts the looping audio sources, which only the alarm uses. */
 async function watchAlarmSound(page: Page) {

@@ -270,7 +270,7 @@ it.each(['not JSON', 'null', '{"type":"alert.active"}', '{"type":"unknown"}'])(
   async (frame) => {
     const { holdAndRaise, server, getAlert } = await startEngine();
     await holdAndRaise();
-    server.broadcast(frame);
+    server.broadcastFrame(frame);
     server.updateAlert({ state: 'acknowledged' });
     await jest.advanceTimersByTimeAsync(0);
     expect(getAlert().serverAlert?.state).toBe('acknowledged');

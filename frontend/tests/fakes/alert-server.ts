@@ -56,7 +56,7 @@ export class FakeAlertServer {
 
   openSocket = (_url: string, listener: SocketListener): Socket => {
     this.connections.add(listener);
-    this.deliver(listener, () =>
+    this.deliverEvent(listener, () =>
       this.reachability === 'refusing' ? this.dropConnection(listener) : listener.onOpen(),
     );
     return {
@@ -104,16 +104,16 @@ export class FakeAlertServer {
       contact.id === contactId ? { ...contact, status } : contact,
     );
     this.alerts.set(alert.id, { ...alert, contacts });
-    this.broadcast({ type: 'contact.status', alertId: alert.id, contactId, status });
+    this.broadcastFrame({ type: 'contact.status', alertId: alert.id, contactId, status });
   }
 
-  broadcast(frame: PhoneServerFrame | string) {
+  broadcastFrame(frame: PhoneServerFrame | string) {
     this.connections.forEach((listener) => this.sendFrame(listener, frame));
   }
 
   private publishAlert(alert: PhoneAlert) {
     this.alerts.set(alert.id, alert);
-    this.broadcast({ type: `alert.${alert.state}`, alertId: alert.id, alert } as PhoneServerFrame);
+    this.broadcastFrame({ type: `alert.${alert.state}`, alertId: alert.id, alert } as PhoneServerFrame);
     return alert;
   }
 
@@ -139,7 +139,7 @@ export class FakeAlertServer {
 
   private sendFrame(listener: SocketListener, frame: PhoneServerFrame | string) {
     const text = typeof frame === 'string' ? frame : JSON.stringify(frame);
-    this.deliver(listener, () => listener.onMessage(text));
+    this.deliverEvent(listener, () => listener.onMessage(text));
   }
 
   private dropConnection(listener: SocketListener) {
@@ -147,7 +147,7 @@ export class FakeAlertServer {
     listener.onClose();
   }
 
-  private deliver(listener: SocketListener, notify: () => void) {
+  private deliverEvent(listener: SocketListener, notify: () => void) {
     void Promise.resolve().then(() => {
       if (this.connections.has(listener) && this.reachability !== 'stalled') notify();
     });

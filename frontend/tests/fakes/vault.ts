@@ -58,12 +58,12 @@ export class FakeFiles implements FilesAdapter {
   }
 
   async openWriter(uri: string, options?: { append: boolean }): Promise<FileWriter> {
-    await this.mutate(() => {
+    await this.runMutation(() => {
       if (!options?.append || !this.contents.has(uri)) this.contents.set(uri, new Uint8Array());
     });
     return {
       write: (bytes) =>
-        this.mutate(() => {
+        this.runMutation(() => {
           if (this.getUsedBytes() + bytes.length > this.capacityBytes) throw new Error('ENOSPC');
           this.contents.set(uri, concatBytes([this.getContents(uri), bytes]));
         }),
@@ -73,15 +73,17 @@ export class FakeFiles implements FilesAdapter {
 
   /** Deletes and renames in two steps, as expo-file-system does. */
   async move(sourceUri: string, destinationUri: string) {
-    await this.mutate(() => this.contents.delete(destinationUri));
-    await this.mutate(() => {
+    await this.runMutation(() => this.contents.delete(destinationUri));
+    await this.runMutation(() => {
       this.contents.set(destinationUri, this.getContents(sourceUri));
       this.contents.delete(sourceUri);
     });
   }
 
   remove(uri: string) {
-    return this.mutate(() => [uri, ...this.listDescendants(uri)].forEach((key) => this.contents.delete(key)));
+    return this.runMutation(() =>
+      [uri, ...this.listDescendants(uri)].forEach((key) => this.contents.delete(key)),
+    );
   }
 
   createFormDataFile(uri: string) {
@@ -96,7 +98,7 @@ export class FakeFiles implements FilesAdapter {
     return [...this.contents.values()].reduce((total, bytes) => total + bytes.length, 0);
   }
 
-  private async mutate(applyMutation: () => unknown) {
+  private async runMutation(applyMutation: () => unknown) {
     await Promise.resolve();
     if (this.remainingMutationCount <= 0) throw new Error('the process was killed');
     this.remainingMutationCount -= 1;
