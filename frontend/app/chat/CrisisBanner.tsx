@@ -30,7 +30,7 @@ const HELPLINES_BY_CRISIS: Record<Crisis, Helpline[]> = {
 };
 
 function formatHelpline({ name, number }: Helpline, language: Language): string {
-  return `${name[language]} ${number.replaceAll(' ', '\u00a0')}`;
+  return `${name[language]} ${number}`;
 }
 
 export function CrisisBanner(): ReactElement {

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { formatPhoneNumber } from '../contacts/phone-number';
 import { useAdapters } from '../runtime/hooks';
 
 interface LinkOpener {
@@ -22,8 +23,11 @@ export function useOpenLink(): LinkOpener {
   };
   return {
     failureMessage,
-    dialNumber: (number) =>
-      openUrl(`tel:${number.replaceAll(' ', '')}`, tCommon('emergency.failed', { number })),
+    dialNumber(number) {
+      // Helplines and USSD codes are already in their display format; services are in E.164.
+      const displayNumber = number.startsWith('+') ? formatPhoneNumber(number) : number;
+      openUrl(`tel:${number.replaceAll(' ', '')}`, tCommon('emergency.failed', { number: displayNumber }));
+    },
     openDirections: (destination) =>
       openUrl(findHelp.buildDirectionsUrl(destination), t('service.directionsFailed')),
   };

@@ -42,13 +42,16 @@ describe('card', () => {
     expect(await screen.findByTestId('service-card-a')).toHaveTextContent(/Court.*Hours not known/s);
   });
 
-  it('shows the number when the call cannot start', async () => {
-    const { user, adapters } = await renderFindHelp([SHELTER]);
+  it.each([
+    ['service-call-shelter', /0800 001 005/],
+    ['service-call-clinic', /011 555 0101/],
+  ])('shows the number when the call of %s cannot start', async (testId, expectedNumber) => {
+    const { user, adapters } = await renderFindHelp([CLINIC, SHELTER]);
     jest.spyOn(adapters.platform.linking, 'openUrl').mockRejectedValue(new Error('No dialler'));
 
-    await user.press(await screen.findByTestId('service-call-shelter'));
+    await user.press(await screen.findByTestId(testId));
 
-    expect(await screen.findByTestId('link-failed')).toHaveTextContent(/0800 001 005/);
+    expect(await screen.findByTestId('link-failed')).toHaveTextContent(expectedNumber);
   });
 });
 
