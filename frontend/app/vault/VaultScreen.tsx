@@ -15,7 +15,7 @@ import { EvidencePicker } from '../../src/evidence/components/EvidencePicker';
 import { ExportSheet } from '../../src/evidence/components/ExportSheet';
 import { EMPTY_FILTER, filterItems } from '../../src/evidence/filters';
 import { getEvidenceTitle } from '../../src/evidence/presentation';
-import { useEvidenceItems, useVault } from '../../src/vault/hooks';
+import { useEvidenceItems, useVault, useVaultState } from '../../src/vault/hooks';
 import { VaultNotices } from '../lock/VaultNotices';
 import { useAppNavigation } from '../navigation/hooks';
 import { EvidenceList } from './EvidenceList';
@@ -24,6 +24,7 @@ export function VaultScreen(): ReactElement {
   const { t } = useTranslation('evidence');
   const navigation = useAppNavigation();
   const vault = useVault();
+  const { isRestorePending } = useVaultState();
   const { isShort, hasLargeText } = useScreenSize();
   const { status, items } = useEvidenceItems();
   const [filter, setFilter] = useState(EMPTY_FILTER);
@@ -69,12 +70,14 @@ export function VaultScreen(): ReactElement {
         <>
           {isButtonInList && addButton}
           <VaultNotices />
-          <EmptyState
-            testID="vault-empty"
-            icon={Lock}
-            title={t('list.emptyTitle')}
-            message={t('list.emptyMessage')}
-          />
+          {!isRestorePending && (
+            <EmptyState
+              testID="vault-empty"
+              icon={Lock}
+              title={t('list.emptyTitle')}
+              message={t('list.emptyMessage')}
+            />
+          )}
         </>
       )}
       {hasItems && (

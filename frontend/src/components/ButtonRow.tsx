@@ -13,6 +13,6 @@ export function ButtonRow({ children }: { children: ReactNode }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
   cell: { flexGrow: 1, minWidth: '48%', maxWidth: '100%' },
 });
