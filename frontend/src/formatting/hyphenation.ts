@@ -4,8 +4,8 @@ const SOFT_HYPHEN = '\u00AD';
 const MIN_FRAGMENT_LENGTH = 3;
 /** Includes the punctuation that stays on the word's line. */
 const WORD_PATTERN = /["(]?[a-zà-ž]{6,}[.,:;!?")]*/gi;
-/** Matches the prefix of a hyphenated word that is short enough for any line. */
-const PREFIX_PATTERN = /\b(?=[a-z\d-]{3,11}(?![\w\u00AD-]))[a-z]{1,6}-(?=[a-z])/gi;
+/** Matches the prefix of a hyphenated word that is short enough for any line, unlike a phone number. */
+const PREFIX_PATTERN = /\b(?=[a-z\d-]{3,11}(?![\w\u00AD-]))[a-z]{1,6}-(?=\w)(?!\d+\u00A0\d)/gi;
 const MEDIAL_CONSONANTS_PATTERN = /(?<=[aeiouà-ÿ])[b-df-hj-np-tv-z]+(?=[aeiouà-ÿ])/gi;
 /** The consonants at the end of a cluster that start the next syllable in English and Afrikaans. */
 const ONSET_PATTERN = /(?:[cpst]h|[bcdfgpt]r|[bfp]l|.)$/i;
@@ -56,7 +56,7 @@ export function hyphenateLongWords(
   );
 }
 
-/** Keeps a short term on the line of its prefix, as in "i-SMS". */
+/** Keeps a short term on the line of its prefix, as in "eyi-10" and "i-SMS". */
 export function joinPrefixes(text: string): string {
   return text.replace(PREFIX_PATTERN, `$&${WORD_JOINER}`);
 }

@@ -25,11 +25,11 @@ it('measures upper-case text by its wider letters', () => {
 });
 
 it('joins a prefix to a short term', () => {
-  expect(joinPrefixes('Thumela nge-SMS')).toBe('Thumela nge-\u2060SMS');
+  expect(joinPrefixes('eyi-10 nge-SMS')).toBe('eyi-\u206010 nge-\u2060SMS');
 });
 
-it('lets a long term move to the line after its prefix', () => {
-  expect(joinPrefixes('u-Nomthandazo')).toBe('u-Nomthandazo');
+it.each(['u-Nomthandazo', 'ku-0800\u00A0428\u00A0428'])('lets %s break after its prefix', (text) => {
+  expect(joinPrefixes(text)).toBe(text);
 });
 
 it('leaves numbers and codes whole', () => {
