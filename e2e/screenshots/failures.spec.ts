@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { failExternalApps } from '../support/faults';
 import { expect, test } from '../support/fixtures';
 import { getServiceCards } from '../support/find-help';
 import { createPhoneNumber } from '../support/inbox';
@@ -24,6 +25,9 @@ test('start-up failure', async ({ phone, language }) => {
   await restartWithStoredValue(phone, 'secure/store-device-key', 'damaged');
   await phone.getByTestId(`startup-language-${language}`).click();
   await captureScreenAt(phone, 'startup-retry', 'failure-start-up');
+  await failExternalApps(phone);
+  await phone.getByTestId('startup-call-112').click();
+  await captureScreenAt(phone, 'startup-call-failed', 'failure-start-up-call');
 });
 
 test('screen failure', async ({ phone, language }) => {
@@ -48,6 +52,14 @@ test('failed code request', async ({ phone, language }) => {
   await phone.getByTestId('phone-input').fill(createPhoneNumber());
   await phone.getByTestId('phone-submit').click();
   await captureScreenAt(phone, 'phone-request-error', 'failure-code-request');
+
+  await phone.evaluate(() => window.nawePreview.setOnline(true));
+  await phone.getByTestId('phone-submit').click();
+  await phone.getByTestId('code-input').waitFor();
+  await phone.evaluate(() => window.nawePreview.setOnline(false));
+  await phone.clock.setSystemTime(Date.now() + 60_000);
+  await phone.getByTestId('code-resend').click();
+  await captureScreenAt(phone, 'code-resend-error', 'failure-code-resend');
 });
 
 test.describe('after onboarding', () => {
@@ -65,6 +77,19 @@ test.describe('after onboarding', () => {
     await phone.getByTestId('tab-vault').click();
     await phone.getByTestId('error-state').waitFor();
     await captureScreen(phone, 'failure-vault-keys');
+  });
+
+  test('vault keys that are still being read', async ({ phone }) => {
+    await phone.addInitScript((stalledKey) => {
+      const getItem = localStorage.getItem.bind(localStorage);
+      // The storage stand-in resolves with the returned value, so a pending promise stalls the read.
+      Object.assign(Storage.prototype, {
+        getItem: (key: string) => (key === stalledKey ? new Promise(() => undefined) : getItem(key)),
+      });
+    }, VAULT_INDEX_KEY);
+    await phone.reload();
+    await phone.getByTestId('tab-vault').click();
+    await captureScreenAt(phone, 'loading-state', 'loading-vault-keys');
   });
 
   test('unreadable contacts', async ({ phone }) => {

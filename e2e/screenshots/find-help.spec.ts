@@ -80,6 +80,18 @@ test('a failed search and a retired service', async ({ phone, language }) => {
   await captureScreenAt(phone, 'service-retired', 'find-help-retired');
 });
 
+test('a location without a fix or permission', async ({ phone, language }) => {
+  await phone.getByTestId(`language-${language}`).click();
+  await phone.evaluate(() => window.nawePreview.setPermission('location', 'blocked'));
+  await phone.getByTestId('onboarding-find-help').click();
+  await captureScreenAt(phone, 'location-blocked', 'find-help-location-blocked', 'nearest');
+  await phone.evaluate(() => {
+    window.nawePreview.setLocation(null);
+    window.nawePreview.setPermission('location', 'granted');
+  });
+  await captureScreenAt(phone, 'location-unavailable', 'find-help-location-unavailable', 'nearest');
+});
+
 test('console directory', async ({ page, servers, language }) => {
   test.skip(language !== 'en', 'The console is in English only.');
   await page.request.post(`${servers.apiUrl}/services/sp_demo_88/flags`, {

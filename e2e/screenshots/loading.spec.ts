@@ -1,7 +1,8 @@
+import { clickInOrder } from '../support/cases';
 import { openItem, writeEntry } from '../support/evidence';
 import { injectFileFault, stallRequests } from '../support/faults';
 import { searchFromPlace } from '../support/find-help';
-import { test } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
 import { completeOnboarding, enterPin, finishOnboarding, getVisible, signIn } from '../support/onboarding';
 import { captureScreen, captureScreenAt } from '../support/screenshots';
 import { goBack } from '../support/settings';
@@ -44,6 +45,8 @@ test('pending file reads', async ({ phone, inbox, language }) => {
     await captureScreenAt(phone, 'loading-state', `loading-${name}`);
     await goBack(phone);
   }
+  await clickInOrder(phone, 'tab-chat', 'chat-menu', 'chat-history');
+  await captureScreenAt(phone, 'loading-state', 'loading-chat-history');
 });
 
 test('a postponed restore', async ({ phone, openPhone, inbox, language }) => {
@@ -57,6 +60,7 @@ test('a postponed restore', async ({ phone, openPhone, inbox, language }) => {
   await finishOnboarding(newPhone);
   await newPhone.getByTestId('tab-vault').click();
   await captureScreenAt(newPhone, 'notice-restore-pending', 'lock-restore-pending', 'start');
+  await expect(newPhone.getByTestId('vault-empty')).toBeHidden();
 
   await newPhone.getByTestId('notice-finish-restore').click();
   await newPhone.getByTestId('restore-error-screen').waitFor();

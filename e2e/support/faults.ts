@@ -12,8 +12,10 @@ export async function failRequests(page: Page, url: RegExp, status: number, code
   );
 }
 
-/** Makes the file stand-in's reads stall or fail, or its writes fail, until the app restarts. */
-export async function injectFileFault(page: Page, fault: 'stalled-read' | 'failed-read' | 'failed-write') {
+type FileFault = 'stalled-read' | 'failed-read' | 'failed-write';
+
+/** Applies `fault` to the file stand-in until the app restarts. */
+export async function injectFileFault(page: Page, fault: FileFault) {
   await page.evaluate((name) => {
     const throwError = () => {
       throw new Error(`Injected fault=${name}`);

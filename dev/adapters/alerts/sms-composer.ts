@@ -11,7 +11,7 @@ function createElement(tag: string, testId: string, text: string, cssText: strin
 
 /** Covers the app with the draft, as the phone's messaging app does. It sends nothing. */
 export const previewSmsComposer: SmsComposer = {
-  openDraft({ recipients, body }) {
+  async openDraft({ recipients, body }) {
     previewControls.recordEvent('sms', { recipients, body });
     const composer = createElement(
       'section',
@@ -37,7 +37,7 @@ export const previewSmsComposer: SmsComposer = {
       closeButton,
     );
     document.body.append(composer);
-    return new Promise((resolve) => {
+    await new Promise<void>((resolve) => {
       closeButton.onclick = () => {
         composer.remove();
         resolve();
