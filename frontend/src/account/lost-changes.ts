@@ -7,7 +7,7 @@ import type { Runtime, StartFeature } from '../runtime/runtime';
 import { queueLostPreferences } from '../settings/preference-sync';
 import { watchStore } from '../store/watch-store';
 import { getVault } from '../vault/get-vault';
-import { profileSynced } from './slice';
+import { profileSynced, sessionLinked } from './slice';
 
 export const TIMER_COMPARISON_INTERVAL_MS = 5 * 60 * 1000;
 
@@ -36,9 +36,15 @@ async function queueLostProfile({ store }: Runtime): Promise<void> {
 }
 
 async function queueLostChanges(runtime: Runtime): Promise<void> {
-  const state = runtime.store.getState();
+  const { store, session } = runtime;
+  const state = store.getState();
   // An open alert carries its own contacts and needs the connection.
   if (state.onboarding.step !== 'complete' || selectHasOpenAlert(state)) return;
+  const { linkedSessionToken, unfetchedFields } = state.account;
+  if (linkedSessionToken === null) store.dispatch(sessionLinked(session.getToken()));
+  // The session is saved before the store, so an interrupted switch leaves the previous vault's data.
+  else if (linkedSessionToken !== session.getToken()) return;
+  if (unfetchedFields.length > 0) return;
   await Promise.all([queueLostContacts(runtime), queueLostProfile(runtime), queueLostPreferences(runtime)]);
 }
 

@@ -1,7 +1,12 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 
-import { contactsSynced } from '../contacts/slice';
+import { alertActions } from '../alerts/slice';
+import { contactsReplaced, contactsRestored, contactsSynced } from '../contacts/slice';
 import type { Language } from '../i18n/languages';
+
+export const ACCOUNT_FIELDS = ['contacts', 'displayName', 'isLocationSecret'] as const;
+
+export type AccountField = (typeof ACCOUNT_FIELDS)[number];
 
 interface AccountState {
   /** The language on screen. */
@@ -17,6 +22,10 @@ interface AccountState {
   hasUnsyncedProfile: boolean;
   /** The `revision` of the last contact list that this phone delivered. */
   sentContactsRevision: number | null;
+  /** Fields that hold a placeholder. Each is fetched from the server before it is sent or compared. */
+  unfetchedFields: AccountField[];
+  /** The session whose account the store holds. Null until the first link or comparison. */
+  linkedSessionToken: string | null;
 }
 
 const initialState: AccountState = {
@@ -27,7 +36,14 @@ const initialState: AccountState = {
   displayNameOverride: null,
   hasUnsyncedProfile: false,
   sentContactsRevision: null,
+  unfetchedFields: [],
+  linkedSessionToken: null,
 };
+
+function clearUnfetchedField(state: AccountState, field: AccountField): void {
+  if (state.unfetchedFields.includes(field))
+    state.unfetchedFields = state.unfetchedFields.filter((name) => name !== field);
+}
 
 export function getAccountLanguage({ language, overriddenLanguage }: AccountState): Language {
   return overriddenLanguage ?? language;
@@ -50,6 +66,7 @@ export const accountSlice = createSlice({
     },
     displayNameChanged(state, action: PayloadAction<string>) {
       state.displayName = action.payload;
+      clearUnfetchedField(state, 'displayName');
       state.hasUnsyncedProfile = true;
     },
     /** Changes only the name on screen. Null returns to the account's name. */
@@ -60,6 +77,12 @@ export const accountSlice = createSlice({
       state.phone = action.payload.phone;
       state.hasUnsyncedProfile = true;
     },
+    sessionLinked(state, { payload: sessionToken }: PayloadAction<string | null>) {
+      state.linkedSessionToken = sessionToken;
+    },
+    unfetchedFieldsChanged(state, { payload: fields }: PayloadAction<readonly AccountField[]>) {
+      state.unfetchedFields = [...fields];
+    },
     /** The payload is the server's copy. */
     profileSynced(state, action: PayloadAction<{ language: Language; displayName: string }>) {
       const { language, displayName } = action.payload;
@@ -67,9 +90,14 @@ export const accountSlice = createSlice({
     },
   },
   extraReducers: (builder) =>
-    builder.addCase(contactsSynced, (state, { payload: revision }) => {
-      state.sentContactsRevision = revision;
-    }),
+    builder
+      .addCase(contactsSynced, (state, { payload: revision }) => {
+        state.sentContactsRevision = revision;
+      })
+      .addCase(alertActions.locationSecrecyChanged, (state) => clearUnfetchedField(state, 'isLocationSecret'))
+      .addMatcher(isAnyOf(contactsRestored, contactsReplaced), (state) =>
+        clearUnfetchedField(state, 'contacts'),
+      ),
 });
 
 export const {
@@ -78,5 +106,7 @@ export const {
   displayNameChanged,
   displayNameOverridden,
   signedIn,
+  sessionLinked,
+  unfetchedFieldsChanged,
   profileSynced,
 } = accountSlice.actions;

@@ -1,4 +1,4 @@
-import { displayNameChanged, signedIn } from '../account/slice';
+import { displayNameChanged, signedIn, unfetchedFieldsChanged } from '../account/slice';
 import type { EarlierAccount } from '../api/generated';
 import { contactsReplaced, contactsRestored } from '../contacts/slice';
 import type { Runtime } from '../runtime/runtime';
@@ -46,6 +46,7 @@ function createSnapshot({ store, adapters }: Runtime): AccountSnapshot | null {
     contacts: contacts.items,
     hasUnsyncedContacts: contacts.revision !== contacts.syncedRevision,
     isLocationSecret: alerts.isLocationSecret,
+    unfetchedFields: account.unfetchedFields,
     leftAtMs: adapters.platform.clock.getWallTimeMs(),
     isConcealed: onboarding.step !== 'complete',
   };
@@ -57,17 +58,19 @@ function applySnapshot(store: AppStore, snapshot: AccountSnapshot): void {
   store.dispatch(displayNameChanged(displayName));
   store.dispatch(hasUnsyncedContacts ? contactsReplaced(contacts) : contactsRestored(contacts));
   store.dispatch(alertActions.locationSecrecyChanged(isLocationSecret));
+  store.dispatch(unfetchedFieldsChanged(snapshot.unfetchedFields));
 }
 
 /**
- * Replaces the account in the store with that of `vaultId`, which needs no connection.
+ * Saves a snapshot of the account in the store and applies that of `vaultId`, which needs no connection.
  * `previousVaultIds` are the phone's vaults before the switch, the primary one first.
+ * Returns false if `vaultId` has no snapshot.
  */
 export function applyVaultSwitch(
   runtime: Runtime,
   previousVaultIds: readonly string[],
   vaultId: string,
-): void {
+): boolean {
   const { store } = runtime;
   const [previousVaultId = vaultId] = previousVaultIds;
   const snapshot = store.getState().alerts.vaultHistory.find((entry) => entry.vaultId === vaultId)?.snapshot;
@@ -80,5 +83,5 @@ export function applyVaultSwitch(
     }),
   );
   if (snapshot) applySnapshot(store, snapshot);
-  else if (vaultId !== previousVaultId) store.dispatch(contactsRestored([]));
+  return Boolean(snapshot);
 }

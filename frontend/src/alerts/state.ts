@@ -1,3 +1,4 @@
+import type { AccountField } from '../account/slice';
 import type { LocationFix } from '../adapters/alerts';
 import type {
   AlertConfiguration,
@@ -59,6 +60,7 @@ export interface AccountSnapshot {
   contacts: TrustedContact[];
   hasUnsyncedContacts: boolean;
   isLocationSecret: boolean;
+  unfetchedFields: AccountField[];
   leftAtMs: number;
   /** Left during onboarding, as after a deletion in the decoy. No screen shows it and no alert carries it. */
   isConcealed: boolean;

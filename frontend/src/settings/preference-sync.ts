@@ -7,9 +7,15 @@ import { RetryingWorker } from '../runtime/retrying-worker';
 import type { Runtime, StartFeature } from '../runtime/runtime';
 import { watchStore } from '../store/watch-store';
 import { getVault } from '../vault/get-vault';
+import type { Vault } from '../vault/vault';
 import { isAccountVaultOpen } from './preferences';
 import { EMERGENCY_PROFILE_RECORD } from './records';
 import { preferencesQueued, preferencesSynced } from './slice';
+
+/** During a switch, the next vault is already open while the session is still the previous one. */
+function isSessionVaultOpen(vault: Vault, sessionToken: string): boolean {
+  return isAccountVaultOpen(vault) && vault.account.isOpenVaultSession(sessionToken);
+}
 
 /** The record is the source of truth, so each new session sends it again. */
 function queueProfileIfChanged(runtime: Runtime): void {
@@ -18,7 +24,8 @@ function queueProfileIfChanged(runtime: Runtime): void {
   const { settings, onboarding } = store.getState();
   const sessionToken = session.getToken();
   // During onboarding the session may belong to an account that is not yet linked to this vault.
-  if (sessionToken === null || onboarding.step !== 'complete' || !isAccountVaultOpen(vault)) return;
+  if (sessionToken === null || onboarding.step !== 'complete' || !isSessionVaultOpen(vault, sessionToken))
+    return;
   const [record] = vault.records.getList(EMERGENCY_PROFILE_RECORD).records;
   if (!record) return;
   const profileKey = `${sessionToken}:${record.version}`;
@@ -39,12 +46,16 @@ export async function queueLostPreferences(runtime: Runtime): Promise<void> {
 
   const { alerts, settings } = store.getState();
   const changes: Partial<AlertPreferencesOutput> = {};
-  // False is also the default of a restored phone that has not yet read the server's value.
-  const isSecrecyKnown = alerts.isLocationSecret || settings.secrecySessionToken === sessionToken;
+  // False is also the default after the alerts slice was lost.
+  const isSecrecyKnown = alerts.isLocationSecret || settings.secrecyDisabledSessionToken === sessionToken;
   if (isSecrecyKnown && data.isLocationSecret !== alerts.isLocationSecret)
     changes.isLocationSecret = alerts.isLocationSecret;
   const [record] = vault.records.getList(EMERGENCY_PROFILE_RECORD).records;
-  if (record && isAccountVaultOpen(vault) && !shallowEqual(record.profile, data.emergencyProfile))
+  if (
+    record &&
+    isSessionVaultOpen(vault, sessionToken) &&
+    !shallowEqual(record.profile, data.emergencyProfile)
+  )
     changes.emergencyProfile = record.profile;
   if (Object.keys(changes).length > 0) store.dispatch(preferencesQueued({ sessionToken, changes }));
 }
@@ -72,6 +83,7 @@ export const startPreferenceSync: StartFeature = (runtime) => {
   const stopFunctions = [
     getVault(runtime).records.changes.subscribe(queueProfile),
     watchStore(store, (state) => state.onboarding.step, queueProfile),
+    watchStore(store, (state) => state.account.linkedSessionToken, queueProfile),
     watchStore(
       store,
       (state) => state.settings.pendingPreferences,

@@ -13,8 +13,8 @@ interface SettingsState {
   pendingPreferences: PendingPreferences | null;
   /** Identifies the session and the emergency profile version that were queued last. */
   queuedProfileKey: string | null;
-  /** The session in which this phone last changed `isLocationSecret`. */
-  secrecySessionToken: string | null;
+  /** The session in which this phone turned `isLocationSecret` off. Null after it is turned on. */
+  secrecyDisabledSessionToken: string | null;
 }
 
 interface QueuedChanges extends Omit<PendingPreferences, 'revision'> {
@@ -24,7 +24,7 @@ interface QueuedChanges extends Omit<PendingPreferences, 'revision'> {
 const initialState: SettingsState = {
   pendingPreferences: null,
   queuedProfileKey: null,
-  secrecySessionToken: null,
+  secrecyDisabledSessionToken: null,
 };
 
 export const settingsSlice = createSlice({
@@ -39,7 +39,8 @@ export const settingsSlice = createSlice({
         changes: { ...(previous?.sessionToken === sessionToken && previous.changes), ...changes },
         revision: (previous?.revision ?? 0) + 1,
       };
-      if (changes.isLocationSecret !== undefined) state.secrecySessionToken = sessionToken;
+      if (changes.isLocationSecret !== undefined)
+        state.secrecyDisabledSessionToken = changes.isLocationSecret ? null : sessionToken;
       state.queuedProfileKey = profileKey ?? state.queuedProfileKey;
     },
     preferencesSynced(state, { payload: revision }: PayloadAction<number>) {

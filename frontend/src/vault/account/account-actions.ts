@@ -1,5 +1,12 @@
 import { resetAccount } from '../../account/reset-account';
-import { displayNameChanged, signedIn } from '../../account/slice';
+import {
+  ACCOUNT_FIELDS,
+  displayNameChanged,
+  sessionLinked,
+  signedIn,
+  unfetchedFieldsChanged,
+} from '../../account/slice';
+import { applyServerContacts } from '../../account/unfetched-fields';
 import { applyVaultSwitch } from '../../alerts/earlier-accounts';
 import { alertActions } from '../../alerts/slice';
 import { getAccount, listContacts } from '../../api/generated';
@@ -31,7 +38,11 @@ async function fetchProfile({ store, http }: Runtime, token: string): Promise<Pr
 
 async function getProfile(runtime: Runtime, link: AccountLink): Promise<Profile | null> {
   if (link.result === 'restored') return link.profile;
-  if (link.result === 'reopened') return fetchProfile(runtime, link.sessionToken);
+  if (link.result === 'reopened') {
+    // The duress PIN leaves a disconnected vault with the session of a new, empty account.
+    const isVaultSession = getVault(runtime).account.isSessionLinked(link.sessionToken);
+    return isVaultSession ? fetchProfile(runtime, link.sessionToken) : null;
+  }
   const { account, onboarding } = runtime.store.getState();
   // After a deletion under the duress PIN the real name is still in the store and must not show.
   return { displayName: onboarding.step === 'complete' ? account.displayName : null, contacts: [] };
@@ -45,8 +56,16 @@ async function applyServerProfile(runtime: Runtime, link: AccountLink, phone?: s
   if (accountPhone !== undefined) store.dispatch(signedIn({ phone: accountPhone }));
   if (profile) {
     store.dispatch(displayNameChanged(profile.displayName ?? ''));
-    store.dispatch(contactsRestored(profile.contacts));
+    applyServerContacts(store, profile.contacts);
   }
+}
+
+/** For an account that the store does not hold. Only a new account has nothing to fetch. */
+function resetAccountFields({ store }: Runtime, link: AccountLink): void {
+  const isNewAccount = link.result === 'created';
+  store.dispatch(contactsRestored([]));
+  if (!isNewAccount) store.dispatch(displayNameChanged(''));
+  store.dispatch(unfetchedFieldsChanged(isNewAccount ? [] : ACCOUNT_FIELDS));
 }
 
 /** Runs a step that links a vault, then moves the app to that vault's account. */
@@ -65,10 +84,13 @@ export async function switchAccount(
   const link = await linkVault();
   await session.setToken(link.sessionToken);
   const [vaultId] = vault.getVaultIds();
-  if (vaultId !== undefined) applyVaultSwitch(runtime, previousVaultIds, vaultId);
-  const { contacts, account } = store.getState();
+  const hasSnapshot = vaultId !== undefined && applyVaultSwitch(runtime, previousVaultIds, vaultId);
   // A sign-out resets `revision`, and leaves the phone no profile to keep.
-  if (link.isServerProfileStale && vaultId === previousVaultIds[0] && contacts.revision > 0) {
+  const isAccountInStore = vaultId === previousVaultIds[0] && store.getState().contacts.revision > 0;
+  if (!hasSnapshot && !isAccountInStore) resetAccountFields(runtime, link);
+  store.dispatch(sessionLinked(link.sessionToken));
+  const { contacts, account } = store.getState();
+  if (link.isServerProfileStale && !account.unfetchedFields.includes('contacts')) {
     const accountPhone = phone ?? account.phone;
     if (accountPhone !== null) store.dispatch(signedIn({ phone: accountPhone }));
     store.dispatch(contactsReplaced(contacts.items));

@@ -136,6 +136,11 @@ export class VaultAccount {
     return this.keyring.getEntries().some((entry) => entry.sessionToken === sessionToken);
   }
 
+  isOpenVaultSession(sessionToken: string): boolean {
+    const vaultId = this.lock.session.get()?.vaultId;
+    return vaultId !== undefined && this.keyring.findEntry(vaultId)?.sessionToken === sessionToken;
+  }
+
   /** Keeps the keys and the ciphertext, so that an SMS code and the PIN bring everything back. */
   async signOut(): Promise<void> {
     const { vaultId } = this.lock.getSession();
