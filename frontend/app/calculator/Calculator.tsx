@@ -5,7 +5,7 @@ import { Pressable, StyleSheet, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { HOLD_RETENTION_OFFSET } from '../../src/alerts/constants';
-import { PIN_LENGTH } from '../../src/components/PinPad';
+import { PIN_LENGTH } from '../../src/components/PinKeypad';
 import {
   formatExpression,
   getTypedDigits,

@@ -17,7 +17,7 @@ import { IconButton } from '../../src/components/IconButton';
 import { ListCard } from '../../src/components/ListCard';
 import { ListRow } from '../../src/components/ListRow';
 import { Screen } from '../../src/components/Screen';
-import { SectionLabel } from '../../src/components/SectionLabel';
+import { SectionHeading } from '../../src/components/SectionHeading';
 import { Text } from '../../src/components/Text';
 import { EvidencePicker } from '../../src/evidence/components/EvidencePicker';
 import { ExportSheet } from '../../src/evidence/components/ExportSheet';
@@ -115,7 +115,7 @@ function CaseDetail({ file }: { file: CaseFile }): ReactElement {
             {hasPlannedReminder(file, nowMs) && <ReminderPermissionNotice />}
             {file.details.status === 'closed' && <Banner tone="neutral" message={t('reminder.closed')} />}
             {hasLongTimeline && actions}
-            <SectionLabel>{t('detail.timeline')}</SectionLabel>
+            <SectionHeading>{t('detail.timeline')}</SectionHeading>
           </View>
         }
         ListEmptyComponent={

@@ -8,7 +8,7 @@ import { Button } from '../../src/components/Button';
 import { ListCard } from '../../src/components/ListCard';
 import { ListRow } from '../../src/components/ListRow';
 import { Screen } from '../../src/components/Screen';
-import { SectionLabel } from '../../src/components/SectionLabel';
+import { SectionHeading } from '../../src/components/SectionHeading';
 import { HelplineList } from '../../src/find-help/components/HelplineList';
 import { ServiceRow } from '../../src/find-help/components/ServiceRow';
 import { getHelplinesForFilter } from '../../src/find-help/helplines';
@@ -55,7 +55,7 @@ export function LegalHelpScreen(): ReactElement {
         label={t('legalHelp.search')}
         onPress={() => navigation.navigate('FindHelp', { filter: 'legal_aid' })}
       />
-      <SectionLabel>{t('legalHelp.organisations')}</SectionLabel>
+      <SectionHeading>{t('legalHelp.organisations')}</SectionHeading>
       <ListCard>
         {ORGANISATIONS.map(({ key, name }) => (
           <ListRow key={key} icon={Building} title={name} subtitle={t(`legalHelp.scopes.${key}`)} />

@@ -6,7 +6,7 @@ import { isNetworkError, useErrorMessage } from '../../src/api/errors';
 import type { ChatMessage } from '../../src/chat/conversation';
 import { Banner } from '../../src/components/Banner';
 import { Button } from '../../src/components/Button';
-import { SectionLabel } from '../../src/components/SectionLabel';
+import { SectionHeading } from '../../src/components/SectionHeading';
 import { searchGuides } from '../../src/guides/search-guides';
 import { GuideList } from '../guides/GuideList';
 import { useAppNavigation } from '../navigation/hooks';
@@ -48,7 +48,7 @@ export function SendFailure({ message, error, onRetry }: SendFailureProps): Reac
       />
       {guides.length > 0 && (
         <>
-          <SectionLabel>{t('failure.guides')}</SectionLabel>
+          <SectionHeading>{t('failure.guides')}</SectionHeading>
           <GuideList guides={guides} />
         </>
       )}

@@ -12,7 +12,7 @@ import { Field } from '../../src/components/Field';
 import { Hero } from '../../src/components/Hero';
 import { OfflineBanner } from '../../src/components/OfflineBanner';
 import { Screen } from '../../src/components/Screen';
-import { SectionLabel } from '../../src/components/SectionLabel';
+import { SectionHeading } from '../../src/components/SectionHeading';
 import { Text } from '../../src/components/Text';
 import { useService } from '../../src/runtime/hooks';
 import { DEFAULT_DURATION_MINUTES, DurationChips, MINUTE_MS } from './DurationChips';
@@ -50,7 +50,7 @@ export function CheckInSetup(): ReactElement {
       <DiscardGuard hasChanges={note.trim() !== ''} />
       <Hero icon={Timer} title={t('title')} message={t('setup.message')} />
       <OfflineBanner message={t('setup.offline')} />
-      <SectionLabel>{t('setup.duration')}</SectionLabel>
+      <SectionHeading>{t('setup.duration')}</SectionHeading>
       <DurationChips selectedMinutes={minutes} onSelect={setMinutes} />
       <Field
         multiline

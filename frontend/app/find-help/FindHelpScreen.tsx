@@ -9,7 +9,7 @@ import { Dialog } from '../../src/components/Dialog';
 import { renderListScrollView } from '../../src/components/DividedScrollView';
 import { IconButton } from '../../src/components/IconButton';
 import { Screen } from '../../src/components/Screen';
-import { SectionLabel } from '../../src/components/SectionLabel';
+import { SectionHeading } from '../../src/components/SectionHeading';
 import { HelplineList } from '../../src/find-help/components/HelplineList';
 import { ServiceCard } from '../../src/find-help/components/ServiceCard';
 import { getHelplinesForFilter } from '../../src/find-help/helplines';
@@ -96,7 +96,7 @@ function ServiceSearch(): ReactElement {
   );
   const footer = (
     <View style={styles.section}>
-      <SectionLabel>{t('helplines.section')}</SectionLabel>
+      <SectionHeading>{t('helplines.section')}</SectionHeading>
       <HelplineList helplines={getHelplinesForFilter(filter)} />
       <Button
         testID="all-helplines"

@@ -8,7 +8,7 @@ import { Banner } from '../../src/components/Banner';
 import { ListCard } from '../../src/components/ListCard';
 import { ListRow } from '../../src/components/ListRow';
 import { LoadingState } from '../../src/components/LoadingState';
-import { SectionLabel } from '../../src/components/SectionLabel';
+import { SectionHeading } from '../../src/components/SectionHeading';
 import type { PlaceSearch } from '../../src/find-help/use-place-search';
 import { spacing } from '../../src/theme';
 
@@ -39,7 +39,7 @@ export function PlaceSuggestions({ search }: { search: PlaceSearch }): ReactElem
   }
   return (
     <View style={styles.section}>
-      <SectionLabel>{t('place.choose')}</SectionLabel>
+      <SectionHeading>{t('place.choose')}</SectionHeading>
       <ListCard testID="place-suggestions">
         {search.suggestions.map((place, index) => (
           <ListRow

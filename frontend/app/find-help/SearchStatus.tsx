@@ -13,7 +13,7 @@ import { ErrorState } from '../../src/components/ErrorState';
 import { LoadingState } from '../../src/components/LoadingState';
 import { OfflineState } from '../../src/components/OfflineState';
 import { Pill } from '../../src/components/Pill';
-import { SectionLabel } from '../../src/components/SectionLabel';
+import { SectionHeading } from '../../src/components/SectionHeading';
 import { DEFAULT_RADIUS_KM, type ServiceFilter } from '../../src/find-help/services';
 import type { DeviceOrigin } from '../../src/find-help/use-device-origin';
 import type { NearbyServices } from '../../src/find-help/use-nearby-services';
@@ -95,7 +95,7 @@ function ResultsHeading({ label }: { label: string }): ReactElement {
   const navigation = useAppNavigation();
   return (
     <View style={styles.heading}>
-      <SectionLabel>{label}</SectionLabel>
+      <SectionHeading>{label}</SectionHeading>
       <Pill
         testID="open-helplines"
         icon={Phone}

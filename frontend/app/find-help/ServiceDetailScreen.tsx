@@ -7,7 +7,7 @@ import { EmptyState } from '../../src/components/EmptyState';
 import { ErrorState } from '../../src/components/ErrorState';
 import { LoadingState } from '../../src/components/LoadingState';
 import { Screen } from '../../src/components/Screen';
-import { SectionLabel } from '../../src/components/SectionLabel';
+import { SectionHeading } from '../../src/components/SectionHeading';
 import { HelplineCard } from '../../src/find-help/components/HelplineCard';
 import { HelplineList } from '../../src/find-help/components/HelplineList';
 import { ServiceActions } from '../../src/find-help/components/ServiceActions';
@@ -49,7 +49,7 @@ export function ServiceDetailScreen(): ReactElement {
   return (
     <Screen testID="service-detail-screen" footer={service && <ServiceActions service={service} />}>
       {renderContent()}
-      <SectionLabel>{t(service || isHelpline ? 'detail.noAnswer' : 'helplines.section')}</SectionLabel>
+      <SectionHeading>{t(service || isHelpline ? 'detail.noAnswer' : 'helplines.section')}</SectionHeading>
       <HelplineList
         helplines={getHelplinesForFilter(service?.category ?? 'all').filter(({ id }) => id !== serviceId)}
       />

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../src/components/Button';
 import { Screen } from '../../src/components/Screen';
-import { SectionLabel } from '../../src/components/SectionLabel';
+import { SectionHeading } from '../../src/components/SectionHeading';
 import { Text } from '../../src/components/Text';
 import { HelplineList } from '../../src/find-help/components/HelplineList';
 import { getHelpline } from '../../src/find-help/helplines';
@@ -21,7 +21,7 @@ import { CareDeadlines, NearestCareCentre } from './UrgentCare';
 function Section({ title, children }: { title: string; children: ReactNode }): ReactElement {
   return (
     <View style={styles.section}>
-      <SectionLabel>{title}</SectionLabel>
+      <SectionHeading>{title}</SectionHeading>
       {children}
     </View>
   );

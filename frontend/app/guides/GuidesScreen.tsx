@@ -8,7 +8,7 @@ import { ChipRow } from '../../src/components/ChipRow';
 import { EmptyState } from '../../src/components/EmptyState';
 import { Screen } from '../../src/components/Screen';
 import { SearchField } from '../../src/components/SearchField';
-import { SectionLabel } from '../../src/components/SectionLabel';
+import { SectionHeading } from '../../src/components/SectionHeading';
 import { GUIDE_TOPICS, listGuides, type Guide, type GuideTopic } from '../../src/guides/guides';
 import { isSearchQuery, searchGuides } from '../../src/guides/search-guides';
 import { useAppSelector } from '../../src/store/hooks';
@@ -53,7 +53,7 @@ function TopicSections({ guides }: { guides: Guide[] }): ReactElement {
       </ChipRow>
       {GUIDE_TOPICS.filter((topic) => selectedTopic === 'all' || topic === selectedTopic).map((topic) => (
         <View key={topic} style={styles.section}>
-          <SectionLabel>{t(`topics.${topic}`)}</SectionLabel>
+          <SectionHeading>{t(`topics.${topic}`)}</SectionHeading>
           <GuideList guides={guides.filter((guide) => guide.topic === topic)} />
         </View>
       ))}

@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Hero } from '../../src/components/Hero';
-import { PinPad } from '../../src/components/PinPad';
+import { PinKeypad } from '../../src/components/PinKeypad';
 import { useScrollToTop } from '../../src/components/scroll-to-top';
 import { useVaultErrorMessage } from '../../src/vault/hooks';
 
@@ -60,7 +60,7 @@ export function NewPinForm({ title, message, onSubmit }: NewPinFormProps): React
       ) : (
         <Hero icon={LockKeyhole} title={t('newPin.repeatTitle')} message={t('newPin.repeatMessage')} />
       )}
-      <PinPad
+      <PinKeypad
         value={value}
         onChange={setValue}
         onComplete={handleComplete}

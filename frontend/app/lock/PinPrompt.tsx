@@ -5,7 +5,7 @@ import { useState, useSyncExternalStore, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Hero } from '../../src/components/Hero';
-import { PinPad } from '../../src/components/PinPad';
+import { PinKeypad } from '../../src/components/PinKeypad';
 import { useVault, useVaultErrorMessage } from '../../src/vault/hooks';
 import { LockoutCountdown } from './LockoutCountdown';
 
@@ -53,7 +53,7 @@ export function PinPrompt({ title, subtitle, icon = Lock, mode, onAccepted }: Pi
   return (
     <>
       <Hero icon={icon} title={title} message={subtitle} />
-      <PinPad
+      <PinKeypad
         value={value}
         onChange={setValue}
         onComplete={check.mutate}

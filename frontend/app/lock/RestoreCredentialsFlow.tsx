@@ -11,7 +11,7 @@ import { Button } from '../../src/components/Button';
 import { FormField } from '../../src/components/FormField';
 import { Hero } from '../../src/components/Hero';
 import { OfflineBanner } from '../../src/components/OfflineBanner';
-import { PinPad } from '../../src/components/PinPad';
+import { PinKeypad } from '../../src/components/PinKeypad';
 import { useVaultErrorMessage, useVaultState } from '../../src/vault/hooks';
 import { parseRecoveryCode } from '../../src/vault/keys/recovery-code';
 import { StepScreen } from '../onboarding/StepScreen';
@@ -55,7 +55,7 @@ export function RestoreCredentialsFlow({
           title={t('lock.title')}
           message={t(submission.isPending ? 'restore.checking' : 'restore.pinMessage')}
         />
-        <PinPad
+        <PinKeypad
           value={value}
           onChange={setValue}
           onComplete={(pin) => submission.mutate({ recoveryCode, pin })}

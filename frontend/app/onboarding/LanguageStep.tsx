@@ -6,7 +6,7 @@ import { BrandMark } from '../../src/components/BrandMark';
 import { Button } from '../../src/components/Button';
 import { EmergencyCall } from '../../src/components/EmergencyCall';
 import { Screen } from '../../src/components/Screen';
-import { SectionLabel } from '../../src/components/SectionLabel';
+import { SectionHeading } from '../../src/components/SectionHeading';
 import { Text } from '../../src/components/Text';
 import { useScreenSize } from '../../src/components/use-screen-size';
 import { LanguageList } from '../../src/i18n/LanguageList';
@@ -58,7 +58,7 @@ export function LanguageStep({ onContinue }: StepProps): ReactElement {
       </View>
       <StorageWarning />
       <View style={styles.languages}>
-        <SectionLabel>{t('language.choose')}</SectionLabel>
+        <SectionHeading>{t('language.choose')}</SectionHeading>
         <LanguageList onSelect={(language) => selectOnboardingLanguage(runtime, language)} />
       </View>
       {isShort && tagline}

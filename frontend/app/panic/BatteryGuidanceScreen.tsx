@@ -12,7 +12,7 @@ import { Hero } from '../../src/components/Hero';
 import { ListCard } from '../../src/components/ListCard';
 import { ListRow } from '../../src/components/ListRow';
 import { Screen } from '../../src/components/Screen';
-import { SectionLabel } from '../../src/components/SectionLabel';
+import { SectionHeading } from '../../src/components/SectionHeading';
 import { Text } from '../../src/components/Text';
 import { useAdapters } from '../../src/runtime/hooks';
 import { logError } from '../../src/runtime/log-error';
@@ -78,7 +78,7 @@ export function BatteryGuidanceScreen(): ReactElement {
           ))}
         </Card>
       )}
-      <SectionLabel>{t('battery.brandsTitle')}</SectionLabel>
+      <SectionHeading>{t('battery.brandsTitle')}</SectionHeading>
       <ListCard>
         {BRANDS.map(({ key, name }) => (
           <ListRow key={key} title={name} subtitle={t(`battery.brands.${key}`)} />

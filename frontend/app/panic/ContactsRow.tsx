@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { isNotified } from '../../src/alerts/contact-statuses';
 import type { DisplayedContact } from '../../src/alerts/use-displayed-contacts';
-import { StatusRow, type RowStatus } from './StatusRow';
+import { ProgressRow, type RowStatus } from './ProgressRow';
 
 function joinLabels(contacts: DisplayedContact[]): string {
   return contacts.map(({ label }) => label).join(', ');
@@ -14,9 +14,9 @@ export function ContactsRow({ contacts }: { contacts: DisplayedContact[] }): Rea
   const { t } = useTranslation('alerts');
   const rowProps = { testID: 'alert-contacts', icon: Users };
   if (contacts.length === 0)
-    return <StatusRow {...rowProps} status="information" title={t('contacts.none')} />;
+    return <ProgressRow {...rowProps} status="information" title={t('contacts.none')} />;
   if (contacts.some(({ status }) => status === null)) {
-    return <StatusRow {...rowProps} status="waiting" title={t('contacts.pending')} />;
+    return <ProgressRow {...rowProps} status="waiting" title={t('contacts.pending')} />;
   }
 
   const notified = contacts.filter(({ status }) => isNotified(status));
@@ -29,7 +29,7 @@ export function ContactsRow({ contacts }: { contacts: DisplayedContact[] }): Rea
   ];
   const settledStatus: RowStatus = failed.length > 0 ? 'problem' : 'confirmed';
   return (
-    <StatusRow
+    <ProgressRow
       {...rowProps}
       status={queued.length > 0 ? 'waiting' : settledStatus}
       title={t('contacts.notified', { notified: notified.length, total: contacts.length })}

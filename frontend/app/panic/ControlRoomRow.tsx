@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { PhoneAlert } from '../../src/api/generated';
 import { useFormatters } from '../../src/formatting/use-formatters';
-import { StatusRow } from './StatusRow';
+import { ProgressRow } from './ProgressRow';
 
 const RESPONSE_KEYS = {
   none: 'controlRoom.finding',
@@ -17,12 +17,12 @@ export function ControlRoomRow({ serverAlert }: { serverAlert: PhoneAlert | null
   const { t } = useTranslation('alerts');
   const { formatTime } = useFormatters();
   const rowProps = { testID: 'alert-control-room', icon: Siren };
-  if (!serverAlert) return <StatusRow {...rowProps} status="waiting" title={t('controlRoom.pending')} />;
+  if (!serverAlert) return <ProgressRow {...rowProps} status="waiting" title={t('controlRoom.pending')} />;
 
   const { ackAt, response, responderEtaAt, isUnanswered } = serverAlert;
   if (!ackAt) {
     return (
-      <StatusRow
+      <ProgressRow
         {...rowProps}
         status={isUnanswered ? 'problem' : 'waiting'}
         title={t('controlRoom.received')}
@@ -35,7 +35,7 @@ export function ControlRoomRow({ serverAlert }: { serverAlert: PhoneAlert | null
       ? t('controlRoom.estimate', { time: formatTime(responderEtaAt) })
       : t(RESPONSE_KEYS[response]);
   return (
-    <StatusRow
+    <ProgressRow
       {...rowProps}
       status={response === 'no_responder' || isUnanswered ? 'problem' : 'confirmed'}
       title={t('controlRoom.acknowledged')}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { isNotified } from '../../src/alerts/contact-statuses';
 import type { PhoneAlertContact } from '../../src/api/generated';
-import { StatusRow } from './StatusRow';
+import { ProgressRow } from './ProgressRow';
 
 /** One status for all recipients of an earlier vault, without their names or their number. */
 export function EarlierContactsRow({ recipients }: { recipients: PhoneAlertContact[] }): ReactElement {
@@ -13,7 +13,7 @@ export function EarlierContactsRow({ recipients }: { recipients: PhoneAlertConta
   const settledStatus = recipients.every(({ status }) => isNotified(status)) ? 'confirmed' : 'problem';
   const status = isQueued ? 'waiting' : settledStatus;
   return (
-    <StatusRow
+    <ProgressRow
       testID="alert-earlier-contacts"
       icon={Archive}
       status={status}

@@ -23,7 +23,7 @@ import { useAppSelector } from '../../src/store/hooks';
 import type { Tone } from '../../src/theme';
 import { isRecordingFinished, RecordingRow } from './RecordingRow';
 import { SmsButtons } from './SmsButtons';
-import { StatusRow } from './StatusRow';
+import { ProgressRow } from './ProgressRow';
 
 const ENDING_STYLES: Record<EndingKind, { testID: string; icon: LucideIcon; tone: Tone }> = {
   cancelled: { testID: 'alert-cancelled', icon: CircleX, tone: 'neutral' },
@@ -70,7 +70,7 @@ export function EndedAlertView({ alert, kind, onDone }: EndedAlertViewProps): Re
       )}
       <ListCard>
         {!isClosedByDispatcher && (
-          <StatusRow
+          <ProgressRow
             testID={isConfirmed ? 'ending-confirmed' : 'ending-unconfirmed'}
             icon={Siren}
             status={isConfirmed ? 'confirmed' : 'waiting'}
@@ -79,14 +79,14 @@ export function EndedAlertView({ alert, kind, onDone }: EndedAlertViewProps): Re
           />
         )}
         {isConfirmed && hasDisplayedContacts && (
-          <StatusRow
+          <ProgressRow
             testID="ending-contacts"
             icon={Users}
             status="information"
             title={t(kind === 'cancelled' ? 'ending.falseAlarmSms' : 'ending.endedSms')}
           />
         )}
-        <StatusRow
+        <ProgressRow
           testID="ending-location"
           icon={MapPinOff}
           status="confirmed"

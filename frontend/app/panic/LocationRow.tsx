@@ -11,7 +11,7 @@ import { useAdapters, useService } from '../../src/runtime/hooks';
 import { logError } from '../../src/runtime/log-error';
 import { usePreferences } from '../../src/settings/hooks';
 import { useAppSelector } from '../../src/store/hooks';
-import { StatusRow } from './StatusRow';
+import { ProgressRow } from './ProgressRow';
 
 const STALE_FIX_AGE_MS = 30_000;
 
@@ -34,7 +34,7 @@ function LocationOffRow(): ReactElement {
     engine.restartTracking();
   };
   return (
-    <StatusRow
+    <ProgressRow
       testID="alert-location"
       icon={MapPinOff}
       status="problem"
@@ -57,7 +57,7 @@ export function LocationRow({ alert, wallTimeMs }: { alert: LocalAlert; wallTime
   if (!isAvailable && !isFresh) return <LocationOffRow />;
   if (!sharedFix) {
     return (
-      <StatusRow
+      <ProgressRow
         {...rowProps}
         status="waiting"
         title={t(latestFix ? 'location.unsent' : 'location.searching')}
@@ -66,7 +66,7 @@ export function LocationRow({ alert, wallTimeMs }: { alert: LocalAlert; wallTime
   }
   const freshTitle = t(isSecret ? 'location.sharingSecret' : 'location.sharing');
   return (
-    <StatusRow
+    <ProgressRow
       {...rowProps}
       status={isFresh ? 'confirmed' : 'problem'}
       title={isFresh ? freshTitle : t('location.stale')}

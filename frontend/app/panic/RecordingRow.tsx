@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { RecordingStatus } from '../../src/alerts/state';
-import { StatusRow } from './StatusRow';
+import { ProgressRow } from './ProgressRow';
 
 type FinishedRecordingStatus = Exclude<RecordingStatus, 'recording' | 'none'>;
 
@@ -15,11 +15,13 @@ export function isRecordingFinished(status: RecordingStatus): status is Finished
 export function RecordingRow({ status }: { status: FinishedRecordingStatus }): ReactElement {
   const { t } = useTranslation('alerts');
   if (status === 'saved') {
-    return <StatusRow testID="alert-recording" icon={Mic} status="confirmed" title={t('recording.saved')} />;
+    return (
+      <ProgressRow testID="alert-recording" icon={Mic} status="confirmed" title={t('recording.saved')} />
+    );
   }
   const key = status === 'unavailable' ? 'recording.unavailable' : 'recording.saveFailed';
   return (
-    <StatusRow
+    <ProgressRow
       testID="alert-recording"
       icon={MicOff}
       status="problem"

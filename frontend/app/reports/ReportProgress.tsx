@@ -9,7 +9,7 @@ import { Card } from '../../src/components/Card';
 import { Dialog } from '../../src/components/Dialog';
 import { Hero } from '../../src/components/Hero';
 import { Screen } from '../../src/components/Screen';
-import { SectionLabel } from '../../src/components/SectionLabel';
+import { SectionHeading } from '../../src/components/SectionHeading';
 import { Spinner } from '../../src/components/Spinner';
 import { Text } from '../../src/components/Text';
 import { useIsSending, useReportStore, useStatusCheck } from '../../src/reports/hooks';
@@ -145,7 +145,7 @@ export function ReportProgress({ report }: { report: QueuedReport | SentReport }
     <Screen testID={`report-${report.status}-screen`} title={t('progress.title')}>
       {report.status === 'queued' ? <QueuedStatus report={report} /> : <SentStatus report={report} />}
       <OfficialComplaintCard report={report} />
-      <SectionLabel>{t('review.what')}</SectionLabel>
+      <SectionHeading>{t('review.what')}</SectionHeading>
       <ReportContent report={report} />
       {report.status !== 'queued' && (
         <DeleteReportButton report={report} onDelete={() => store.deleteReport(report.id)} />

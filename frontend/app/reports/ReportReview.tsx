@@ -12,7 +12,7 @@ import { ListCard } from '../../src/components/ListCard';
 import { ListRow } from '../../src/components/ListRow';
 import { OfflineBanner } from '../../src/components/OfflineBanner';
 import { Screen } from '../../src/components/Screen';
-import { SectionLabel } from '../../src/components/SectionLabel';
+import { SectionHeading } from '../../src/components/SectionHeading';
 import { Text } from '../../src/components/Text';
 import { EVIDENCE_ICONS } from '../../src/evidence/components/evidence-icons';
 import { getEvidenceTitle } from '../../src/evidence/presentation';
@@ -93,7 +93,7 @@ export function ReportReview({ report }: { report: DraftReport }): ReactElement 
       <RefusalBanner report={report} />
       <OfflineBanner message={t('progress.queuedMessage')} />
       <OfficialComplaintCard report={report} />
-      <SectionLabel>{t('review.who')}</SectionLabel>
+      <SectionHeading>{t('review.who')}</SectionHeading>
       <ListCard testID="report-audience">
         <ListRow icon={Users} title={t('review.reviewers')} subtitle={t('review.reviewersMessage')} />
         <ListRow
@@ -102,7 +102,7 @@ export function ReportReview({ report }: { report: DraftReport }): ReactElement 
           subtitle={t(`review.${identity}Message`)}
         />
       </ListCard>
-      <SectionLabel>{t('review.what')}</SectionLabel>
+      <SectionHeading>{t('review.what')}</SectionHeading>
       <ReportContent report={report} />
       {items.length > 0 && (
         <ListCard>

@@ -8,7 +8,7 @@ import { EmergencyCall } from '../../src/components/EmergencyCall';
 import { Hero } from '../../src/components/Hero';
 import { ListCard } from '../../src/components/ListCard';
 import { ListRow } from '../../src/components/ListRow';
-import { SectionLabel } from '../../src/components/SectionLabel';
+import { SectionHeading } from '../../src/components/SectionHeading';
 import { HelplineCard } from '../../src/find-help/components/HelplineCard';
 import { PLAN_PATHS } from '../../src/safety-plan/plan';
 import type { PlanEditor } from '../../src/safety-plan/use-plan-editor';
@@ -53,7 +53,7 @@ export function ResultPage({
           }}
         />
       ))}
-      <SectionLabel>{t('result.choose')}</SectionLabel>
+      <SectionHeading>{t('result.choose')}</SectionHeading>
       <ListCard>
         {PLAN_PATHS.map((path) => (
           <ListRow

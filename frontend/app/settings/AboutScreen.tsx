@@ -7,7 +7,7 @@ import { EmergencyCall } from '../../src/components/EmergencyCall';
 import { ListCard } from '../../src/components/ListCard';
 import { ListRow } from '../../src/components/ListRow';
 import { Screen } from '../../src/components/Screen';
-import { SectionLabel } from '../../src/components/SectionLabel';
+import { SectionHeading } from '../../src/components/SectionHeading';
 import { Text } from '../../src/components/Text';
 import { useAdapters } from '../../src/runtime/hooks';
 import { spacing } from '../../src/theme';
@@ -27,7 +27,7 @@ export function AboutScreen(): ReactElement {
       </View>
       <Text align="center">{t('about.message')}</Text>
       <EmergencyCall variant="link" />
-      <SectionLabel>{t('about.credits')}</SectionLabel>
+      <SectionHeading>{t('about.credits')}</SectionHeading>
       <ListCard>
         {CREDITS.map((credit) => (
           <ListRow key={credit} title={t(`about.${credit}.title`)} subtitle={t(`about.${credit}.text`)} />

@@ -11,7 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { ListCard } from '../../src/components/ListCard';
 import { ListRow } from '../../src/components/ListRow';
 import { Screen } from '../../src/components/Screen';
-import { SectionLabel } from '../../src/components/SectionLabel';
+import { SectionHeading } from '../../src/components/SectionHeading';
 import { formatPhoneNumber } from '../../src/contacts/phone-number';
 import { LANGUAGE_NAMES } from '../../src/i18n/languages';
 import { usePreferences } from '../../src/settings/hooks';
@@ -53,7 +53,7 @@ export function SettingsScreen(): ReactElement {
       <AlertsSection />
       <SecuritySection />
       <HidingSection />
-      <SectionLabel>{t('sections.data')}</SectionLabel>
+      <SectionHeading>{t('sections.data')}</SectionHeading>
       <ListCard>
         <ListRow
           testID="settings-export"

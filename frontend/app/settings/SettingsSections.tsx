@@ -18,7 +18,7 @@ import { Platform } from 'react-native';
 import { Banner } from '../../src/components/Banner';
 import { ListCard } from '../../src/components/ListCard';
 import { ListRow } from '../../src/components/ListRow';
-import { SectionLabel } from '../../src/components/SectionLabel';
+import { SectionHeading } from '../../src/components/SectionHeading';
 import { SwitchRow } from '../../src/components/SwitchRow';
 import { MAX_CONTACT_COUNT } from '../../src/contacts/slice';
 import { useContacts } from '../../src/contacts/use-contacts';
@@ -43,7 +43,7 @@ export function AlertsSection(): ReactElement {
 
   return (
     <>
-      <SectionLabel>{t('sections.alerts')}</SectionLabel>
+      <SectionHeading>{t('sections.alerts')}</SectionHeading>
       <ListCard>
         <ListRow
           testID="settings-contacts"
@@ -100,7 +100,7 @@ export function SecuritySection(): ReactElement {
 
   return (
     <>
-      <SectionLabel>{t('sections.security')}</SectionLabel>
+      <SectionHeading>{t('sections.security')}</SectionHeading>
       <ListCard>
         <ListRow
           testID="settings-change-pin"
@@ -146,7 +146,7 @@ export function HidingSection(): ReactElement {
   const { isDisguised } = usePreferences();
   return (
     <>
-      <SectionLabel>{t('sections.hiding')}</SectionLabel>
+      <SectionHeading>{t('sections.hiding')}</SectionHeading>
       <ListCard>
         <ListRow
           testID="settings-quick-exit"

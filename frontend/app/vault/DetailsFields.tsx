@@ -8,7 +8,7 @@ import { Banner } from '../../src/components/Banner';
 import { Button } from '../../src/components/Button';
 import { DateTimeField } from '../../src/components/DateTimeField';
 import { FormField } from '../../src/components/FormField';
-import { SectionLabel } from '../../src/components/SectionLabel';
+import { SectionHeading } from '../../src/components/SectionHeading';
 import type { DetailsForm } from '../../src/evidence/use-details-form';
 import { useAdapters } from '../../src/runtime/hooks';
 import { getCurrentTimestamp } from '../../src/vault/environment';
@@ -63,7 +63,7 @@ export function DetailsFields({ form: { control, error } }: { form: DetailsForm 
       )}
       {cases.length > 0 && (
         <>
-          <SectionLabel>{t('form.case')}</SectionLabel>
+          <SectionHeading>{t('form.case')}</SectionHeading>
           <CaseChoices cases={cases} caseId={caseField.value} onChange={caseField.onChange} />
         </>
       )}

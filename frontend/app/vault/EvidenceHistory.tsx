@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../../src/components/Card';
-import { SectionLabel } from '../../src/components/SectionLabel';
+import { SectionHeading } from '../../src/components/SectionHeading';
 import { Text } from '../../src/components/Text';
 import { parseAlertTimeline } from '../../src/evidence/alert-timeline';
 import { useFormatters } from '../../src/formatting/use-formatters';
@@ -39,7 +39,7 @@ export function EvidenceHistory({ item }: { item: EvidenceItem }): ReactElement 
     <>
       {item.source === 'panic' && (
         <>
-          <SectionLabel>{t('panic.timeline')}</SectionLabel>
+          <SectionHeading>{t('panic.timeline')}</SectionHeading>
           <Card testID="alert-timeline">
             {timeline && (
               <EventList events={timeline.map(({ kind, at }) => ({ label: t(`timeline.${kind}`), at }))} />
@@ -50,7 +50,7 @@ export function EvidenceHistory({ item }: { item: EvidenceItem }): ReactElement 
           </Card>
         </>
       )}
-      <SectionLabel>{t('detail.history')}</SectionLabel>
+      <SectionHeading>{t('detail.history')}</SectionHeading>
       <Card testID="evidence-history">
         <EventList events={item.history.map(({ type, at }) => ({ label: t(`history.${type}`), at }))} />
       </Card>

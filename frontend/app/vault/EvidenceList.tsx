@@ -9,7 +9,7 @@ import {
 } from '../../src/components/DividedScrollView';
 import { EmptyState } from '../../src/components/EmptyState';
 import { OfflineBanner } from '../../src/components/OfflineBanner';
-import { SectionLabel } from '../../src/components/SectionLabel';
+import { SectionHeading } from '../../src/components/SectionHeading';
 import { EvidenceRow } from '../../src/evidence/components/EvidenceRow';
 import { EMPTY_FILTER, groupByDate, type EvidenceFilter } from '../../src/evidence/filters';
 import { useFormatters } from '../../src/formatting/use-formatters';
@@ -71,7 +71,7 @@ export function EvidenceList({
       }
       renderSectionHeader={({ section }) => (
         <View style={styles.sectionHeader}>
-          <SectionLabel>{formatDate(section.at)}</SectionLabel>
+          <SectionHeading>{formatDate(section.at)}</SectionHeading>
         </View>
       )}
       renderItem={({ item, index, section }) => (

@@ -11,7 +11,7 @@ import { Card } from '../../src/components/Card';
 import { ListCard } from '../../src/components/ListCard';
 import { ListRow } from '../../src/components/ListRow';
 import { ProgressBar } from '../../src/components/ProgressBar';
-import { SectionLabel } from '../../src/components/SectionLabel';
+import { SectionHeading } from '../../src/components/SectionHeading';
 import { Text } from '../../src/components/Text';
 import { useBackupStatus } from '../../src/evidence/components/use-backup-status';
 import { getReceiptTime } from '../../src/evidence/presentation';
@@ -42,7 +42,7 @@ export function EvidenceProof({ item }: { item: EvidenceItem }): ReactElement {
 
   return (
     <>
-      <SectionLabel>{t('detail.proof')}</SectionLabel>
+      <SectionHeading>{t('detail.proof')}</SectionHeading>
       <ListCard>
         <ListRow
           testID="backup-status"

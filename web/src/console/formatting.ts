@@ -32,7 +32,7 @@ export function formatDuration(durationMs: number): string {
 }
 
 /** "+27825550147" as "082 555 0147". Any other number is returned unchanged. */
-export function formatPhone(phone: string): string {
+export function formatPhoneNumber(phone: string): string {
   return phone.replace(/^\+27(\d{2})(\d{3})(\d{4})$/, '0$1 $2 $3');
 }
 

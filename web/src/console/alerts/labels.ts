@@ -1,6 +1,6 @@
 import type { AlarmReason, AlertOutcome, AlertSummary, ResponseStage } from '../../api/generated';
 import type { Tone } from '../components/Badge';
-import { formatAge, formatPhone } from '../formatting';
+import { formatAge, formatPhoneNumber } from '../formatting';
 
 const MIN_REPORTED_DELAY_MS = 30_000;
 
@@ -33,7 +33,7 @@ const RESPONSE_LABELS: Record<ResponseStage, Label> = {
 
 /** The server sends the caller's number when she gave no name. */
 export function getCallerName(alert: AlertSummary): string {
-  return formatPhone(alert.displayName);
+  return formatPhoneNumber(alert.displayName);
 }
 
 export function isAlertOpen(alert: AlertSummary): boolean {

@@ -10,7 +10,7 @@ import { getErrorCode, getErrorMessage } from '../api-errors';
 import { Field } from '../components/Field';
 import { FormDialog } from '../components/FormDialog';
 import { Notice } from '../components/Notice';
-import { formatPhone } from '../formatting';
+import { formatPhoneNumber } from '../formatting';
 import { buildEntryRequest, COORDINATES_PATTERN } from './entry-form';
 import { getEntryType, PROVINCES, TYPE_LABELS, type ServiceType } from './labels';
 import { useEntryMutation } from './use-entry-mutation';
@@ -135,7 +135,7 @@ export function EntryFormDialog({ entry, onDone, onClose }: EntryFormDialogProps
           type="tel"
           label={isShelter ? 'Its own public number' : 'Phone'}
           hint={isShelter ? 'If empty, Call dials the shelter helpline' : undefined}
-          defaultValue={formatPhone(entry?.phone ?? '')}
+          defaultValue={formatPhoneNumber(entry?.phone ?? '')}
           error={getFieldError('phone')}
         />
         <TextField

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import type { DirectoryEntry } from '../../api/generated';
 import { Badge } from '../components/Badge';
 import { Button } from '../components/Button';
-import { formatDate, formatPhone } from '../formatting';
+import { formatDate, formatPhoneNumber } from '../formatting';
 import type { EntryAction } from './EntryActionDialog';
 import { getEntryType, TYPE_LABELS } from './labels';
 
@@ -56,7 +56,7 @@ export function EntryRow({
         </p>
       </th>
       <td className="numeric directory-phone">
-        {entry.phone ? formatPhone(entry.phone) : <span className="muted">{missingPhoneLabel}</span>}
+        {entry.phone ? formatPhoneNumber(entry.phone) : <span className="muted">{missingPhoneLabel}</span>}
       </td>
       <td>
         {entry.source}

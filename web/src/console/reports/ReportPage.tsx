@@ -9,7 +9,7 @@ import { Button } from '../components/Button';
 import { Notice } from '../components/Notice';
 import { Page } from '../components/Page';
 import { ErrorState, LoadingState } from '../components/states';
-import { formatDate, formatPhone } from '../formatting';
+import { formatDate, formatPhoneNumber } from '../formatting';
 import { Attachment } from './Attachment';
 import { OFFICIAL_TYPE_LABELS } from './labels';
 import { REPORT_OVERVIEW_QUERY_KEY } from './queries';
@@ -24,7 +24,7 @@ function ReportFacts({ report }: { report: ReportDetail }): ReactElement {
     Place: report.place || 'Not given',
     Sent: formatDate(report.submittedOn),
     From: reporter
-      ? [reporter.displayName, formatPhone(reporter.phone)].filter(Boolean).join(', ')
+      ? [reporter.displayName, formatPhoneNumber(reporter.phone)].filter(Boolean).join(', ')
       : 'Anonymous',
   };
   return (

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { formatPhone } from '../../formatting';
+import { formatPhoneNumber } from '../../formatting';
 
 export function PhoneLink({ phone }: { phone: string }): ReactElement {
   return (
     <a className="phone-link numeric" href={`tel:${phone}`}>
-      {formatPhone(phone)}
+      {formatPhoneNumber(phone)}
     </a>
   );
 }

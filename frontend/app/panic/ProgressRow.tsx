@@ -16,7 +16,7 @@ const INDICATORS: Record<RowStatus, ReactElement | undefined> = {
   information: undefined,
 };
 
-interface StatusRowProps {
+interface ProgressRowProps {
   testID: string;
   icon: LucideIcon;
   status: RowStatus;
@@ -25,7 +25,7 @@ interface StatusRowProps {
   onPress?: () => void;
 }
 
-export function StatusRow({ status, ...rowProps }: StatusRowProps): ReactElement {
+export function ProgressRow({ status, ...rowProps }: ProgressRowProps): ReactElement {
   return (
     <ListRow
       {...rowProps}

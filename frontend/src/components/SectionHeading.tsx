@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '../theme';
 import { Text } from './Text';
 
-export function SectionLabel({ children }: { children: ReactNode }): ReactElement {
+export function SectionHeading({ children }: { children: ReactNode }): ReactElement {
   return (
     <Text role="heading" variant="captionStrong" color="textMuted" style={styles.label}>
       {children}

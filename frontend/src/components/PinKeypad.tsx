@@ -16,7 +16,7 @@ const DIGIT_ROWS = [
   ['7', '8', '9'],
 ];
 
-interface PinPadProps {
+interface PinKeypadProps {
   value: string;
   onChange: (value: string) => void;
   onComplete: (pin: string) => void;
@@ -24,13 +24,13 @@ interface PinPadProps {
   isDisabled?: boolean;
 }
 
-export function PinPad({
+export function PinKeypad({
   value,
   onChange,
   onComplete,
   error,
   isDisabled = false,
-}: PinPadProps): ReactElement {
+}: PinKeypadProps): ReactElement {
   const { t } = useTranslation();
   const { haptics } = useAdapters().platform;
   const { isShort } = useScreenSize();
