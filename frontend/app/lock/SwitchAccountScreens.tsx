@@ -1,10 +1,11 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ErrorState } from '../../src/components/ErrorState';
+import { EmptyState } from '../../src/components/EmptyState';
 import { Screen } from '../../src/components/Screen';
 import { useAppSelector } from '../../src/store/hooks';
-import { selectCanSwitchAccount } from '../../src/vault/account/alert-selectors';
+import { selectSwitchRefusalReason } from '../../src/vault/account/alert-selectors';
 import { useVaultState } from '../../src/vault/hooks';
 import { useAppNavigation } from '../navigation/hooks';
 import { PhoneVerificationFlow } from '../onboarding/PhoneVerificationFlow';
@@ -14,7 +15,7 @@ import { LinkVaultFlow, type LinkMethod } from './LinkVaultFlow';
 function SwitchAccountFlow({ method }: { method: LinkMethod }): ReactElement {
   const { t } = useTranslation('vault');
   const navigation = useAppNavigation();
-  const canSwitchAccount = useAppSelector(selectCanSwitchAccount);
+  const refusalReason = useAppSelector(selectSwitchRefusalReason);
   const [verification, setVerification] = useState<{
     phone: string;
     token: string;
@@ -32,10 +33,15 @@ function SwitchAccountFlow({ method }: { method: LinkMethod }): ReactElement {
       />
     );
   }
-  if (!canSwitchAccount) {
+  if (refusalReason) {
     return (
       <Screen testID="switch-unavailable-screen">
-        <ErrorState message={t('errors.account_switch_unavailable')} />
+        <EmptyState
+          icon={CircleAlert}
+          tone="warning"
+          title={t(`switchUnavailable.${refusalReason}Title`)}
+          message={t('switchUnavailable.message')}
+        />
       </Screen>
     );
   }

@@ -80,5 +80,7 @@ it('refuses a new vault during a check-in timer', async () => {
     ),
   );
   await navigate('NewVault');
-  expect(await screen.findByTestId('switch-unavailable-screen')).toBeOnTheScreen();
+  expect(await screen.findByTestId('switch-unavailable-screen')).toHaveTextContent(
+    /check-in timer is running/,
+  );
 });

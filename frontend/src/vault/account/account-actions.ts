@@ -16,7 +16,7 @@ import { logError } from '../../runtime/log-error';
 import type { Runtime } from '../../runtime/runtime';
 import { VaultError } from '../errors';
 import { getVault } from '../get-vault';
-import { selectCanSwitchAccount } from './alert-selectors';
+import { selectSwitchRefusalReason } from './alert-selectors';
 import type { AccountLink, AccountProfile } from './vault-account';
 
 type Profile = AccountProfile & { phone?: string };
@@ -75,7 +75,10 @@ export async function switchAccount(
   phone?: string,
 ): Promise<AccountLink> {
   const { session, store } = runtime;
-  if (store.getState().onboarding.step === 'complete' && !selectCanSwitchAccount(store.getState())) {
+  if (
+    store.getState().onboarding.step === 'complete' &&
+    selectSwitchRefusalReason(store.getState()) !== null
+  ) {
     throw new VaultError('account_switch_unavailable', 'an alert is open or a check-in timer is running');
   }
   const vault = getVault(runtime);
