@@ -3,7 +3,7 @@ import { clickInOrder, fillCase } from '../support/cases';
 import { importFiles, openItem, writeEntry } from '../support/evidence';
 import { failExternalApps, failRequests, injectFileFault } from '../support/faults';
 import { searchFromPlace } from '../support/find-help';
-import { test } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
 import { createPhoneNumber } from '../support/inbox';
 import { addContact, completeOnboarding, enterPin, getVisible, signIn } from '../support/onboarding';
 import { fillReport, waitForReference } from '../support/reports';
@@ -145,6 +145,7 @@ test('a full backup and unreadable records', async ({ phone, inbox, language }) 
   await injectFileFault(phone, 'failed-read');
   await enterPin(phone);
   await phone.getByTestId(/^(error-state|notice-unreadable)$/).scrollIntoViewIfNeeded();
+  await expect(phone.getByTestId('vault-empty')).toBeHidden();
   await captureScreen(phone, 'error-vault-records');
 });
 

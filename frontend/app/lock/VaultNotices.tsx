@@ -1,12 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
 import KeyRound from 'lucide-react-native/icons/key-round';
-import { useSyncExternalStore, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../src/components/Banner';
 import { useRuntime } from '../../src/runtime/hooks';
 import { switchAccount } from '../../src/vault/account/account-actions';
-import { useVault, useVaultErrorMessage, useVaultState } from '../../src/vault/hooks';
+import { useUnreadableCount, useVault, useVaultErrorMessage, useVaultState } from '../../src/vault/hooks';
 import { useAppNavigation } from '../navigation/hooks';
 
 /** The banners about the open vault as a whole. Render them inside the PIN gate. */
@@ -17,9 +17,7 @@ export function VaultNotices(): ReactElement {
   const vault = useVault();
   const getErrorMessage = useVaultErrorMessage();
   const { isRecoveryCodeConfirmed, backupConnection, isRestorePending, isEarlierVault } = useVaultState();
-  const unreadableCount = useSyncExternalStore(vault.records.changes.subscribe, () =>
-    vault.getUnreadableCount(),
-  );
+  const unreadableCount = useUnreadableCount();
   const reopening = useMutation({
     mutationFn: () => switchAccount(runtime, () => vault.account.makeOpenVaultPrimary()),
   });

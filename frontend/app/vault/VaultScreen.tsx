@@ -15,7 +15,7 @@ import { EvidencePicker } from '../../src/evidence/components/EvidencePicker';
 import { ExportSheet } from '../../src/evidence/components/ExportSheet';
 import { EMPTY_FILTER, filterItems } from '../../src/evidence/filters';
 import { getEvidenceTitle } from '../../src/evidence/presentation';
-import { useEvidenceItems, useVault, useVaultState } from '../../src/vault/hooks';
+import { useEvidenceItems, useUnreadableCount, useVault, useVaultState } from '../../src/vault/hooks';
 import { VaultNotices } from '../lock/VaultNotices';
 import { useAppNavigation } from '../navigation/hooks';
 import { EvidenceList } from './EvidenceList';
@@ -25,6 +25,7 @@ export function VaultScreen(): ReactElement {
   const navigation = useAppNavigation();
   const vault = useVault();
   const { isRestorePending } = useVaultState();
+  const unreadableCount = useUnreadableCount();
   const { isShort, hasLargeText } = useScreenSize();
   const { status, items } = useEvidenceItems();
   const [filter, setFilter] = useState(EMPTY_FILTER);
@@ -70,7 +71,7 @@ export function VaultScreen(): ReactElement {
         <>
           {isButtonInList && addButton}
           <VaultNotices />
-          {!isRestorePending && (
+          {!isRestorePending && unreadableCount === 0 && (
             <EmptyState
               testID="vault-empty"
               icon={Lock}

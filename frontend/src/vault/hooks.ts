@@ -28,6 +28,11 @@ export function useVaultRecords<Value extends RecordValue>(kind: RecordKind<Valu
   return useSyncExternalStore(records.changes.subscribe, () => records.getList(kind));
 }
 
+export function useUnreadableCount(): number {
+  const vault = useVault();
+  return useSyncExternalStore(vault.records.changes.subscribe, () => vault.getUnreadableCount());
+}
+
 /** Returns the items with the newest capture first. */
 export function useEvidenceItems(): { status: RecordsStatus; items: EvidenceItem[] } {
   const { status, records } = useVaultRecords(EVIDENCE_RECORD);
