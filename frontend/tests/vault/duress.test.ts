@@ -121,6 +121,18 @@ it.each<[string, (vault: Vault) => Promise<void>]>([
   expect(await phone.listNotes()).toEqual(['real']);
 });
 
+it('keeps the duress settings until a removal of the duress PIN succeeds', async () => {
+  const { phone } = await createDuressPhone({ raisesSilentAlert: true });
+  await phone.unlock(PIN);
+  jest.spyOn(phone.files, 'remove').mockRejectedValueOnce(new Error('Injected file removal failure'));
+  await expect(phone.vault.credentials.removeDuressPin()).rejects.toThrow();
+  expect(phone.vault.state.get().duressSettings).toEqual({ raisesSilentAlert: true });
+
+  await phone.vault.credentials.removeDuressPin();
+  expect(phone.vault.state.get().duressSettings).toBeNull();
+  expect(await phone.unlock(DURESS_PIN)).toMatchObject({ outcome: 'wrong' });
+});
+
 it('looks like a new phone after a deletion in the decoy, until the real PIN is chosen again', async () => {
   const { phone } = await createDuressPhone();
   const { token } = phone;

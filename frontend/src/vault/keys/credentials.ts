@@ -71,8 +71,9 @@ export class Credentials {
 
   async removeDuressPin(): Promise<void> {
     const { id } = this.getOpenEntry();
-    await this.keyring.updateEntry(id, () => ({ duressSettings: null }));
+    // `duressSettings` is cleared last, so that Settings still offers the removal after a failure.
     await this.storages.removeDecoy(id);
+    await this.keyring.updateEntry(id, () => ({ duressSettings: null }));
   }
 
   private getOpenEntry(): VaultEntry {
