@@ -99,7 +99,13 @@ export function CameraStep({ mode, limitBytes, onCapture, onError, onBack }: Cam
             <Pill testID="recording-time" tone="danger" icon={CircleDot} label={formatDuration(elapsedMs)} />
           )}
           {mode === 'video' && isReady && isMuted && (
-            <Pill testID="camera-muted" tone="warning" icon={MicOff} label={t('capture.muted')} />
+            <Pill
+              testID="camera-muted"
+              tone="warning"
+              icon={MicOff}
+              label={t('capture.muted')}
+              maxFontSizeMultiplier={1.4}
+            />
           )}
         </View>
       </View>

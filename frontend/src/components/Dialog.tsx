@@ -1,7 +1,7 @@
 import ChevronsDown from 'lucide-react-native/icons/chevrons-down';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ComponentRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 
 import { colors, radii, shadows, sizes, spacing } from '../theme';
 import { Button } from './Button';
@@ -41,6 +41,11 @@ export function Dialog({
   const { t } = useTranslation();
   const { isShort, isNarrow } = useScreenSize();
   const [hasContentBelow, setHasContentBelow] = useState(false);
+  const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  const hasConfirmedRef = useRef(false);
+  useEffect(() => {
+    hasConfirmedRef.current = false;
+  }, [isVisible]);
   const padding = isNarrow ? spacing.lg : spacing.xxl;
   if (!isVisible) return null;
   return (
@@ -48,9 +53,14 @@ export function Dialog({
       <View style={[styles.frame, isShort && styles.shortFrame]}>
         <View testID={testID} style={styles.dialog}>
           <DividedScrollView
+            ref={scrollViewRef}
             persistentScrollbar
             hasFooter
             onContentBelowChange={setHasContentBelow}
+            // An error banner appears above Confirm, and would push both out of view.
+            onContentSizeChange={() => {
+              if (hasConfirmedRef.current) scrollViewRef.current?.scrollToEnd({ animated: false });
+            }}
             contentContainerStyle={[styles.content, { paddingHorizontal: padding, paddingTop: padding }]}
           >
             <Text role="heading" variant="heading">
@@ -63,7 +73,10 @@ export function Dialog({
               variant={isDestructive ? 'danger' : 'primary'}
               label={confirmLabel}
               isLoading={isLoading}
-              onPress={onConfirm}
+              onPress={() => {
+                hasConfirmedRef.current = true;
+                onConfirm();
+              }}
               style={styles.confirm}
             />
           </DividedScrollView>

@@ -34,7 +34,7 @@ export function Pill({
       testID={onPress ? undefined : testID}
       style={[styles.pill, isTall && styles.tall, { backgroundColor: background, borderColor: border }]}
     >
-      {Icon && <Icon size={14} strokeWidth={2.4} color={foreground} />}
+      {Icon && <Icon size={14} strokeWidth={2.4} color={foreground} style={styles.icon} />}
       <Text
         maxFontSizeMultiplier={maxFontSizeMultiplier}
         variant="captionStrong"
@@ -71,6 +71,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   tall: { minHeight: sizes.touchTarget - spacing.sm, borderRadius: radii.card },
+  icon: { flexShrink: 0 },
   label: { flexShrink: 1, fontSize: 13 },
   target: {
     alignSelf: 'flex-start',
