@@ -12,7 +12,7 @@ export async function failRequests(page: Page, url: RegExp, status: number, code
   );
 }
 
-type FileFault = 'stalled-read' | 'failed-read' | 'failed-write';
+type FileFault = 'stalled-read' | 'failed-read' | 'failed-write' | 'failed-delete';
 
 /** Applies `fault` to the file stand-in until the app restarts. */
 export async function injectFileFault(page: Page, fault: FileFault) {
@@ -21,9 +21,20 @@ export async function injectFileFault(page: Page, fault: FileFault) {
       throw new Error(`Injected fault=${name}`);
     };
     if (name === 'failed-write') IDBObjectStore.prototype.put = throwError;
+    else if (name === 'failed-delete') IDBObjectStore.prototype.delete = throwError;
     else
       Blob.prototype.arrayBuffer = name === 'failed-read' ? throwError : () => new Promise(() => undefined);
   }, fault);
+}
+
+/** Makes each read of the file stand-in return a changed last byte, until the app restarts. */
+export async function corruptFileReads(page: Page) {
+  await page.evaluate(() => {
+    Blob.prototype.arrayBuffer = async function () {
+      const bytes = new Uint8Array(await new Response(this).arrayBuffer());
+      return bytes.map((byte, index) => (index === bytes.length - 1 ? byte ^ 1 : byte)).buffer;
+    };
+  });
 }
 
 /** Makes the stand-ins fail to open another app, such as the dialler, until the app restarts. */
