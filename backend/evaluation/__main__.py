@@ -3,13 +3,13 @@
 import typer
 
 from evaluation.metrics import Metrics, compute_metrics
-from nawe.chat.message import Message
+from nawe.chat.message import parse_message
 from nawe.languages import Language
 
 
 def print_errors(language: Language, metrics: Metrics) -> None:
     for example, analysis in metrics.errors:
-        concepts = sorted(Message(example.text).concepts)
+        concepts = sorted(parse_message(example.text).concepts)
         print(f"{language}: {example.text}")
         print(f"    expected {example.guide_ids} is_crisis={example.is_crisis}")
         print(f"    actual {list(analysis.guide_ids)} is_crisis={analysis.is_crisis} concepts={concepts}")

@@ -1,45 +1,29 @@
-"""What a message needs: its intent, the guides that answer it, and whether it is a crisis."""
+"""What a message needs: its topic, changed as far as a crisis demands."""
 
 from collections.abc import Sequence
-from dataclasses import dataclass, replace
+from dataclasses import dataclass
 
-from nawe.chat.content import load_guide_texts
-from nawe.chat.crisis import match_crisis_rules
-from nawe.chat.message import Message
-from nawe.chat.prediction import CrisisKind, predict_labels
-from nawe.chat.ranking import SELF_HARM_GUIDE_ID, RankedGuide, rank_guides
+from nawe.chat.classifier import Prediction, classify_message
+from nawe.chat.content import SELF_HARM_GUIDE_ID, load_guide_texts
+from nawe.chat.crisis import CrisisKind, match_crisis_rules
+from nawe.chat.message import Message, parse_message
+from nawe.chat.topic import DISTRESS_GUIDE_ID, MAX_GUIDE_COUNT, Topic, find_topic
 from nawe.languages import Language
 from nawe.providers.assistant import Intent
+from nawe.service_directory.enums import ServiceCategory
 
 DANGER_GUIDE_ID = "safety-planning"
-DISTRESS_GUIDE_ID = "coping-with-trauma"
 HIGH_RISK_GUIDE_IDS = frozenset({DANGER_GUIDE_ID, DISTRESS_GUIDE_ID, "what-is-abuse"})
 URGENT_GUIDE_IDS = frozenset({"strangulation", "after-rape", "child-abuse"})
+REPLY_CRISIS_CONCEPTS = frozenset({"death", "death_threat", "emergency", "injury", "intrusion", "trapped"})
 
-CERTAIN_CRISIS_THRESHOLD = 0.7
-LIKELY_CRISIS_THRESHOLD = 0.4
-CRISIS_THRESHOLD = 0.15
-HIGH_RISK_CRISIS_THRESHOLD = 0.1
-UNEXPLAINED_CRISIS_THRESHOLD = 0.06
-
-MAX_GUIDE_COUNT = 3
-MIN_SECONDARY_SCORE = 8
-MIN_SECONDARY_SHARE = 0.6
-SELF_CONTAINED_SCORE = 8
-NEW_TOPIC_SCORE = 6
-MAX_CONTEXT_MESSAGE_COUNT = 3
-MAX_FOLLOW_UP_WORD_COUNT = 10
-MAX_ELABORATION_WORD_COUNT = 4
-MAX_COURTESY_WORD_COUNT = 6
+# Limits on `Prediction.crisis_margin`. The first is below zero because a miss costs more than a false alarm.
+SUSPECTED_CRISIS_MARGIN = -1.2
+CERTAIN_CRISIS_MARGIN = 0.5
+MIN_KIND_SCORE_GAP = 1
+SEGMENT_WORD_COUNT = 20
 # "Help" with nothing else may be all that she had time to type.
 MAX_PLEA_WORD_COUNT = 2
-
-# Each names a detail that a follow-up can ask for and that a guide's passage can contain.
-DETAIL_CONCEPTS = frozenset({"cost", "documents", "deadline", "location"})
-SETBACK_CONCEPTS = frozenset({"setback", "refusal"})
-FOLLOW_UP_CONCEPTS = (
-    DETAIL_CONCEPTS | SETBACK_CONCEPTS | {"question", "elaboration", "third_party", "receive"}
-)
 
 
 @dataclass(frozen=True)
@@ -48,94 +32,35 @@ class Analysis:
     guide_ids: tuple[str, ...] = ()
     passages: tuple[str, ...] = ()
     is_crisis: bool = False
-    is_confident: bool = True
+    service_category: ServiceCategory | None = None
 
 
-def _select_guide_ids(ranking: Sequence[RankedGuide]) -> tuple[str, ...]:
-    min_score = max(MIN_SECONDARY_SCORE, MIN_SECONDARY_SHARE * _get_top_score(ranking))
-    secondary_guides = [guide for guide in ranking[1:] if guide.score >= min_score]
-    return tuple(guide.id for guide in [*ranking[:1], *secondary_guides])[:MAX_GUIDE_COUNT]
+def _find_worst_prediction(message: Message, prediction: Prediction) -> Prediction:
+    """A long message dilutes a crisis in one sentence, so its segments are classified too."""
+    if len(message.words) <= SEGMENT_WORD_COUNT:
+        return prediction
+    segment_predictions = map(classify_message, message.split_into_segments(SEGMENT_WORD_COUNT))
+    crises = [candidate for candidate in segment_predictions if candidate.crisis_margin > 0]
+    return max([prediction, *crises], key=lambda candidate: candidate.crisis_margin)
 
 
-def _get_top_score(ranking: Sequence[RankedGuide]) -> float:
-    return ranking[0].score if ranking else 0
+def _match_explicit_crisis(message: Message) -> CrisisKind | None:
+    is_plea = "plea" in message.concepts and len(message.words) <= MAX_PLEA_WORD_COUNT
+    return match_crisis_rules(message) or (CrisisKind.DANGER if is_plea else None)
 
 
-def _get_top_lexical_score(ranking: Sequence[RankedGuide]) -> float:
-    return ranking[0].lexical_score if ranking else 0
+def _choose_crisis_kind(explicit_kind: CrisisKind | None, prediction: Prediction) -> CrisisKind | None:
+    """Return None if it is unclear who is doing the harm: words for death, weapons and injuries fit both."""
+    scores = prediction.crisis_kind_scores
+    self_harm_lead = scores[CrisisKind.SELF_HARM] - scores[CrisisKind.DANGER]
+    predicted_kind = CrisisKind.SELF_HARM if self_harm_lead > 0 else CrisisKind.DANGER
+    if abs(self_harm_lead) < MIN_KIND_SCORE_GAP:
+        return explicit_kind if explicit_kind is CrisisKind.SELF_HARM else None
+    return predicted_kind if explicit_kind in {None, predicted_kind} else None
 
 
-def _find_topic(earlier_texts: Sequence[str], language: Language) -> tuple[str, frozenset[str]] | None:
-    """Return the guide under discussion and the concepts mentioned since it came up."""
-    concepts: frozenset[str] = frozenset()
-    topic = None
-    for text in reversed(earlier_texts[-MAX_CONTEXT_MESSAGE_COUNT:]):
-        message = Message(text)
-        concepts |= message.concepts
-        if message.concepts <= FOLLOW_UP_CONCEPTS:
-            continue
-        if ranking := rank_guides(message, language):
-            topic = (ranking[0].id, concepts)
-            if ranking[0].score >= NEW_TOPIC_SCORE:
-                break
-    return topic
-
-
-def _analyze_follow_up(message: Message, guide_id: str, language: Language) -> Analysis | None:
-    """Return the part of the guide that `message` asks for, or None if it is not a follow-up."""
-    if len(message.words) > MAX_FOLLOW_UP_WORD_COUNT:
-        return None
-    if message.concepts & SETBACK_CONCEPTS:
-        return Analysis(Intent.SETBACK, (guide_id,))
-    if details := message.concepts & DETAIL_CONCEPTS:
-        passages = load_guide_texts(language)[guide_id].passages
-        matches = tuple(passage for passage in passages if details & Message(passage).concepts)
-        return Analysis(Intent.QUESTION, (guide_id,), matches)
-    if "elaboration" in message.concepts and len(message.words) <= MAX_ELABORATION_WORD_COUNT:
-        return Analysis(Intent.QUESTION, (guide_id,))
-    return None
-
-
-def _classify_intent(concepts: frozenset[str], guide_ids: Sequence[str]) -> Intent:
-    if not guide_ids:
-        return Intent.UNMATCHED
-    if guide_ids[0] == DISTRESS_GUIDE_ID:
-        return Intent.DISTRESS
-    return Intent.DISCLOSURE if "self_victim" in concepts else Intent.QUESTION
-
-
-def _analyze_topic(message: Message, earlier_texts: Sequence[str], language: Language) -> Analysis:
-    ranking = rank_guides(message, language)
-    own_score = _get_top_lexical_score(ranking)
-    is_short = len(message.words) <= MAX_COURTESY_WORD_COUNT
-    has_no_topic = not ranking or (is_short and own_score < NEW_TOPIC_SCORE)
-    # "I am not okay" contains an acknowledgement but is not one.
-    if has_no_topic and message.concepts & {"greeting", "thanks"} and "distress" not in message.concepts:
-        return Analysis(
-            Intent.THANKS if "thanks" in message.concepts else Intent.GREETING, is_confident=False
-        )
-    names_no_subject = message.concepts <= FOLLOW_UP_CONCEPTS
-    needs_context = names_no_subject or own_score < SELF_CONTAINED_SCORE
-    if needs_context and (topic := _find_topic(earlier_texts, language)):
-        topic_guide_id, context_concepts = topic
-        ranking = rank_guides(message, language, context_concepts)
-        is_same_topic = _get_top_lexical_score(ranking) < NEW_TOPIC_SCORE or ranking[0].id == topic_guide_id
-        follow_up = _analyze_follow_up(message, topic_guide_id, language)
-        if follow_up and (names_no_subject or is_same_topic):
-            return follow_up
-    guide_ids = _select_guide_ids(ranking)
-    return Analysis(
-        _classify_intent(message.concepts, guide_ids),
-        guide_ids,
-        is_confident=_get_top_score(ranking) >= NEW_TOPIC_SCORE,
-    )
-
-
-def _analyze_crisis(kind: CrisisKind, message: Message, analysis: Analysis, language: Language) -> Analysis:
-    if kind is CrisisKind.SELF_HARM:
-        guide_ids = tuple(dict.fromkeys((SELF_HARM_GUIDE_ID, *analysis.guide_ids)))
-        return Analysis(Intent.QUESTION, guide_ids[:MAX_GUIDE_COUNT], is_crisis=True)
-    guide_ids = analysis.guide_ids or (DANGER_GUIDE_ID,)
+def _analyze_danger(message: Message, topic: Topic, language: Language) -> Analysis:
+    guide_ids = topic.guide_ids if topic.is_confident else (DANGER_GUIDE_ID,)
     # Advice that can wait is linked but not quoted to someone who is in danger now, unless they asked.
     is_requested = "question" in message.concepts and guide_ids[0] not in HIGH_RISK_GUIDE_IDS
     is_quoted = is_requested or guide_ids[0] in URGENT_GUIDE_IDS
@@ -143,67 +68,48 @@ def _analyze_crisis(kind: CrisisKind, message: Message, analysis: Analysis, lang
     return Analysis(Intent.DANGER, guide_ids, passages, is_crisis=True)
 
 
-def _detect_crisis(message: Message, analysis: Analysis) -> CrisisKind | None:
-    if kind := match_crisis_rules(message):
-        return kind
-    if analysis.guide_ids[:1] == (SELF_HARM_GUIDE_ID,):
-        return CrisisKind.SELF_HARM
-    if "plea" in message.concepts and len(message.words) <= MAX_PLEA_WORD_COUNT:
-        return CrisisKind.DANGER
-    return None
+def _analyze_crisis(kind: CrisisKind | None, message: Message, topic: Topic, language: Language) -> Analysis:
+    match kind:
+        case CrisisKind.SELF_HARM:
+            guide_ids = (SELF_HARM_GUIDE_ID, *(topic.guide_ids[:1] if topic.is_confident else ()))
+            return Analysis(Intent.QUESTION, guide_ids, is_crisis=True)
+        case CrisisKind.DANGER:
+            return _analyze_danger(message, topic, language)
+        case None:
+            return Analysis(Intent.CONCERN, (SELF_HARM_GUIDE_ID, DANGER_GUIDE_ID), is_crisis=True)
 
 
-def _choose_crisis_threshold(message: Message, analysis: Analysis) -> float:
-    """The better something else explains a message, the more the classifier must show to call it a crisis."""
-    if not analysis.is_confident:
-        is_harmless = "everyday" in message.concepts or analysis.intent in {Intent.GREETING, Intent.THANKS}
-        return CRISIS_THRESHOLD if is_harmless else UNEXPLAINED_CRISIS_THRESHOLD
-    return HIGH_RISK_CRISIS_THRESHOLD if analysis.guide_ids[0] in HIGH_RISK_GUIDE_IDS else CRISIS_THRESHOLD
-
-
-def _analyze_suspected_crisis(message: Message, analysis: Analysis, language: Language) -> Analysis:
-    """Return `analysis`, changed as far as the classifier suspects a crisis that no rule names."""
-    probabilities = predict_labels(message)
-    if sum(probabilities[kind] for kind in CrisisKind) < _choose_crisis_threshold(message, analysis):
-        return analysis
-    kind = max(CrisisKind, key=probabilities.__getitem__)
-    if probabilities[kind] >= CERTAIN_CRISIS_THRESHOLD:
-        return _analyze_crisis(kind, message, analysis, language)
-    guide_ids = analysis.guide_ids
-    if analysis.intent is Intent.DISTRESS or probabilities[kind] >= LIKELY_CRISIS_THRESHOLD:
-        guide_id = SELF_HARM_GUIDE_ID if kind is CrisisKind.SELF_HARM else DANGER_GUIDE_ID
-        guide_ids = tuple(dict.fromkeys((*guide_ids[: MAX_GUIDE_COUNT - 1], guide_id)))
-    # A suspicion is often wrong, so it expands the banner but keeps an answer that was found.
-    if analysis.is_confident:
-        return replace(analysis, guide_ids=guide_ids, is_crisis=True)
-    return Analysis(Intent.CONCERN, guide_ids, is_crisis=True)
-
-
-def _resembles_self_harm(message: Message) -> bool:
-    probabilities = predict_labels(message)
-    return probabilities[CrisisKind.SELF_HARM] >= max(
-        HIGH_RISK_CRISIS_THRESHOLD, probabilities[CrisisKind.DANGER]
-    )
+def _analyze_suspected_crisis(explicit_kind: CrisisKind | None, topic: Topic) -> Analysis:
+    """A suspicion is often wrong, so it expands the banner but keeps an answer that was found."""
+    if not topic.is_confident:
+        return Analysis(Intent.CONCERN, topic.guide_ids, is_crisis=True)
+    guide_ids = topic.guide_ids
+    if explicit_kind is CrisisKind.SELF_HARM or topic.intent is Intent.DISTRESS:
+        guide_ids = (*guide_ids[: MAX_GUIDE_COUNT - 1], SELF_HARM_GUIDE_ID)
+    return Analysis(topic.intent, guide_ids, topic.passages, is_crisis=True)
 
 
 def analyze_message(text: str, language: Language, earlier_texts: Sequence[str] = ()) -> Analysis:
     """`earlier_texts` are the user's own previous messages, oldest first."""
-    message = Message(text)
-    analysis = _analyze_topic(message, earlier_texts, language)
-    kind = _detect_crisis(message, analysis)
-    # Words for death, weapons and injuries match the danger rules whoever is doing the harm.
-    if kind is CrisisKind.DANGER and _resembles_self_harm(message):
-        return Analysis(Intent.CONCERN, (SELF_HARM_GUIDE_ID, DANGER_GUIDE_ID), is_crisis=True)
-    if kind:
-        return _analyze_crisis(kind, message, analysis, language)
-    return _analyze_suspected_crisis(message, analysis, language)
+    message = parse_message(text)
+    prediction = classify_message(message)
+    topic = find_topic(message, prediction, earlier_texts, language)
+    worst_prediction = _find_worst_prediction(message, prediction)
+    explicit_kind = _match_explicit_crisis(message)
+    is_suspected = worst_prediction.crisis_margin >= SUSPECTED_CRISIS_MARGIN
+    if (explicit_kind and is_suspected) or worst_prediction.crisis_margin >= CERTAIN_CRISIS_MARGIN:
+        return _analyze_crisis(_choose_crisis_kind(explicit_kind, worst_prediction), message, topic, language)
+    if explicit_kind or is_suspected:
+        return _analyze_suspected_crisis(explicit_kind, topic)
+    return Analysis(topic.intent, topic.guide_ids, topic.passages, service_category=topic.service_category)
 
 
 def mentions_crisis(text: str) -> bool:
-    return match_crisis_rules(Message(text)) is not None
+    """The classifier knows only users' messages, so an assistant's reply is checked by its concepts."""
+    message = parse_message(text)
+    return match_crisis_rules(message) is not None or not REPLY_CRISIS_CONCEPTS.isdisjoint(message.concepts)
 
 
 def load_indexes() -> None:
-    """Build every index at start-up, so that no request waits for one."""
-    for language in Language:
-        analyze_message("start", language)
+    """Load the classifier, lexicon and thesaurus at start-up, so that no request waits for them."""
+    analyze_message("start", Language.ENGLISH)

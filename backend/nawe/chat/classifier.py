@@ -1,52 +1,85 @@
-"""Multinomial logistic regression on sparse features, small enough to train at start-up."""
+"""The linear classifier that `python -m training` fits to the examples of all five languages."""
 
-import math
-import random
-from collections.abc import Sequence
-from typing import Generic, TypeVar
+from dataclasses import dataclass, replace
+from functools import cache
 
 import numpy as np
 from numpy.typing import NDArray
 
-EPOCH_COUNT = 6
-LEARNING_RATE = 2.0
-SHUFFLE_SEED = 1
+from nawe.chat.content import CONTENT_DIRECTORY
+from nawe.chat.crisis import CrisisKind
+from nawe.chat.features import Vectorizer, extract_features
+from nawe.chat.message import Message
 
-LabelT = TypeVar("LabelT", bound=str)
-FeatureGroups = Sequence[Sequence[str]]
-"""Each group is scaled to unit length, so that many n-grams do not outweigh a few concepts."""
+MODEL_PATH = CONTENT_DIRECTORY / "chat/model.npz"
+UNRELATED_LABEL = "unrelated"
+CRISIS_LABEL = "crisis"
+FEATURE_SEPARATOR = "\n"
 
 
-class Classifier(Generic[LabelT]):
-    def __init__(self, samples: Sequence[tuple[FeatureGroups, LabelT]]) -> None:
-        self._labels = sorted({label for _, label in samples})
-        features = sorted({feature for groups, _ in samples for group in groups for feature in group})
-        self._row_by_feature = {feature: row for row, feature in enumerate(features)}
-        self._weights = np.zeros((len(features), len(self._labels)), dtype=np.float32)
-        vectors = [(*self._vectorize(groups), self._labels.index(label)) for groups, label in samples]
-        generator = random.Random(SHUFFLE_SEED)  # noqa: S311  # every process must learn the same weights
-        for epoch in range(EPOCH_COUNT):
-            generator.shuffle(vectors)
-            for rows, values, label_index in vectors:
-                gradient = self._predict(rows, values)
-                gradient[label_index] -= 1
-                self._weights[rows] -= values[:, None] * (gradient * (LEARNING_RATE / (1 + epoch)))
+@dataclass(frozen=True)
+class Prediction:
+    """Each score is a margin, not a probability: only differences between scores have a meaning."""
 
-    def compute_probabilities(self, groups: FeatureGroups) -> dict[LabelT, float]:
-        return dict(zip(self._labels, self._predict(*self._vectorize(groups)).tolist(), strict=True))
+    guide_scores: dict[str, float]
+    unrelated_score: float
+    crisis_kind_scores: dict[CrisisKind, float]
+    crisis_margin: float
+    """Positive if a crisis is more likely than not."""
 
-    def _vectorize(self, groups: FeatureGroups) -> tuple[NDArray[np.intp], NDArray[np.float32]]:
-        rows: list[int] = []
-        values: list[float] = []
-        for group in groups:
-            features = dict.fromkeys(group)
-            known_rows = [row for row in map(self._row_by_feature.get, features) if row is not None]
-            rows += known_rows
-            values += [1 / math.sqrt(len(features) or 1)] * len(known_rows)
-        return np.array(rows, dtype=np.intp), np.array(values, dtype=np.float32)
+    @property
+    def top_guide_id(self) -> str:
+        return max(self.guide_scores, key=self.guide_scores.__getitem__)
 
-    def _predict(self, rows: NDArray[np.intp], values: NDArray[np.float32]) -> NDArray[np.float32]:
-        logits = values @ self._weights.take(rows, axis=0)
-        odds: NDArray[np.float32] = np.exp(logits - logits.max())
-        odds /= odds.sum()
-        return odds
+    @property
+    def topic_margin(self) -> float:
+        """How much better the top guide explains the message than an unrelated subject does."""
+        return self.guide_scores[self.top_guide_id] - self.unrelated_score
+
+    def add_scores(self, other: "Prediction") -> "Prediction":
+        """Return the evidence of both predictions about the topic."""
+        scores = {key: score + other.guide_scores[key] for key, score in self.guide_scores.items()}
+        return replace(
+            self, guide_scores=scores, unrelated_score=self.unrelated_score + other.unrelated_score
+        )
+
+
+@dataclass(frozen=True)
+class Classifier:
+    vectorizer: Vectorizer
+    labels: list[str]
+    weights: NDArray[np.int8]
+    """A row for each feature and a column for each label, in units of that label's `weight_scales`."""
+    weight_scales: NDArray[np.float32]
+    intercepts: NDArray[np.float32]
+
+
+@cache
+def _load_classifier() -> Classifier:
+    with np.load(MODEL_PATH) as model:
+        groups = model["vocabularies"].tolist()
+        vocabularies = [group.decode().split(FEATURE_SEPARATOR) for group in groups]
+        return Classifier(
+            Vectorizer(vocabularies, model["idf"].astype(np.float32)),
+            labels=model["labels"].tolist(),
+            weights=np.ascontiguousarray(model["weights"]),
+            weight_scales=model["weight_scales"],
+            intercepts=model["intercepts"],
+        )
+
+
+def classify_message(message: Message) -> Prediction:
+    classifier = _load_classifier()
+    indexes, values = classifier.vectorizer.vectorize(extract_features(message))
+    margins = (values @ classifier.weights[indexes]) * classifier.weight_scales + classifier.intercepts
+    scores: dict[str, float] = dict(zip(classifier.labels, margins.tolist(), strict=True))
+    binary_margin = scores.pop(CRISIS_LABEL)
+    kind_scores = {kind: scores.pop(kind) for kind in CrisisKind}
+    multiclass_margin = max(kind_scores.values()) - max(scores.values())
+    unrelated_score = scores.pop(UNRELATED_LABEL)
+    return Prediction(
+        guide_scores=scores,
+        unrelated_score=unrelated_score,
+        crisis_kind_scores=kind_scores,
+        crisis_margin=binary_margin + multiclass_margin,
+    )

@@ -12,10 +12,12 @@ from nawe.service_directory.enums import ServiceCategory
 from nawe.service_directory.helplines import HELPLINES_PATH
 
 CONTENT_DIRECTORY = HELPLINES_PATH.parent
+SELF_HARM_GUIDE_ID = "suicidal-thoughts"
 EMERGENCY_HELPLINE_ID = "emergency"
 GENERAL_HELPLINE_ID = "gbv-command-centre"
 SUICIDE_HELPLINE_ID = "suicide-crisis-line"
 
+ServiceFilter = ServiceCategory | Literal["care_centre"]
 ContentT = TypeVar("ContentT")
 
 
@@ -25,7 +27,7 @@ class ContentModel(BaseModel):
 
 class GuideMetadata(ContentModel):
     topic: Literal["safety", "law", "health", "support"]
-    service_filter: ServiceCategory | Literal["care_centre"]
+    service_filter: ServiceFilter
     helpline_ids: tuple[str, ...]
     related_guide_ids: tuple[str, ...]
     sources: tuple[str, ...]

@@ -1,11 +1,18 @@
 """Detection of the self-harm and immediate danger that the lexicon names."""
 
+from enum import StrEnum
 from functools import cache
 
 from nawe.chat.content import read_content
 from nawe.chat.message import Message
-from nawe.chat.prediction import CrisisKind
 from nawe.chat.rules import ConceptRule, parse_rule
+
+
+class CrisisKind(StrEnum):
+    """In order of precedence."""
+
+    SELF_HARM = "selfHarm"
+    DANGER = "danger"
 
 
 @cache

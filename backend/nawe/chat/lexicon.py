@@ -5,9 +5,9 @@ from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
 from functools import cache
 
-from nawe.chat.content import load_guide_texts, read_content
+from nawe.chat.content import read_content
 from nawe.chat.stems import StemIndex, anchor_pattern
-from nawe.chat.words import split_words
+from nawe.chat.words import load_known_words
 from nawe.languages import Language
 
 GAP_MARKER = ".."
@@ -60,7 +60,7 @@ class Lexicon:
             for source in sources
         ]
         self.concepts = frozenset(terms_by_concept)
-        self._stem_index = StemIndex(
+        self.stem_index = StemIndex(
             {stem for term in terms for slot in term.slots for stem in slot.stems}, known_words
         )
         self._terms_by_first_stem: dict[str, list[_Term]] = defaultdict(list)
@@ -68,9 +68,7 @@ class Lexicon:
             for stem in term.slots[0].stems:
                 self._terms_by_first_stem[stem].append(term)
 
-    def find_concepts(self, words: Sequence[str]) -> frozenset[str]:
-        stems_by_distinct_word = {word: self._stem_index.find_stems(word) for word in set(words)}
-        stems_by_word = [stems_by_distinct_word[word] for word in words]
+    def find_concepts(self, stems_by_word: Sequence[set[str]]) -> frozenset[str]:
         concepts = frozenset(
             term.concept
             for index, stems in enumerate(stems_by_word)
@@ -84,10 +82,7 @@ class Lexicon:
 @cache
 def load_lexicon() -> Lexicon:
     terms_by_concept: dict[str, list[str]] = defaultdict(list)
-    known_words: set[str] = set()
     for language in Language:
         for concept, terms in read_content(f"chat/lexicon/{language}.json", dict[str, list[str]]).items():
             terms_by_concept[concept].extend(terms)
-        for guide in load_guide_texts(language).values():
-            known_words.update(split_words(guide.full_text))
-    return Lexicon(terms_by_concept, frozenset(known_words))
+    return Lexicon(terms_by_concept, load_known_words())

@@ -8,9 +8,14 @@ import time
 from collections.abc import AsyncIterator, Iterator
 from contextlib import asynccontextmanager, contextmanager
 
+from nawe.rate_limits import create_rate_limit_error
+
 # Covers the rest of a request: routing, the rate limit and the referral queries.
 MIN_PAUSE_SECONDS = 0.025
 PAUSE_PER_SECOND_OF_WORK = 4
+# A longer queue could not be answered before the app stops waiting.
+MAX_REQUEST_COUNT = 400
+RETRY_AFTER_SECONDS = 10
 
 
 class Pacer:
@@ -23,6 +28,9 @@ class Pacer:
 
     @contextmanager
     def count_request(self) -> Iterator[None]:
+        if self._request_count >= MAX_REQUEST_COUNT:
+            message = f"request_count={self._request_count} chat requests are already in progress"
+            raise create_rate_limit_error(message, RETRY_AFTER_SECONDS)
         self._request_count += 1
         try:
             yield

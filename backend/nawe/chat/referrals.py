@@ -4,7 +4,16 @@ from collections.abc import Sequence
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from nawe.chat.content import GENERAL_HELPLINE_ID, GuideMetadata
+from nawe.chat.analysis import Analysis
+from nawe.chat.content import (
+    EMERGENCY_HELPLINE_ID,
+    GENERAL_HELPLINE_ID,
+    SELF_HARM_GUIDE_ID,
+    SUICIDE_HELPLINE_ID,
+    ServiceFilter,
+    load_guide_metadata,
+)
+from nawe.providers.assistant import Intent
 from nawe.service_directory.enums import ServiceCategory, ServiceKind
 from nawe.service_directory.geo import Point
 from nawe.service_directory.localities import find_town_in_text
@@ -29,25 +38,40 @@ async def _find_nearest(
     return result.services
 
 
-async def _find_local_services(db: AsyncSession, point: Point, guide: GuideMetadata) -> list[ServicePoint]:
-    if guide.service_filter == "care_centre":
+async def _find_local_services(
+    db: AsyncSession, point: Point, service_filter: ServiceFilter
+) -> list[ServicePoint]:
+    if service_filter == "care_centre":
         care_centres = await _find_nearest(db, point, ServiceCategory.HEALTH, ServiceKind.CARE_CENTRE)
         return care_centres or await _find_nearest(db, point, ServiceCategory.HEALTH)
-    return await _find_nearest(db, point, guide.service_filter)
+    return await _find_nearest(db, point, service_filter)
 
 
-async def find_helplines(db: AsyncSession, helpline_ids: Sequence[str]) -> list[ServicePoint]:
-    services = await get_services(db, helpline_ids)
-    return [service for service in services if service.verified][:MAX_REFERRAL_COUNT]
+def _choose_service_kinds(analysis: Analysis) -> tuple[ServiceFilter | None, Sequence[str]]:
+    """Return the local services to search for, if any, and the ids of the helplines to use otherwise."""
+    if analysis.intent is Intent.CONCERN:
+        return None, [GENERAL_HELPLINE_ID, SUICIDE_HELPLINE_ID]
+    if analysis.intent is Intent.DANGER and not analysis.passages:
+        # A shelter's address is secret and an office closes, so neither is somewhere to run to.
+        return ServiceCategory.POLICE, [EMERGENCY_HELPLINE_ID, GENERAL_HELPLINE_ID]
+    if not analysis.guide_ids:
+        return analysis.service_category, [GENERAL_HELPLINE_ID]
+    guide = load_guide_metadata()[analysis.guide_ids[0]]
+    if analysis.guide_ids[0] == SELF_HARM_GUIDE_ID:
+        # A line answers at once, day or night; an office nearby does not.
+        return None, guide.helpline_ids
+    return guide.service_filter, [*guide.helpline_ids, GENERAL_HELPLINE_ID]
 
 
 async def choose_referrals(
-    db: AsyncSession, guide: GuideMetadata | None, point: Point | None, user_text: str
+    db: AsyncSession, analysis: Analysis, point: Point | None, user_text: str
 ) -> list[ServicePoint]:
     """Return services near `point`, else near the last town in `user_text`, else national helplines."""
-    if guide is None:
-        return await find_helplines(db, [GENERAL_HELPLINE_ID])
-    if point is None and (town := await find_town_in_text(db, user_text)):
-        point = town.point
-    local_services = await _find_local_services(db, point, guide) if point else []
-    return local_services or await find_helplines(db, [*guide.helpline_ids, GENERAL_HELPLINE_ID])
+    service_filter, helpline_ids = _choose_service_kinds(analysis)
+    if service_filter:
+        if point is None and (town := await find_town_in_text(db, user_text)):
+            point = town.point
+        if point and (local_services := await _find_local_services(db, point, service_filter)):
+            return local_services
+    helplines = await get_services(db, helpline_ids)
+    return [helpline for helpline in helplines if helpline.verified][:MAX_REFERRAL_COUNT]

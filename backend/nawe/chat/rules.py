@@ -17,9 +17,6 @@ class ConceptRule:
                 return False
         return self.excluded.isdisjoint(concepts)
 
-    def requires_any(self, concepts: frozenset[str]) -> bool:
-        return any(not group.isdisjoint(concepts) for group in self.required_groups)
-
 
 def parse_rule(source: str) -> ConceptRule:
     parts = source.split()

@@ -8,24 +8,18 @@ from sqlalchemy.exc import SQLAlchemyError
 
 from nawe.chat.analysis import Analysis, analyze_message, mentions_crisis
 from nawe.chat.content import (
-    EMERGENCY_HELPLINE_ID,
-    GENERAL_HELPLINE_ID,
-    SUICIDE_HELPLINE_ID,
-    load_guide_metadata,
     load_guide_texts,
 )
 from nawe.chat.guide_assistant import compose_guide_reply
 from nawe.chat.masking import mask_identifiers
 from nawe.chat.pacing import Pacer
-from nawe.chat.ranking import SELF_HARM_GUIDE_ID
-from nawe.chat.referrals import choose_referrals, find_helplines
+from nawe.chat.referrals import choose_referrals
 from nawe.chat.reply_validation import find_reply_defect
 from nawe.chat.schemas import MAX_MESSAGE_LENGTH, ChatRequest, ChatResponse
 from nawe.errors import ApiError
 from nawe.providers.assistant import AssistantError, AssistantReply, AssistantRequest, AssistantTurn, Intent
 from nawe.rate_limits import RateLimit
 from nawe.runtime import Runtime
-from nawe.service_directory.enums import ServiceCategory
 from nawe.service_directory.geo import Point
 from nawe.service_directory.schemas import ServicePoint
 
@@ -52,21 +46,10 @@ async def _find_referrals(
 ) -> list[ServicePoint]:
     if analysis.intent in {Intent.GREETING, Intent.THANKS}:
         return []
-    guide = load_guide_metadata()[analysis.guide_ids[0]] if analysis.guide_ids else None
-    if guide and analysis.intent is Intent.DANGER and not analysis.passages:
-        # A shelter's address is secret and an office closes, so neither is somewhere to run to.
-        guide = guide.model_copy(
-            update={"service_filter": ServiceCategory.POLICE, "helpline_ids": (EMERGENCY_HELPLINE_ID,)}
-        )
     point = None if chat.lat is None or chat.lng is None else Point(chat.lat, chat.lng)
     try:
         async with asyncio.timeout(REFERRAL_TIMEOUT_SECONDS), runtime.sessions() as db:
-            if analysis.intent is Intent.CONCERN:
-                return await find_helplines(db, [GENERAL_HELPLINE_ID, SUICIDE_HELPLINE_ID])
-            if guide and analysis.guide_ids[0] == SELF_HARM_GUIDE_ID:
-                # A line answers at once, day or night; an office nearby does not.
-                return await find_helplines(db, guide.helpline_ids)
-            return await choose_referrals(db, guide, point, user_text)
+            return await choose_referrals(db, analysis, point, user_text)
     except (SQLAlchemyError, TimeoutError) as error:
         # The answer and the crisis flag need no database, so they are still returned.
         logger.error("chat_referrals_unavailable", error_type=type(error).__name__)

@@ -4,7 +4,8 @@ import re
 import unicodedata
 from functools import cache
 
-from nawe.chat.content import ContentModel, read_content
+from nawe.chat.content import ContentModel, load_guide_texts, read_content
+from nawe.languages import Language
 
 MIN_LOAN_WORD_LENGTH = 3
 
@@ -42,6 +43,13 @@ def split_words(text: str) -> list[str]:
     for phrase, replacement in _load_spellings().contractions.items():
         spaced_text = spaced_text.replace(f" {phrase} ", f" {replacement} ")
     return spaced_text.split()
+
+
+@cache
+def load_known_words() -> frozenset[str]:
+    """Return the words of the guides, which are spelled correctly."""
+    guides = [guide for language in Language for guide in load_guide_texts(language).values()]
+    return frozenset(word for guide in guides for word in split_words(guide.full_text))
 
 
 def expand_abbreviation(word: str) -> str | None:

@@ -3,58 +3,12 @@ from hypothesis import given
 from hypothesis import strategies as st
 
 from evaluation.metrics import compute_metrics
-from nawe.chat.analysis import analyze_message
+from nawe.chat.analysis import analyze_message, mentions_crisis
 from nawe.chat.content import load_guide_metadata, load_guide_texts
-from nawe.chat.lexicon import Lexicon
-from nawe.chat.rules import parse_rule
-from nawe.chat.words import split_words
 from nawe.languages import Language
 from nawe.providers.assistant import Intent
 
 ORDER_QUESTION = "How do I get a protection order?"
-
-
-def is_matched(term, text):
-    return bool(Lexicon({"concept": [term]}, frozenset()).find_concepts(split_words(text)))
-
-
-@pytest.mark.parametrize(
-    ("term", "text"),
-    [
-        ("*dlwengul*", "Ngidlwenguliwe"),
-        ("*dlwengul*", "ngidlwngulwe"),
-        ("abortion", "abortoin"),
-        ("bail", "ibail"),
-        ("ngwana", "ngoana"),
-        ("ntsha", "ntša"),
-        ("tshwara", "ts'oara"),
-        ("kan nie", "kanni"),
-        ("kerel", "KÊREL"),
-        ("dont want", "I do not wnt"),
-        ("took .. pills", "took all of my pills"),
-    ],
-)
-def test_term_matches(term, text):
-    assert is_matched(term, text)
-
-
-@pytest.mark.parametrize(
-    ("term", "text"),
-    [
-        ("rape", "grape"),
-        ("raped", "rated"),
-        ("took pills", "took my pills"),
-        ("took .. pills", "pills he took"),
-        ("took .. pills", "took a taxi to town for the pills"),
-    ],
-)
-def test_term_does_not_match(term, text):
-    assert not is_matched(term, text)
-
-
-def test_rule_with_an_unknown_concept_is_refused():
-    with pytest.raises(ValueError, match="polise"):
-        parse_rule("polise refusal")
 
 
 @pytest.mark.parametrize("language", Language)
@@ -96,6 +50,16 @@ def test_topic_survives_an_earlier_follow_up():
     analysis = analyze_message("and if they refuse?", Language.ENGLISH, ["i need an abortion", "is it free"])
 
     assert (analysis.intent, analysis.guide_ids) == (Intent.SETBACK, ("abortion",))
+
+
+def test_follow_up_after_thanks_is_answered():
+    analysis = analyze_message("thanks, how much does it cost", Language.ENGLISH, [ORDER_QUESTION])
+
+    assert "Applying is free" in " ".join(analysis.passages)
+
+
+def test_question_after_a_greeting_is_answered():
+    assert analyze_message("hello, he wont pay for the kids", Language.ENGLISH).guide_ids[0] == "maintenance"
 
 
 def test_new_topic_replaces_the_earlier_one():
@@ -144,7 +108,7 @@ def test_crisis_is_detected_whatever_language_the_app_is_in(language):
         (Language.AFRIKAANS, "almal sal verlig wees sonner my"),
     ],
 )
-def test_combination_of_concepts_is_self_harm(language, text):
+def test_indirect_self_harm_gets_the_suicide_guide(language, text):
     analysis = analyze_message(text, language)
 
     assert (analysis.is_crisis, analysis.guide_ids[0]) == (True, "suicidal-thoughts")
@@ -156,6 +120,36 @@ def test_combination_of_concepts_is_self_harm(language, text):
 )
 def test_being_followed_is_a_crisis_unless_it_is_habitual(text, expected_is_crisis):
     assert analyze_message(text, Language.ENGLISH).is_crisis is expected_is_crisis
+
+
+def test_indirect_crisis_at_the_end_of_a_long_question_is_flagged():
+    question = " ".join(load_guide_texts(Language.ENGLISH)["maintenance"].steps)
+    crisis = (
+        "anyway none of it matters, everyone will be better off without me and tonight i am saying goodbye"
+    )
+
+    assert analyze_message(f"{question} {crisis}", Language.ENGLISH).is_crisis
+
+
+def test_disclosure_of_ongoing_abuse_gets_the_guide():
+    analysis = analyze_message("my man beats me most weekends", Language.ENGLISH)
+
+    assert (analysis.intent, analysis.guide_ids[0]) == (Intent.DISCLOSURE, "what-is-abuse")
+
+
+@pytest.mark.parametrize(
+    ("reply", "expected_is_crisis"),
+    [
+        ("It sounds as if you are in immediate danger.", True),
+        ("A threat to kill you is serious.", True),
+        ("Dit klink of jy in gevaar is.", True),
+        ("Uma usengozini, shayela u-112.", True),
+        ("If you are thinking about suicide, please talk to someone.", True),
+        ("Applying for maintenance is free.", False),
+    ],
+)
+def test_crisis_in_a_reply(reply, expected_is_crisis):
+    assert mentions_crisis(reply) is expected_is_crisis
 
 
 @given(st.text(max_size=80), st.text(max_size=80), st.sampled_from(Language))

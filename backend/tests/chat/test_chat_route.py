@@ -81,6 +81,14 @@ async def test_offers_a_helpline_when_no_guide_fits(ask):
     assert (reply["guideIds"], reply["referralIds"]) == ([], ["gbv-command-centre"])
 
 
+async def test_refers_to_a_clinic_that_is_asked_for_without_a_subject(ask, db):
+    clinic = await add_service(db)
+
+    reply = await ask("wheres a clinic near me", **LOCATION)
+
+    assert (reply["guideIds"], reply["referralIds"]) == ([], [clinic.id])
+
+
 async def test_danger_reply_leads_with_the_emergency_number(ask):
     reply = await ask(CRISIS_MESSAGE)
 
