@@ -38,7 +38,7 @@ def _fit_vectorizer(rows: Sequence[Sequence[FeatureGroup]]) -> Vectorizer:
 
 
 def _build_matrix(vectorizer: Vectorizer, rows: Sequence[Sequence[FeatureGroup]]) -> csr_matrix:
-    indexes, values = zip(*map(vectorizer.vectorize, rows), strict=True)
+    indexes, values = zip(*map(vectorizer.build_vector, rows), strict=True)
     row_offsets = np.cumsum([0, *map(len, indexes)])
     return csr_matrix((np.concatenate(values), np.concatenate(indexes), row_offsets), dtype=np.float64)
 

@@ -70,7 +70,7 @@ def _load_classifier() -> Classifier:
 
 def classify_message(message: Message) -> Prediction:
     classifier = _load_classifier()
-    indexes, values = classifier.vectorizer.vectorize(extract_features(message))
+    indexes, values = classifier.vectorizer.build_vector(extract_features(message))
     margins = (values @ classifier.weights[indexes]) * classifier.weight_scales + classifier.intercepts
     scores: dict[str, float] = dict(zip(classifier.labels, margins.tolist(), strict=True))
     binary_margin = scores.pop(CRISIS_LABEL)

@@ -62,7 +62,7 @@ class Vectorizer:
             dict(zip(features, indexes, strict=False)) for features in vocabularies
         ]
 
-    def vectorize(self, groups: Sequence[FeatureGroup]) -> tuple[NDArray[np.intp], NDArray[np.float32]]:
+    def build_vector(self, groups: Sequence[FeatureGroup]) -> tuple[NDArray[np.intp], NDArray[np.float32]]:
         """Return the indexes and values of a sparse vector. Unknown features are ignored."""
         all_indexes, all_values = [], []
         for group, index_by_feature in zip(groups, self._index_by_feature_by_group, strict=True):
