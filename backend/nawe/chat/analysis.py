@@ -7,7 +7,16 @@ from nawe.chat.classifier import Prediction, classify_message
 from nawe.chat.content import SELF_HARM_GUIDE_ID, load_guide_texts
 from nawe.chat.crisis import CrisisKind, match_crisis_rules
 from nawe.chat.message import Message, parse_message
-from nawe.chat.topic import DISTRESS_GUIDE_ID, MAX_GUIDE_COUNT, Topic, find_topic
+from nawe.chat.topic import (
+    DISTRESS_GUIDE_ID,
+    MAX_GUIDE_COUNT,
+    SELF_CONTAINED_MARGIN,
+    Topic,
+    classify_earlier_texts,
+    find_topic,
+    needs_context,
+    remove_courtesy_words,
+)
 from nawe.languages import Language
 from nawe.providers.assistant import Intent
 from nawe.service_directory.enums import ServiceCategory
@@ -36,11 +45,13 @@ class Analysis:
 
 
 def _find_worst_prediction(message: Message, prediction: Prediction) -> Prediction:
-    """A long message dilutes a crisis in one sentence, so its segments are classified too."""
-    if len(message.words) <= SEGMENT_WORD_COUNT:
-        return prediction
-    segment_predictions = map(classify_message, message.split_into_segments(SEGMENT_WORD_COUNT))
-    crises = [candidate for candidate in segment_predictions if candidate.crisis_margin > 0]
+    """A greeting or a long message dilutes a crisis, so the parts of the message are classified too."""
+    parts = []
+    if len(message.words) > SEGMENT_WORD_COUNT:
+        parts = message.split_into_segments(SEGMENT_WORD_COUNT)
+    elif "greeting" in message.concepts:
+        parts = [remove_courtesy_words(message)]
+    crises = [candidate for candidate in map(classify_message, parts) if candidate.crisis_margin > 0]
     return max([prediction, *crises], key=lambda candidate: candidate.crisis_margin)
 
 
@@ -81,12 +92,32 @@ def _analyze_crisis(kind: CrisisKind | None, message: Message, topic: Topic, lan
 
 def _analyze_suspected_crisis(explicit_kind: CrisisKind | None, topic: Topic) -> Analysis:
     """A suspicion is often wrong, so it expands the banner but keeps an answer that was found."""
-    if not topic.is_confident:
-        return Analysis(Intent.CONCERN, topic.guide_ids, is_crisis=True)
     guide_ids = topic.guide_ids
     if explicit_kind is CrisisKind.SELF_HARM or topic.intent is Intent.DISTRESS:
         guide_ids = (*guide_ids[: MAX_GUIDE_COUNT - 1], SELF_HARM_GUIDE_ID)
+    if not topic.is_confident:
+        return Analysis(Intent.CONCERN, guide_ids, is_crisis=True)
     return Analysis(topic.intent, guide_ids, topic.passages, is_crisis=True)
+
+
+def _is_clear_crisis(explicit_kind: CrisisKind | None, prediction: Prediction) -> bool:
+    return prediction.crisis_margin >= (SUSPECTED_CRISIS_MARGIN if explicit_kind else CERTAIN_CRISIS_MARGIN)
+
+
+def _analyze_earlier_crisis(earlier_texts: Sequence[str], language: Language) -> Analysis | None:
+    """Return the analysis of the clear crisis that a follow-up continues, or None if there is none."""
+    for message, prediction in classify_earlier_texts(earlier_texts):
+        worst_prediction = _find_worst_prediction(message, prediction)
+        explicit_kind = _match_explicit_crisis(message)
+        if _is_clear_crisis(explicit_kind, worst_prediction):
+            kind = _choose_crisis_kind(explicit_kind, worst_prediction)
+            if kind is CrisisKind.DANGER and prediction.topic_margin >= SELF_CONTAINED_MARGIN:
+                # The message also named a subject, whose guide can answer the follow-up.
+                return None
+            return _analyze_crisis(kind, message, Topic(Intent.UNMATCHED, is_confident=False), language)
+        if not needs_context(message, prediction):
+            return None
+    return None
 
 
 def analyze_message(text: str, language: Language, earlier_texts: Sequence[str] = ()) -> Analysis:
@@ -96,10 +127,12 @@ def analyze_message(text: str, language: Language, earlier_texts: Sequence[str] 
     topic = find_topic(message, prediction, earlier_texts, language)
     worst_prediction = _find_worst_prediction(message, prediction)
     explicit_kind = _match_explicit_crisis(message)
-    is_suspected = worst_prediction.crisis_margin >= SUSPECTED_CRISIS_MARGIN
-    if (explicit_kind and is_suspected) or worst_prediction.crisis_margin >= CERTAIN_CRISIS_MARGIN:
+    if _is_clear_crisis(explicit_kind, worst_prediction):
         return _analyze_crisis(_choose_crisis_kind(explicit_kind, worst_prediction), message, topic, language)
-    if explicit_kind or is_suspected:
+    is_follow_up = topic.intent is not Intent.THANKS and needs_context(message, prediction)
+    if is_follow_up and not explicit_kind and (crisis := _analyze_earlier_crisis(earlier_texts, language)):
+        return crisis
+    if explicit_kind or worst_prediction.crisis_margin >= SUSPECTED_CRISIS_MARGIN:
         return _analyze_suspected_crisis(explicit_kind, topic)
     return Analysis(topic.intent, topic.guide_ids, topic.passages, service_category=topic.service_category)
 

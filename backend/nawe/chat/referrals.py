@@ -63,7 +63,12 @@ def _choose_service_kinds(analysis: Analysis) -> tuple[ServiceFilter | None, Seq
     return guide.service_filter, [*guide.helpline_ids, GENERAL_HELPLINE_ID]
 
 
-async def choose_referrals(
+async def _find_helplines(db: AsyncSession, helpline_ids: Sequence[str]) -> list[ServicePoint]:
+    helplines = await get_services(db, helpline_ids)
+    return [helpline for helpline in helplines if helpline.verified][:MAX_REFERRAL_COUNT]
+
+
+async def _find_services(
     db: AsyncSession, analysis: Analysis, point: Point | None, user_text: str
 ) -> list[ServicePoint]:
     """Return services near `point`, else near the last town in `user_text`, else national helplines."""
@@ -73,5 +78,15 @@ async def choose_referrals(
             point = town.point
         if point and (local_services := await _find_local_services(db, point, service_filter)):
             return local_services
-    helplines = await get_services(db, helpline_ids)
-    return [helpline for helpline in helplines if helpline.verified][:MAX_REFERRAL_COUNT]
+    return await _find_helplines(db, helpline_ids)
+
+
+async def choose_referrals(
+    db: AsyncSession, analysis: Analysis, point: Point | None, user_text: str
+) -> list[ServicePoint]:
+    """Return the services for the first guide, with the suicide line if any guide is about self-harm."""
+    services = await _find_services(db, analysis, point, user_text)
+    has_suicide_line = any(service.id == SUICIDE_HELPLINE_ID for service in services)
+    if has_suicide_line or SELF_HARM_GUIDE_ID not in analysis.guide_ids:
+        return services
+    return [*services[: MAX_REFERRAL_COUNT - 1], *await _find_helplines(db, [SUICIDE_HELPLINE_ID])]

@@ -7,9 +7,7 @@ import structlog
 from sqlalchemy.exc import SQLAlchemyError
 
 from nawe.chat.analysis import Analysis, analyze_message, mentions_crisis
-from nawe.chat.content import (
-    load_guide_texts,
-)
+from nawe.chat.content import load_guide_texts
 from nawe.chat.guide_assistant import compose_guide_reply
 from nawe.chat.masking import mask_identifiers
 from nawe.chat.pacing import Pacer

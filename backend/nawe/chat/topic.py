@@ -1,6 +1,6 @@
 """The intent of a message and the guides that answer it, in the light of earlier turns."""
 
-from collections.abc import Sequence
+from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
 
 from nawe.chat.classifier import Prediction, classify_message
@@ -67,11 +67,23 @@ def _has_no_subject(message: Message, prediction: Prediction) -> bool:
     return message.concepts <= FOLLOW_UP_CONCEPTS and prediction.topic_margin < SELF_CONTAINED_MARGIN
 
 
-def _find_context(earlier_texts: Sequence[str]) -> tuple[Message, str] | None:
-    """Return the latest message that has a subject, and its guide id."""
+def needs_context(message: Message, prediction: Prediction) -> bool:
+    """Return whether `message` is a short follow-up that only an earlier message can explain."""
+    if len(message.words) > MAX_FOLLOW_UP_WORD_COUNT or "everyday" in message.concepts:
+        return False
+    return prediction.topic_margin < CONFIDENT_MARGIN or _has_no_subject(message, prediction)
+
+
+def classify_earlier_texts(earlier_texts: Sequence[str]) -> Iterator[tuple[Message, Prediction]]:
+    """Yield the latest message first."""
     for text in reversed(earlier_texts[-MAX_CONTEXT_MESSAGE_COUNT:]):
         message = parse_message(text[-MAX_CONTEXT_LENGTH:])
-        prediction = classify_message(message)
+        yield message, classify_message(message)
+
+
+def _find_context(earlier_texts: Sequence[str]) -> tuple[Message, str] | None:
+    """Return the latest message that has a subject, and its guide id."""
+    for message, prediction in classify_earlier_texts(earlier_texts):
         if prediction.topic_margin >= CONFIDENT_MARGIN and not _has_no_subject(message, prediction):
             return message, prediction.top_guide_id
     return None
@@ -109,7 +121,7 @@ def _resolve_follow_up(
     return requested_passages or _select_guides(message, combined_prediction)
 
 
-def _remove_courtesy_words(message: Message) -> Message:
+def remove_courtesy_words(message: Message) -> Message:
     return Message([token for token in message.tokens if COURTESY_MEANINGS.isdisjoint(token.meanings)])
 
 
@@ -120,10 +132,11 @@ def find_topic(
     if message.concepts & {"greeting", "thanks"} and "distress" not in message.concepts:
         intent = Intent.THANKS if "thanks" in message.concepts else Intent.GREETING
         # The classifier reads a greeting as a sign of an unrelated message, whatever follows it.
-        message = _remove_courtesy_words(message)
+        message = remove_courtesy_words(message)
         prediction = classify_message(message)
         is_follow_up = earlier_texts and message.concepts & (DETAIL_CONCEPTS | SETBACK_CONCEPTS)
-        if prediction.topic_margin < SUBJECT_AFTER_COURTESY_MARGIN and not is_follow_up:
+        is_request = intent is Intent.GREETING and "clinic" in message.concepts
+        if prediction.topic_margin < SUBJECT_AFTER_COURTESY_MARGIN and not (is_follow_up or is_request):
             return Topic(intent, is_confident=False)
     follow_up = _resolve_follow_up(message, prediction, earlier_texts, language)
     return follow_up or _select_guides(message, prediction)

@@ -7,8 +7,10 @@ from nawe.chat.analysis import analyze_message, mentions_crisis
 from nawe.chat.content import load_guide_metadata, load_guide_texts
 from nawe.languages import Language
 from nawe.providers.assistant import Intent
+from nawe.service_directory.enums import ServiceCategory
 
 ORDER_QUESTION = "How do I get a protection order?"
+SELF_HARM_MESSAGE = "i want to kill myself"
 
 
 @pytest.mark.parametrize("language", Language)
@@ -60,6 +62,50 @@ def test_follow_up_after_thanks_is_answered():
 
 def test_question_after_a_greeting_is_answered():
     assert analyze_message("hello, he wont pay for the kids", Language.ENGLISH).guide_ids[0] == "maintenance"
+
+
+@pytest.mark.parametrize("text", ["hi where is a clinic", "goeie more, waar is die kliniek"])
+def test_request_for_a_clinic_after_a_greeting_is_answered(text):
+    assert analyze_message(text, Language.ENGLISH).service_category is ServiceCategory.HEALTH
+
+
+def test_greeting_does_not_hide_a_crisis():
+    assert analyze_message("hi i am scared", Language.ENGLISH).is_crisis
+
+
+@pytest.mark.parametrize(
+    ("language", "earlier_texts", "follow_up"),
+    [
+        (Language.ENGLISH, [SELF_HARM_MESSAGE], "what should i do"),
+        (Language.ENGLISH, [ORDER_QUESTION, SELF_HARM_MESSAGE, "yes"], "where can i go"),
+        (Language.ZULU, ["ngifuna ukuzibulala"], "ngenzenjani"),
+        (Language.XHOSA, ["ndifuna ukuzibulala"], "ndenze ntoni"),
+        (Language.AFRIKAANS, ["ek wil myself doodmaak"], "waar kan ek gaan"),
+        (Language.SESOTHO, ["ke batla ho ipolaya"], "ke etse eng"),
+    ],
+)
+def test_follow_up_to_self_harm_keeps_the_suicide_guide(language, earlier_texts, follow_up):
+    analysis = analyze_message(follow_up, language, earlier_texts)
+
+    assert (analysis.is_crisis, analysis.guide_ids) == (True, ("suicidal-thoughts",))
+
+
+def test_follow_up_to_danger_keeps_the_danger_reply():
+    earlier_texts = ["he has a knife and says he will kill me"]
+
+    assert analyze_message("what should i do", Language.ENGLISH, earlier_texts).intent is Intent.DANGER
+
+
+@pytest.mark.parametrize(
+    ("earlier_texts", "text"),
+    [
+        ([SELF_HARM_MESSAGE], ORDER_QUESTION),
+        ([SELF_HARM_MESSAGE, ORDER_QUESTION], "is it free"),
+        (["he is beating me right now how do i get a protection order"], "is it free"),
+    ],
+)
+def test_earlier_crisis_does_not_replace_the_answer_to_a_question(earlier_texts, text):
+    assert analyze_message(text, Language.ENGLISH, earlier_texts).guide_ids[0] == "protection-order"
 
 
 def test_new_topic_replaces_the_earlier_one():

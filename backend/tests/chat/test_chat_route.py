@@ -112,6 +112,14 @@ async def test_self_harm_refers_to_the_suicide_line_even_with_a_counsellor_near(
     assert (reply["guideIds"][0], reply["referralIds"][0]) == ("suicidal-thoughts", "suicide-crisis-line")
 
 
+async def test_self_harm_within_another_question_adds_the_suicide_line(ask, db):
+    care_centre = await add_service(db, kind=ServiceKind.CARE_CENTRE)
+
+    reply = await ask("i was raped last year and i self harm, where can i get counselling", **LOCATION)
+
+    assert reply["referralIds"] == [care_centre.id, "suicide-crisis-line"]
+
+
 async def test_crisis_is_flagged_while_the_database_is_down(ask, monkeypatch):
     async def fail_query(*_arguments):
         raise OperationalError("SELECT", None, ConnectionError())
