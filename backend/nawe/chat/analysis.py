@@ -24,6 +24,7 @@ from nawe.service_directory.enums import ServiceCategory
 DANGER_GUIDE_ID = "safety-planning"
 HIGH_RISK_GUIDE_IDS = frozenset({DANGER_GUIDE_ID, DISTRESS_GUIDE_ID, "what-is-abuse"})
 URGENT_GUIDE_IDS = frozenset({"strangulation", "after-rape", "child-abuse"})
+SELF_HARM_RELATED_GUIDE_IDS = frozenset({DISTRESS_GUIDE_ID, "after-rape", "help-a-friend"})
 REPLY_CRISIS_CONCEPTS = frozenset({"death", "death_threat", "emergency", "injury", "intrusion", "trapped"})
 
 # Limits on `Prediction.crisis_margin`. The first is below zero because a miss costs more than a false alarm.
@@ -82,8 +83,10 @@ def _analyze_danger(message: Message, topic: Topic, language: Language) -> Analy
 def _analyze_crisis(kind: CrisisKind | None, message: Message, topic: Topic, language: Language) -> Analysis:
     match kind:
         case CrisisKind.SELF_HARM:
-            guide_ids = (SELF_HARM_GUIDE_ID, *(topic.guide_ids[:1] if topic.is_confident else ()))
-            return Analysis(Intent.QUESTION, guide_ids, is_crisis=True)
+            guide_ids = [
+                guide_id for guide_id in topic.guide_ids[:1] if guide_id in SELF_HARM_RELATED_GUIDE_IDS
+            ]
+            return Analysis(Intent.QUESTION, (SELF_HARM_GUIDE_ID, *guide_ids), is_crisis=True)
         case CrisisKind.DANGER:
             return _analyze_danger(message, topic, language)
         case None:
@@ -120,6 +123,11 @@ def _analyze_earlier_crisis(earlier_texts: Sequence[str], language: Language) ->
     return None
 
 
+def _follows_self_harm(earlier_texts: Sequence[str], language: Language) -> bool:
+    crisis = _analyze_earlier_crisis(earlier_texts, language)
+    return crisis is not None and SELF_HARM_GUIDE_ID in crisis.guide_ids
+
+
 def analyze_message(text: str, language: Language, earlier_texts: Sequence[str] = ()) -> Analysis:
     """`earlier_texts` are the user's own previous messages, oldest first."""
     message = parse_message(text)
@@ -128,7 +136,11 @@ def analyze_message(text: str, language: Language, earlier_texts: Sequence[str] 
     worst_prediction = _find_worst_prediction(message, prediction)
     explicit_kind = _match_explicit_crisis(message)
     if _is_clear_crisis(explicit_kind, worst_prediction):
-        return _analyze_crisis(_choose_crisis_kind(explicit_kind, worst_prediction), message, topic, language)
+        kind = _choose_crisis_kind(explicit_kind, worst_prediction)
+        # After self-harm, urgent words such as "nobody is answering" may be about either kind.
+        if kind is CrisisKind.DANGER and _follows_self_harm(earlier_texts, language):
+            kind = None
+        return _analyze_crisis(kind, message, topic, language)
     is_follow_up = topic.intent is not Intent.THANKS and needs_context(message, prediction)
     if is_follow_up and not explicit_kind and (crisis := _analyze_earlier_crisis(earlier_texts, language)):
         return crisis

@@ -4,7 +4,7 @@ from collections.abc import Sequence
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from nawe.chat.analysis import Analysis
+from nawe.chat.analysis import URGENT_GUIDE_IDS, Analysis
 from nawe.chat.content import (
     EMERGENCY_HELPLINE_ID,
     GENERAL_HELPLINE_ID,
@@ -51,7 +51,7 @@ def _choose_service_kinds(analysis: Analysis) -> tuple[ServiceFilter | None, Seq
     """Return the local services to search for, if any, and the ids of the helplines to use otherwise."""
     if analysis.intent is Intent.CONCERN:
         return None, [GENERAL_HELPLINE_ID, SUICIDE_HELPLINE_ID]
-    if analysis.intent is Intent.DANGER and not analysis.passages:
+    if analysis.intent is Intent.DANGER and analysis.guide_ids[0] not in URGENT_GUIDE_IDS:
         # A shelter's address is secret and an office closes, so neither is somewhere to run to.
         return ServiceCategory.POLICE, [EMERGENCY_HELPLINE_ID, GENERAL_HELPLINE_ID]
     if not analysis.guide_ids:

@@ -4,7 +4,7 @@ from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
 
 from nawe.chat.classifier import Prediction, classify_message
-from nawe.chat.content import load_guide_texts
+from nawe.chat.content import load_guide_metadata, load_guide_texts
 from nawe.chat.message import Message, parse_message
 from nawe.languages import Language
 from nawe.providers.assistant import Intent
@@ -23,6 +23,7 @@ MAX_SECONDARY_SCORE_GAP = 0.6
 MAX_CONTEXT_MESSAGE_COUNT = 3
 MAX_CONTEXT_LENGTH = 400
 MAX_FOLLOW_UP_WORD_COUNT = 10
+MIN_ELABORATION_WORD_COUNT = 3
 MAX_ELABORATION_WORD_COUNT = 4
 
 COURTESY_MEANINGS = frozenset({"hello", "thanks"})
@@ -112,6 +113,8 @@ def _resolve_follow_up(
     if (context := _find_context(earlier_texts)) is None:
         return None
     context_message, context_guide_id = context
+    if "clinic" in message.concepts and load_guide_metadata()[context_guide_id].topic == "law":
+        return None
     combined_prediction = classify_message(Message([*context_message.tokens, *message.tokens]))
     if not _has_no_subject(message, prediction):
         combined_prediction = combined_prediction.add_scores(prediction)
@@ -134,7 +137,15 @@ def find_topic(
         # The classifier reads a greeting as a sign of an unrelated message, whatever follows it.
         message = remove_courtesy_words(message)
         prediction = classify_message(message)
-        is_follow_up = earlier_texts and message.concepts & (DETAIL_CONCEPTS | SETBACK_CONCEPTS)
+        # "Yes thanks" and "hi, how are you" have the concept but ask for nothing.
+        asks_for_more = (
+            intent is Intent.THANKS
+            and "elaboration" in message.concepts
+            and len(message.words) >= MIN_ELABORATION_WORD_COUNT
+        )
+        is_follow_up = earlier_texts and (
+            asks_for_more or message.concepts & (DETAIL_CONCEPTS | SETBACK_CONCEPTS)
+        )
         is_request = intent is Intent.GREETING and "clinic" in message.concepts
         if prediction.topic_margin < SUBJECT_AFTER_COURTESY_MARGIN and not (is_follow_up or is_request):
             return Topic(intent, is_confident=False)

@@ -108,6 +108,24 @@ def test_earlier_crisis_does_not_replace_the_answer_to_a_question(earlier_texts,
     assert analyze_message(text, Language.ENGLISH, earlier_texts).guide_ids[0] == "protection-order"
 
 
+def test_request_for_more_after_thanks_continues_the_guide():
+    analysis = analyze_message("thanks, tell me more", Language.ENGLISH, [ORDER_QUESTION])
+
+    assert analysis.guide_ids == ("protection-order",)
+
+
+def test_request_for_a_clinic_does_not_continue_a_legal_topic():
+    analysis = analyze_message("where is the nearest clinic", Language.ENGLISH, [ORDER_QUESTION])
+
+    assert analysis.service_category == "health"
+
+
+def test_urgent_follow_up_to_self_harm_keeps_the_suicide_guide():
+    analysis = analyze_message("they are not answering", Language.ENGLISH, ["i want to kill myself"])
+
+    assert (analysis.is_crisis, analysis.guide_ids[0]) == (True, "suicidal-thoughts")
+
+
 def test_new_topic_replaces_the_earlier_one():
     analysis = analyze_message("where can I get PEP", Language.ENGLISH, [ORDER_QUESTION])
 

@@ -96,11 +96,12 @@ async def test_danger_reply_leads_with_the_emergency_number(ask):
     assert "112" in reply["text"].split("\n")[0]
 
 
-async def test_danger_refers_to_a_police_station(ask, db):
+@pytest.mark.parametrize("text", [CRISIS_MESSAGE, "he is outside with a knife how do i get maintenance"])
+async def test_danger_refers_to_a_police_station(ask, db, text):
     await add_service(db, category=ServiceCategory.SHELTER)
     station = await add_service(db, category=ServiceCategory.POLICE)
 
-    assert (await ask(CRISIS_MESSAGE, **LOCATION))["referralIds"] == [station.id]
+    assert (await ask(text, **LOCATION))["referralIds"] == [station.id]
 
 
 async def test_self_harm_refers_to_the_suicide_line_even_with_a_counsellor_near(ask, db):
