@@ -26,8 +26,10 @@ async function captureState(phone: Page, testId: string, name: string) {
 }
 
 test('an alert that the control room answers', async ({ phone, servers, inbox, language }) => {
-  const dispatch = (action: string, body?: object) => dispatchAlert(servers.apiUrl, 'Thandi', action, body);
-  await onboardWithContacts(phone, inbox, 'Thandi', language);
+  const dispatch = (action: string, body?: object) =>
+    dispatchAlert(servers.apiUrl, 'Nokuthula', action, body);
+  // Other tests on this server leave alerts open under the default name.
+  await onboardWithContacts(phone, inbox, 'Nokuthula', language);
   await pressDown(phone, 'panic-button');
   await phone.waitForTimeout(2_500);
   await captureScreen(phone, 'panic-holding');
