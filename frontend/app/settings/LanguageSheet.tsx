@@ -11,8 +11,8 @@ export function LanguageSheet({ onClose }: { onClose: () => void }): ReactElemen
   const update = usePreferencesUpdate();
   return (
     <Sheet isVisible testID="language-sheet" title={t('language')} onClose={onClose}>
-      <LanguageList onSelect={(language) => update.mutate({ language }, { onSuccess: onClose })} />
       <MutationError error={update.error} />
+      <LanguageList onSelect={(language) => update.mutate({ language }, { onSuccess: onClose })} />
     </Sheet>
   );
 }

@@ -45,6 +45,7 @@ export function NameSheet({ onClose }: { onClose: () => void }): ReactElement {
         />
       }
     >
+      <MutationError error={update.error} />
       <FormField
         control={control}
         name="displayName"
@@ -58,7 +59,6 @@ export function NameSheet({ onClose }: { onClose: () => void }): ReactElement {
       <Text variant="caption" color="textMuted">
         {tOnboarding('name.message')}
       </Text>
-      <MutationError error={update.error} />
       <DiscardDialog {...dialogProps} />
     </Sheet>
   );
