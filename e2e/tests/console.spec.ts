@@ -4,6 +4,7 @@ import {
   callStaffApi,
   resolveQueuedAlerts,
   getQueueRow,
+  getStaffCookie,
   getStaffName,
   signInToConsole,
 } from '../support/console';
@@ -141,6 +142,8 @@ test('shortcuts act on the selected alert and keep it selected while the queue r
 test('the dispatcher who acknowledges second sees who won and can take over', async ({ page, servers }) => {
   const phone = await raiseAlert(servers, { name: 'Thandi' });
   await signInToConsole(page, servers.apiUrl);
+  // A sign-in can wait 30 s for an unused code, so it must not happen inside the route handler.
+  await getStaffCookie(servers.apiUrl, 'dispatcher2');
   await page.route('**/acknowledge', async (route) => {
     await callStaffApi(servers.apiUrl, 'dispatcher2', `/alerts/${phone.alertId}/acknowledge`, {});
     await route.continue();
