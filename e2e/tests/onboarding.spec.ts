@@ -11,8 +11,8 @@ test('a new user reaches Home ready for an alert, and stays there after a restar
   await expect(phone.getByTestId('contacts-unsynced')).toBeHidden();
   await phone.reload();
   await expect(phone.getByTestId('home-display-name')).toHaveText('Thandi');
-  for (const item of ['location', 'microphone', 'contacts']) {
-    await expect(phone.getByTestId(`readiness-${item}-ready`)).toBeVisible();
+  for (const item of ['location-ready', 'microphone-ready', 'contacts-locked']) {
+    await expect(phone.getByTestId(`readiness-${item}`)).toBeVisible();
   }
 });
 
