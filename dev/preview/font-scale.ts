@@ -1,6 +1,8 @@
 import { Dimensions, type TextProps } from 'react-native';
 
 const SCALED_PROPERTIES = ['font-size', 'line-height'];
+// react-native-web renders a nested text as a span without the attribute.
+const TEXT_SELECTOR = '[dir="auto"], [dir="auto"] span';
 
 interface Fiber {
   memoizedProps: TextProps | null;
@@ -33,7 +35,7 @@ export function emulateFontScale(fontScale: number): void {
 
   const scaledElements = new WeakSet<HTMLElement>();
   new MutationObserver(() => {
-    for (const element of document.querySelectorAll<HTMLElement>('[dir="auto"]')) {
+    for (const element of document.querySelectorAll<HTMLElement>(TEXT_SELECTOR)) {
       if (!scaledElements.has(element)) scaleElement(element, fontScale);
       scaledElements.add(element);
     }
