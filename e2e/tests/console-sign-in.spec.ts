@@ -28,7 +28,8 @@ test('a session that ends elsewhere is announced', async ({ page, servers }) => 
   await signInToConsole(page, servers.apiUrl, 'dispatcher1');
 
   await page.request.delete(`${servers.apiUrl}/staff/session`);
-  await page.getByTestId('nav-history').click();
+  // A request that is already in flight can detect the ending first and remove the link.
+  await page.getByTestId('nav-history').evaluateAll((links: HTMLElement[]) => links[0]?.click());
 
   await expect(page.getByRole('alert')).toContainText('Your session has ended');
 });
